@@ -1,12 +1,114 @@
+import canvas from '../../assets/tiles/canvas.png';
+import carbon from '../../assets/tiles/carbon.png';
+import foam from '../../assets/tiles/foam.png';
+import knit from '../../assets/tiles/knit.png';
+import lace from '../../assets/tiles/lace.png';
+import leather from '../../assets/tiles/leather.png';
+import mesh from '../../assets/tiles/mesh.png';
+import metallic from '../../assets/tiles/metallic.png';
+import rubber from '../../assets/tiles/rubber.png';
+import suede from '../../assets/tiles/suede.png';
+
+/**
+ * `textureAsset` is a grey tile, or null for a surface with no grain. `grain` lays it on the artboard: `span` units
+ * wide, turned by `angle` degrees. `sheen` is how much of the shoe's highlights the surface returns.
+ */
 export const MATERIALS = [
-  { id: 'leather', name: 'Leather', isPro: false, specNote: '' },
-  { id: 'canvas', name: 'Canvas', isPro: false, specNote: '' },
-  { id: 'mesh', name: 'Mesh', isPro: false, specNote: '' },
-  { id: 'suede', name: 'Suede', isPro: false, specNote: '' },
-  { id: 'knit', name: 'Knit', isPro: true, specNote: '' },
-  { id: 'patent', name: 'Patent', isPro: true, specNote: '' },
-  { id: 'metallic', name: 'Metallic', isPro: true, specNote: '' },
-  { id: 'carbon', name: 'Carbon', isPro: true, specNote: '' },
+  {
+    id: 'leather',
+    name: 'Leather',
+    isPro: false,
+    textureAsset: leather,
+    grain: { span: 118, angle: 0 },
+    sheen: 1,
+    specNote:
+      'Tumbled leather. Strip the factory finish with deglazer. Brush 3–5 thin coats of acrylic leather paint, ' +
+      '15 minutes apart. Cure for 24 hours, then seal with a satin acrylic finisher.',
+  },
+  {
+    id: 'canvas',
+    name: 'Canvas',
+    isPro: false,
+    textureAsset: canvas,
+    grain: { span: 128, angle: -12 },
+    sheen: 0.4,
+    specNote:
+      'Plain-weave cotton. Wash and dry; do not deglaze. Mix acrylic paint 1:1 with fabric medium and work 2–3 coats ' +
+      'into the weave. Heat-set each coat, then spray with water repellent.',
+  },
+  {
+    id: 'mesh',
+    name: 'Mesh',
+    isPro: false,
+    textureAsset: mesh,
+    grain: { span: 100, angle: -14 },
+    sheen: 0.55,
+    specNote:
+      'Polyester spacer mesh. Clean with isopropyl alcohol and stuff the shoe. Airbrush light coats of acrylic paint ' +
+      'mixed 1:1 with fabric medium, keeping the holes open. Heat-set on low; no finisher.',
+  },
+  {
+    id: 'suede',
+    name: 'Suede',
+    isPro: false,
+    textureAsset: suede,
+    grain: { span: 256, angle: -25 },
+    sheen: 0.3,
+    specNote:
+      'Short-nap suede. Dry-brush and mask the edges. Use suede dye, as paint stiffens the nap; dye only darkens, so ' +
+      'start from a paler base. Dry for 24 hours, brush the nap up and spray with suede protector.',
+  },
+  {
+    id: 'knit',
+    name: 'Knit',
+    isPro: true,
+    textureAsset: knit,
+    grain: { span: 123, angle: 103 },
+    sheen: 0.4,
+    specNote:
+      'Stretch knit. Wash, dry and stuff to its worn shape. Dab on acrylic paint mixed 1:1 with fabric medium, in ' +
+      'thin coats, as the yarn wicks past tape. Heat-set on low and flex between coats; no finisher.',
+  },
+  {
+    id: 'patent',
+    name: 'Patent',
+    isPro: true,
+    textureAsset: null,
+    sheen: 0.3,
+    specNote:
+      'Coated high-gloss leather. Sand dull with 400 then 800 grit, deglaze and add adhesion promoter. Airbrush 4–6 ' +
+      'thin coats of acrylic leather paint. Cure for 48 hours, then spray 2–3 coats of high-gloss finisher.',
+  },
+  {
+    id: 'metallic',
+    name: 'Metallic',
+    isPro: true,
+    textureAsset: metallic,
+    grain: { span: 205, angle: -10 },
+    sheen: 1,
+    specNote:
+      'Foil-finish leather. Deglaze and lay a solid base coat near the final colour. Stir metallic leather paint ' +
+      'often and apply 3–4 thin coats in one direction. Seal with gloss finisher, as matte dulls the flake.',
+  },
+  {
+    id: 'carbon',
+    name: 'Carbon',
+    isPro: true,
+    textureAsset: carbon,
+    grain: { span: 118, angle: 0 },
+    sheen: 1.1,
+    specNote:
+      '2×2 twill, best on panels that do not flex. Scuff with 800 grit and add adhesion promoter. Lay a dark base, ' +
+      'then airbrush the colour at a low angle through a twill stencil. Seal with a flexible gloss clear coat.',
+  },
+];
+
+/** How a panel looks with no material. */
+export const FINISHES = [
+  { id: 'smooth', textureAsset: null, sheen: 0.8 },
+  { id: 'foam', textureAsset: foam, grain: { span: 180, angle: 0 }, sheen: 0.7 },
+  { id: 'rubber', textureAsset: rubber, grain: { span: 180, angle: 0 }, sheen: 0.65 },
+  { id: 'lace', textureAsset: lace, grain: { span: 108, angle: 20 }, sheen: 0.5 },
 ];
 
 export const findMaterial = (id) => MATERIALS.find((material) => material.id === id);
