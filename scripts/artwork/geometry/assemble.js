@@ -1,0 +1,50 @@
+import { overlap, pathOf, subtract, unite } from './paths';
+
+const PIECE_DEFAULTS = {
+  group: 'upper',
+  thickness: 1,
+  padding: 0,
+  stitchRows: [],
+  stitchLines: '',
+  holes: '',
+  grooves: [],
+  scoops: [],
+  airbrush: [],
+};
+
+function cutPieces(view, last) {
+  const pieces = [];
+  for (const authored of view.pieces) {
+    const piece = { ...PIECE_DEFAULTS, ...authored, pattern: pathOf(authored.shape) };
+    const parent = piece.within && pieces.findLast(({ panelId }) => panelId === piece.within);
+    if (piece.within && !parent) throw new Error(`${piece.panelId} must come after ${piece.within}.`);
+    const trim = parent ? parent.path : piece.group === 'upper' && !piece.untrimmed ? last : null;
+    const blank = piece.without ? subtract(piece.pattern, pathOf(piece.without)) : piece.pattern;
+    pieces.push({ ...piece, parent, trim, blank, path: trim ? overlap(blank, trim) : blank });
+  }
+  return pieces;
+}
+
+/** Subtracts untrimmed blanks where it can, because Skia's path operations stumble on edges that coincide. */
+function visiblePartOf(piece, piecesAbove) {
+  const uncovered = piecesAbove.reduce((rest, above) => {
+    if (above.parent === piece || above.trim === piece.trim) return subtract(rest, above.blank);
+    return piecesAbove.includes(above.parent) ? rest : subtract(rest, above.path);
+  }, piece.blank);
+  return piece.trim ? overlap(uncovered, piece.trim) : uncovered;
+}
+
+/**
+ * Turns an authored view into paths. Each piece gains `pattern` (as drawn), `path` (trimmed) and `visible`;
+ * `forms` holds the body that each group of pieces is lit as.
+ */
+export function assemble(view) {
+  const last = pathOf(view.last);
+  const cut = cutPieces(view, last);
+  const pieces = cut.map((piece, index) => ({ ...piece, visible: visiblePartOf(piece, cut.slice(index + 1)) }));
+  const forms = { upper: last };
+  for (const { group, path, trim } of pieces) {
+    if (!trim) forms[group] = forms[group] ? unite(forms[group], path) : path;
+  }
+  return { pieces, forms, outline: Object.values(forms).reduce(unite) };
+}

@@ -1,0 +1,77 @@
+import { FillType, FilterMode, loadData, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
+
+import { findPanel } from '../catalog/silhouettes';
+import { findView } from '../catalog/views';
+import { loadSurfaces } from './surfaces';
+
+const STITCH = { length: 4.6, gap: 4.4 };
+
+function pathOf(svg) {
+  const parsed = Skia.Path.MakeFromSVGString(svg);
+  const builder = Skia.PathBuilder.MakeFromPath(parsed);
+  const path = builder.setFillType(FillType.EvenOdd).build();
+  parsed.dispose();
+  builder.dispose();
+  return path;
+}
+
+/** Dashed once here, so that no frame has a path effect to work out. */
+function stitchingOf(svg) {
+  const seam = pathOf(svg);
+  return { seam, thread: Skia.Path.Dash(seam, STITCH.length, STITCH.gap, 0) };
+}
+
+/** Skia decodes a map when it is first drawn, so the gloss of a shoe with no shiny panel takes no memory. */
+async function loadMap(asset, frame) {
+  const image = await loadData(asset, (data) => Skia.Image.MakeImageFromEncoded(data));
+  if (!image) throw new Error('The shoe’s artwork could not be decoded.');
+  const placement = Skia.Matrix().translate(frame.x, frame.y);
+  return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.Nearest, placement);
+}
+
+async function buildArtwork(silhouetteId, viewId) {
+  const view = findView(silhouetteId, viewId);
+  const [surfaces, light, gloss, shadow] = await Promise.all([
+    loadSurfaces(),
+    loadMap(view.lightAsset, view.lightFrame),
+    loadMap(view.glossAsset, view.lightFrame),
+    loadMap(view.shadowAsset, view.shadowFrame),
+  ]);
+  return {
+    surfaces,
+    maps: { light, gloss, shadow },
+    bounds: view.bounds,
+    shadowFrame: view.shadowFrame,
+    outline: pathOf(view.svgPath),
+    edges: pathOf(view.edges),
+    holes: view.holes ? pathOf(view.holes) : null,
+    panels: view.panels.map(({ panelId, path: svg, anchor, stitches }) => {
+      const path = pathOf(svg);
+      const { x, y, width, height } = path.computeTightBounds();
+      const { finish } = findPanel(silhouetteId, panelId);
+      return {
+        panelId,
+        path,
+        anchor,
+        finish,
+        bounds: { x, y, width, height },
+        stitching: stitches ? stitchingOf(stitches) : null,
+      };
+    }),
+  };
+}
+
+const loading = new Map();
+
+/** Everything that the painter needs for one view. It is shared and kept, so never dispose any part of it. */
+export function loadArtwork(silhouetteId, view = 'side') {
+  const key = `${silhouetteId}/${view}`;
+  if (!loading.has(key)) {
+    const attempt = buildArtwork(silhouetteId, view).catch((error) => {
+      loading.delete(key);
+      throw error;
+    });
+    loading.set(key, attempt);
+  }
+  return loading.get(key);
+}

@@ -1,0 +1,83 @@
+// The one painter. It draws in artboard units; the caller sets the transform.
+import { BlendMode, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
+
+import { dyeOf, lightFor, threadOf } from './shoeLight';
+import { paintPattern, paintTexture } from './surfaces';
+
+const INK = [0.04, 0.04, 0.06];
+
+function withPaint(draw) {
+  const paint = Skia.Paint();
+  draw(paint);
+  paint.dispose();
+}
+
+const fill = (canvas, path, color, opacity = 1) =>
+  withPaint((paint) => {
+    paint.setColor(Float32Array.of(...color, opacity));
+    canvas.drawPath(path, paint);
+  });
+
+const trace = (canvas, path, color, opacity, width) =>
+  withPaint((paint) => {
+    paint.setColor(Float32Array.of(...color, opacity));
+    paint.setStyle(PaintStyle.Stroke);
+    paint.setStrokeWidth(width);
+    paint.setStrokeCap(StrokeCap.Butt);
+    paint.setStrokeJoin(StrokeJoin.Bevel);
+    canvas.drawPath(path, paint);
+  });
+
+const dress = (art, panels) =>
+  art.panels.map((panel) => {
+    const style = panels.find(({ panelId }) => panelId === panel.panelId);
+    return { ...panel, style, dye: dyeOf(style.colorHex), textureId: style.materialId ?? panel.finish };
+  });
+
+function paintLight(canvas, maps, { path, textureId, dye }) {
+  const { map, matrix } = lightFor(textureId, dye);
+  const filter = Skia.ColorFilter.MakeMatrix(matrix);
+  withPaint((paint) => {
+    paint.setShader(maps[map]);
+    paint.setColorFilter(filter);
+    paint.setBlendMode(BlendMode.HardLight);
+    canvas.drawPath(path, paint);
+  });
+  filter.dispose();
+}
+
+/** The ground shadow, colours and patterns. */
+export function paintBase(canvas, art, panels) {
+  withPaint((paint) => {
+    paint.setShader(art.maps.shadow);
+    canvas.drawRect(art.shadowFrame, paint);
+  });
+  const dressed = dress(art, panels);
+  // Two smoothed edges that meet don't add up to full cover, and the backdrop would show between them.
+  const average = [0, 1, 2].map((channel) => dressed.reduce((sum, { dye }) => sum + dye[channel], 0) / dressed.length);
+  fill(canvas, art.outline, average);
+  for (const { path, dye, style } of dressed) {
+    fill(canvas, path, dye);
+    paintPattern(canvas, art.surfaces, path, style);
+  }
+}
+
+/** Material, stitches, light and seams, over whatever has been painted on the panels. */
+export function paintFinish(canvas, art, panels) {
+  for (const panel of dress(art, panels)) {
+    const { path, textureId, style, stitching, dye } = panel;
+    paintTexture(canvas, art.surfaces, path, textureId, style.colorHex);
+    if (stitching) {
+      trace(canvas, stitching.seam, INK, 0.3, 1.5);
+      trace(canvas, stitching.thread, threadOf(dye), 1, 2);
+    }
+    paintLight(canvas, art.maps, panel);
+  }
+  if (art.holes) fill(canvas, art.holes, INK, 0.8);
+  trace(canvas, art.edges, INK, 0.3, 1.2);
+}
+
+export function paintShoe(canvas, art, panels) {
+  paintBase(canvas, art, panels);
+  paintFinish(canvas, art, panels);
+}
