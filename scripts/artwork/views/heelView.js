@@ -1,0 +1,67 @@
+// What the Heel views share. A point is "offset,y": the offset from the centre line, and y as in the Side view.
+// The eye is a little above the sole, so level lines dip towards the middle.
+import { glow, shade } from '../geometry/airbrush';
+import { taper } from '../geometry/figures';
+import { line, shape } from '../geometry/spline';
+import { mirrorOf } from './mirror';
+
+const CENTRE_X = 800;
+
+export const { placed, paired, whole, spanning } = mirrorOf({
+  reflect: ([offset, y]) => [-offset, y],
+  place: ([offset, y]) => [CENTRE_X + offset, y],
+});
+
+/** What shows over the heel: the far ends of the collar, their lining, and the back of the tongue. */
+export function beyondHeel({ collar, lining, tongue, tongueStitchRows, shadeY }) {
+  const depths = shade(taper(spanning(`0,${shadeY} 170,${shadeY + 40}`), 110), 0.7, 20);
+  return [
+    { panelId: 'collar', group: 'back', padding: 10, shape: shape(whole(collar)) },
+    { panelId: 'lining', group: 'back', thickness: 0.4, padding: 8, shape: shape(whole(lining)), airbrush: [depths] },
+    {
+      panelId: 'tongue',
+      group: 'back',
+      thickness: 1.6,
+      padding: 16,
+      stitchRows: tongueStitchRows,
+      shape: shape(whole(tongue)),
+      airbrush: [depths],
+    },
+  ];
+}
+
+/** The lining where it rolls over the top of the heel. */
+export const liningRoll = (half) => ({ panelId: 'lining', group: 'back', padding: 5, shape: shape(whole(half)) });
+
+/** A piece's closed seam down the back of the heel. */
+export const backSeam = (top, bottom) => ({
+  grooves: [{ along: line(placed(`0,${top} 0,${bottom}`)), width: 2 }],
+  stitchLines: line(paired(`9,${top + 20} 9,${bottom}`)),
+});
+
+/** Notches in a tread at [offset, y] positions on its lower edge. */
+export const treadNotches = (positions) => ({
+  along: line(positions.map(([offset, y]) => paired(`${offset},${y - 9} ${offset},${y + 4}`)).join('|')),
+  width: 5,
+  strength: 1.2,
+});
+
+export const heelGroundShadow = (halfWidth) => [
+  shade(taper(spanning(`0,796 ${halfWidth + 110},780`), 70), 0.24, 18),
+  shade(taper(spanning(`0,799 ${halfWidth + 26},780`), 30), 0.45, 7),
+  shade(taper(spanning(`0,801 ${halfWidth - 24},788`), 12), 0.8, 2.5),
+];
+
+export const heelLight = ({ top, bulgeY, soleHalfWidth }) => ({
+  upper: [
+    shade(taper(placed(`-126,${top} -170,520 -166,760`), 90), 0.32, 22),
+    shade(taper(placed(`118,${top} 162,520 158,760`), 130), 0.46, 26),
+    glow(taper(placed(`-20,${top + 10} -36,440 -44,620`), 70), 0.22, 20),
+    glow(taper(placed(`-130,${bulgeY + 30} -50,${bulgeY} 70,${bulgeY + 20}`), 80), 0.3, 22),
+  ],
+  sole: [
+    shade(taper(placed(`${20 - soleHalfWidth},460 ${-soleHalfWidth},700 ${-soleHalfWidth},920`), 100), 0.28, 22),
+    shade(taper(placed(`${soleHalfWidth - 20},460 ${soleHalfWidth},700 ${soleHalfWidth},920`), 150), 0.38, 28),
+    glow(taper(placed('-46,540 -54,700 -54,840'), 90), 0.25, 22),
+  ],
+});

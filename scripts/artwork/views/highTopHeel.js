@@ -1,0 +1,84 @@
+import { glow, shade } from '../geometry/airbrush';
+import { taper } from '../geometry/figures';
+import { line, shape } from '../geometry/spline';
+import {
+  backSeam,
+  beyondHeel,
+  heelGroundShadow,
+  heelLight,
+  liningRoll,
+  paired,
+  spanning,
+  treadNotches,
+  whole,
+} from './heelView';
+
+const cupsoleSeam = line(spanning('0,688 108,683 200,662'));
+
+const quiltLine = (y) => spanning(`0,${y} 82,${y - 11} 170,${y - 60}`);
+
+const QUILT_SEAMS = [336, 394];
+
+export default {
+  last: shape(
+    whole('0,206 52,202 102,187 138,172!22 146,220 138,270 138,330 150,410 170,500 179,580 174,640 162,700!'),
+  ),
+  groundShadow: heelGroundShadow(198),
+  pieces: [
+    ...beyondHeel({
+      collar: '70,114! 108,122 134,152 140,220!',
+      lining: '66,122! 102,129 123,154 127,210!',
+      tongue: '0,54 52,61 84,88 90,138 72,230!',
+      tongueStitchRows: [10],
+      shadeY: 190,
+    }),
+    liningRoll('0,192 50,189 98,176 130,166!8 110,236!'),
+    {
+      panelId: 'anklePanel',
+      padding: 12,
+      shape: shape(whole('210,140! 210,560!')),
+      stitchLines: line(QUILT_SEAMS.map(quiltLine).join('|')),
+      airbrush: QUILT_SEAMS.flatMap((y) => [
+        glow(taper(quiltLine(y - 32), 26), 0.2, 8),
+        shade(taper(quiltLine(y - 7), 20), 0.2, 6),
+      ]),
+    },
+    { panelId: 'collar', padding: 18, stitchRows: [7], shape: shape(whole('200,100! 200,200! 144,242 80,270 0,278')) },
+    { panelId: 'ankleStrap', stitchRows: [8, 15], shape: shape(paired('56,476! 120,426 180,350! 226,450! 130,540!')) },
+    {
+      panelId: 'heelCounter',
+      stitchRows: [8, 15],
+      ...backSeam(490, 670),
+      shape: shape(whole('0,456 90,459 146,476 216,550! 216,760!')),
+    },
+    {
+      panelId: 'heelTab',
+      thickness: 1.3,
+      stitchRows: [7],
+      shape: shape(whole('0,242 52,240!16 46,330 41,430 40,506!16 0,508')),
+    },
+    {
+      panelId: 'midsole',
+      group: 'sole',
+      shape: shape(whole('0,662 104,657 187,638!16 198,700 194,760! 0,782')),
+      stitchLines: cupsoleSeam,
+      grooves: [{ along: cupsoleSeam, width: 6, strength: 0.35 }],
+      scoops: [{ area: taper(spanning('0,739 110,733 240,702'), 20), depth: 6, strength: 0.7 }],
+    },
+    {
+      panelId: 'outsole',
+      group: 'sole',
+      thickness: 0.6,
+      shape: shape(whole('0,767 108,762 199,742!5 194,778!24 108,796 0,800')),
+      grooves: [
+        treadNotches([
+          [23, 800],
+          [68, 798],
+          [110, 795],
+          [146, 790],
+        ]),
+      ],
+    },
+  ],
+  light: heelLight({ top: 180, bulgeY: 520, soleHalfWidth: 198 }),
+};
