@@ -1,17 +1,18 @@
-import canvas from '../../assets/tiles/canvas.png';
-import carbon from '../../assets/tiles/carbon.png';
-import foam from '../../assets/tiles/foam.png';
-import knit from '../../assets/tiles/knit.png';
-import lace from '../../assets/tiles/lace.png';
-import leather from '../../assets/tiles/leather.png';
-import mesh from '../../assets/tiles/mesh.png';
-import metallic from '../../assets/tiles/metallic.png';
-import rubber from '../../assets/tiles/rubber.png';
-import suede from '../../assets/tiles/suede.png';
+import canvas from '../../assets/tiles/canvas.webp';
+import carbon from '../../assets/tiles/carbon.webp';
+import foam from '../../assets/tiles/foam.webp';
+import knit from '../../assets/tiles/knit.webp';
+import lace from '../../assets/tiles/lace.webp';
+import leather from '../../assets/tiles/leather.webp';
+import mesh from '../../assets/tiles/mesh.webp';
+import metallic from '../../assets/tiles/metallic.webp';
+import rubber from '../../assets/tiles/rubber.webp';
+import suede from '../../assets/tiles/suede.webp';
 
 /**
  * `textureAsset` is a grey tile, or null for a surface with no grain. `grain` lays it on the artboard: `span` units
- * wide, turned by `angle` degrees. `sheen` is how much of the shoe's highlights the surface returns.
+ * wide, turned by `angle` degrees, and weakened to `onWhite` on a white panel, where full shadows would look dirty.
+ * `sheen` is how much of the shoe's highlights the surface returns.
  */
 export const MATERIALS = [
   {
@@ -19,7 +20,7 @@ export const MATERIALS = [
     name: 'Leather',
     isPro: false,
     textureAsset: leather,
-    grain: { span: 118, angle: 0 },
+    grain: { span: 200, angle: -8, onWhite: 0.85 },
     sheen: 1,
     specNote:
       'Tumbled leather. Strip the factory finish with deglazer. Brush 3–5 thin coats of acrylic leather paint, ' +
@@ -30,7 +31,7 @@ export const MATERIALS = [
     name: 'Canvas',
     isPro: false,
     textureAsset: canvas,
-    grain: { span: 128, angle: -12 },
+    grain: { span: 170, angle: -12, onWhite: 0.7 },
     sheen: 0.4,
     specNote:
       'Plain-weave cotton. Wash and dry; do not deglaze. Mix acrylic paint 1:1 with fabric medium and work 2–3 coats ' +
@@ -41,7 +42,7 @@ export const MATERIALS = [
     name: 'Mesh',
     isPro: false,
     textureAsset: mesh,
-    grain: { span: 100, angle: -14 },
+    grain: { span: 128, angle: -14, onWhite: 0.65 },
     sheen: 0.55,
     specNote:
       'Polyester spacer mesh. Clean with isopropyl alcohol and stuff the shoe. Airbrush light coats of acrylic paint ' +
@@ -52,7 +53,7 @@ export const MATERIALS = [
     name: 'Suede',
     isPro: false,
     textureAsset: suede,
-    grain: { span: 256, angle: -25 },
+    grain: { span: 340, angle: -20, onWhite: 0.7 },
     sheen: 0.3,
     specNote:
       'Short-nap suede. Dry-brush and mask the edges. Use suede dye, as paint stiffens the nap; dye only darkens, so ' +
@@ -63,7 +64,7 @@ export const MATERIALS = [
     name: 'Knit',
     isPro: true,
     textureAsset: knit,
-    grain: { span: 123, angle: 103 },
+    grain: { span: 128, angle: 13, onWhite: 0.65 },
     sheen: 0.4,
     specNote:
       'Stretch knit. Wash, dry and stuff to its worn shape. Dab on acrylic paint mixed 1:1 with fabric medium, in ' +
@@ -84,7 +85,7 @@ export const MATERIALS = [
     name: 'Metallic',
     isPro: true,
     textureAsset: metallic,
-    grain: { span: 205, angle: -10 },
+    grain: { span: 256, angle: -10, onWhite: 0.9 },
     sheen: 1,
     specNote:
       'Foil-finish leather. Deglaze and lay a solid base coat near the final colour. Stir metallic leather paint ' +
@@ -95,7 +96,7 @@ export const MATERIALS = [
     name: 'Carbon',
     isPro: true,
     textureAsset: carbon,
-    grain: { span: 118, angle: 0 },
+    grain: { span: 140, angle: 0, onWhite: 0.8 },
     sheen: 1.1,
     specNote:
       '2×2 twill, best on panels that do not flex. Scuff with 800 grit and add adhesion promoter. Lay a dark base, ' +
@@ -106,9 +107,9 @@ export const MATERIALS = [
 /** How a panel looks with no material. */
 export const FINISHES = [
   { id: 'smooth', textureAsset: null, sheen: 0.8 },
-  { id: 'foam', textureAsset: foam, grain: { span: 180, angle: 0 }, sheen: 0.7 },
-  { id: 'rubber', textureAsset: rubber, grain: { span: 180, angle: 0 }, sheen: 0.65 },
-  { id: 'lace', textureAsset: lace, grain: { span: 108, angle: 20 }, sheen: 0.5 },
+  { id: 'foam', textureAsset: foam, grain: { span: 256, angle: 0, onWhite: 0.7 }, sheen: 0.7 },
+  { id: 'rubber', textureAsset: rubber, grain: { span: 256, angle: 0, onWhite: 0.7 }, sheen: 0.65 },
+  { id: 'lace', textureAsset: lace, grain: { span: 112, angle: 20, onWhite: 0.7 }, sheen: 0.5 },
 ];
 
 export const findMaterial = (id) => MATERIALS.find((material) => material.id === id);

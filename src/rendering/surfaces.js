@@ -1,78 +1,107 @@
-import { BlendMode, ClipOp, FilterMode, loadData, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
+// What a panel is made of: its pattern and its grain. Both are anchored to the artboard, not to the panel or the
+// picture, so they have one size and place on screen, in thumbnails and in exports.
+import { BlendMode, ClipOp, FilterMode, loadData, MipmapMode, Skia, StrokeCap } from '@shopify/react-native-skia';
 import { colord } from 'colord';
 
 import { FINISHES, MATERIALS } from '../catalog/materials';
 import { findPattern, PATTERNS } from '../catalog/patterns';
 import { standoutTint } from '../utils/color';
+import { localBounds, repeatsOver } from './repeats';
 
 const TEXTURES = [...MATERIALS, ...FINISHES];
+const findTexture = (id) => TEXTURES.find((texture) => texture.id === id);
 
-async function loadGrain({ id, textureAsset, grain }) {
+async function loadTile({ id, textureAsset }) {
   const tile = await loadData(textureAsset, (data) => Skia.Image.MakeImageFromEncoded(data));
   if (!tile) throw new Error(`The ${id} tile could not be decoded.`);
-  const scale = grain.span / tile.width();
-  const placement = Skia.Matrix()
-    .rotate((grain.angle * Math.PI) / 180)
-    .scale(scale, scale);
-  const paint = Skia.Paint();
-  paint.setBlendMode(BlendMode.HardLight);
-  paint.setShader(
-    tile.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.Nearest, placement),
-  );
-  return [id, paint];
+  return [id, tile];
 }
 
-let loading;
+function outlineOf({ d, lineWidth }) {
+  const path = Skia.Path.MakeFromSVGString(d);
+  if (!lineWidth) return path;
+  const outline = Skia.Path.Stroke(path, { width: lineWidth, cap: StrokeCap.Round });
+  path.dispose();
+  return outline;
+}
 
+function buildLayer(layer) {
+  const outline = outlineOf(layer);
+  return { outline, reach: outline.getBounds(), strength: layer.strength };
+}
+
+async function buildSurfaces() {
+  const tiles = await Promise.all(TEXTURES.filter((texture) => texture.textureAsset).map(loadTile));
+  const layers = PATTERNS.map(({ id, overlayAsset }) => [id, overlayAsset.layers.map(buildLayer)]);
+  return { tiles: Object.fromEntries(tiles), layers: Object.fromEntries(layers) };
+}
+
+let loading = null;
+
+/** The tiles and pattern outlines, loaded once and kept. A failed load is tried again on the next call. */
 export function loadSurfaces() {
-  loading ??= Promise.all(TEXTURES.filter((texture) => texture.textureAsset).map(loadGrain)).then(
-    (grains) => ({
-      grains: Object.fromEntries(grains),
-      repeats: Object.fromEntries(
-        PATTERNS.map(({ id, overlayAsset }) => [
-          id,
-          overlayAsset.layers.map(({ d }) => Skia.Path.MakeFromSVGString(d)),
-        ]),
-      ),
-    }),
-    (error) => {
-      loading = undefined;
-      throw error;
-    },
-  );
+  loading ??= buildSurfaces().catch((error) => {
+    loading = null;
+    throw error;
+  });
   return loading;
 }
 
-export function paintPattern(canvas, surfaces, path, { patternId, patternTintHex, patternScale, colorHex }) {
-  if (!patternId) return;
-  const { width, height, layers } = findPattern(patternId).overlayAsset;
-  const scale = patternScale / 100;
-  const box = path.getBounds();
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(patternTintHex ?? standoutTint(colorHex)));
+/** Runs `draw` clipped to `path` on a scaled and turned canvas, and hands it the box to cover there. */
+function within(canvas, path, scale, degrees, draw) {
   canvas.save();
   canvas.clipPath(path, ClipOp.Intersect, true);
+  canvas.rotate(degrees, 0, 0);
   canvas.scale(scale, scale);
-  layers.forEach(({ opacity }, index) => {
-    paint.setAlphaf(opacity);
-    for (let row = Math.floor(box.y / scale / height); row * height * scale < box.y + box.height; row++) {
-      for (let column = Math.floor(box.x / scale / width); column * width * scale < box.x + box.width; column++) {
-        canvas.save();
-        canvas.translate(column * width, row * height);
-        canvas.drawPath(surfaces.repeats[patternId][index], paint);
-        canvas.restore();
+  draw(localBounds(path.getBounds(), scale, degrees));
+  canvas.restore();
+}
+
+/** Paints the pattern of a PanelStyle, if it has one, inside `path`. */
+export function paintPattern(canvas, surfaces, path, { colorHex, patternId, patternTintHex, patternScale }) {
+  if (!patternId) return;
+  const { overlayAsset } = findPattern(patternId);
+  const ground = Skia.Color(colorHex);
+  const tint = Skia.Color(patternTintHex ?? standoutTint(colorHex));
+  const paint = Skia.Paint();
+  const builder = Skia.PathBuilder.Make();
+  within(canvas, path, patternScale / 100, overlayAsset.angle ?? 0, (box) => {
+    for (const { outline, reach, strength } of surfaces.layers[patternId]) {
+      // One path for all repeats: drawn apart, they would show hairlines where they meet.
+      for (const { x, y } of repeatsOver(box, reach, overlayAsset)) {
+        const shift = Skia.Matrix([1, 0, x, 0, 1, y, 0, 0, 1]);
+        builder.addPath(outline, shift);
+        shift.dispose();
       }
+      const repeats = builder.detach();
+      paint.setColor(ground.map((value, channel) => value + (tint[channel] - value) * strength));
+      canvas.drawPath(repeats, paint);
+      repeats.dispose();
     }
   });
-  canvas.restore();
+  builder.dispose();
   paint.dispose();
 }
 
+/** Lays the grain of a material or plain finish over whatever is already inside `path`. */
 export function paintTexture(canvas, surfaces, path, textureId, colorHex) {
-  const paint = surfaces.grains[textureId];
-  if (!paint) return;
-  paint.setAlphaf(1 - 0.42 * colord(colorHex).brightness() ** 2);
-  canvas.drawPath(path, paint);
+  const tile = surfaces.tiles[textureId];
+  if (!tile) return;
+  const { span, angle, onWhite } = findTexture(textureId).grain;
+  const square = { x: 0, y: 0, width: tile.width(), height: tile.height() };
+  const paint = Skia.Paint();
+  paint.setBlendMode(BlendMode.HardLight);
+  paint.setAlphaf(1 - (1 - onWhite) * colord(colorHex).brightness() ** 2);
+  // Smoothed edges would blend twice where two tiles meet.
+  paint.setAntiAlias(false);
+  // Tile by tile is three times as fast on the CPU as a repeating shader, which misses Skia's fast bilinear sampler.
+  within(canvas, path, span / square.width, angle, (box) => {
+    for (const { x, y } of repeatsOver(box, square, square)) {
+      canvas.drawImageOptions(tile, x, y, FilterMode.Linear, MipmapMode.Nearest, paint);
+    }
+  });
+  paint.dispose();
 }
 
-export const sheenOf = (textureId) => TEXTURES.find((texture) => texture.id === textureId).sheen;
+/** How much of the shoe's highlights a material or plain finish returns, 0–1.1. */
+export const sheenOf = (textureId) => findTexture(textureId).sheen;

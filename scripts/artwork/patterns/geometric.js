@@ -1,0 +1,74 @@
+// Each recipe returns one repeat, in artboard units at 100%. A shape may overhang it: repeats are not clipped.
+import { times, TURN } from '../tiles/noise';
+import { circle, curve, polygon, rectangle } from './shapes';
+
+const solid = (shapes) => ({ strength: 1, d: shapes.join('') });
+
+/** Copies a small motif into a larger repeat, so that a panel needs few repeats. */
+const block = (columns, rows, motif) =>
+  times(columns * rows, (index) => motif(index % columns, Math.floor(index / columns)));
+
+export function stripes() {
+  const stripe = (index) => rectangle(30 * index, 0, 13, 300);
+  return { width: 180, height: 300, angle: 34, layers: [solid(times(6, stripe))] };
+}
+
+export function dots() {
+  const dot = (column, row) => circle(42 * (column + (row % 2) / 2), 21 * row, 7.5);
+  return { width: 168, height: 168, layers: [solid(block(4, 8, dot))] };
+}
+
+export function checker() {
+  const square = (column, row) => rectangle(30 * (2 * column + (row % 2)), 30 * row, 30, 30);
+  return { width: 180, height: 180, layers: [solid(block(3, 6, square))] };
+}
+
+export function grid() {
+  const size = 168;
+  const rules = (count, weight) =>
+    times(count, (index) => {
+      const offset = (index * size) / count - weight / 2;
+      return rectangle(offset, 0, weight, size) + rectangle(0, offset, size, weight);
+    });
+  return { width: size, height: size, layers: [{ strength: 0.4, d: rules(12, 1.2).join('') }, solid(rules(4, 3.4))] };
+}
+
+export function chevron() {
+  const zigzag = (y) => times(7, (corner) => [30 * corner, y + 24 * (corner % 2)]);
+  const band = (row) => polygon([...zigzag(36 * row), ...zigzag(36 * row + 16).reverse()]);
+  return { width: 180, height: 180, layers: [solid(times(5, band))] };
+}
+
+/** Ribbons that swell at each crest and thin in each trough, like the stroke of a broad nib. */
+export function waves() {
+  const [width, pitch, steps] = [104, 26, 16];
+  const edge = (row, side) =>
+    times(steps + 1, (step) => {
+      const phase = (TURN * step) / steps;
+      return [(width * step) / steps, pitch * row + 11 * Math.cos(phase) + side * (5.2 - 2.6 * Math.cos(phase + 0.7))];
+    });
+  const ribbon = (row) => `${curve(edge(row, -1))}${curve(edge(row, 1).reverse(), 'L')}Z`;
+  return { width, height: 8 * pitch, layers: [solid(times(8, ribbon))] };
+}
+
+export function houndstooth() {
+  const unit = 12;
+  const tooth = [
+    [0, 0],
+    [1, 0],
+    [2, -1],
+    [2, 0],
+    [3, 0],
+    [2, 1],
+    [2, 2],
+    [0, 4],
+    [0, 3],
+    [1, 2],
+    [0, 2],
+    [0, 1],
+    [-1, 2],
+    [-2, 2],
+  ];
+  const check = (column, row) => polygon(tooth.map(([x, y]) => [unit * (x + 4 * column), unit * (y + 4 * row)]));
+  return { width: 16 * unit, height: 16 * unit, layers: [solid(block(4, 4, check))] };
+}
