@@ -1,5 +1,5 @@
-import { glow, shade } from '../geometry/airbrush';
-import { taper } from '../geometry/figures';
+import { gathers, shade } from '../geometry/airbrush';
+import { ribbon, taper } from '../geometry/figures';
 import { line, shape } from '../geometry/spline';
 import {
   backSeam,
@@ -15,9 +15,7 @@ import {
 
 const cupsoleSeam = line(spanning('0,688 108,683 200,662'));
 
-const quiltLine = (y) => spanning(`0,${y} 82,${y - 11} 170,${y - 60}`);
-
-const QUILT_SEAMS = [336, 394];
+const QUILTING = [336, 394].map((y) => spanning(`0,${y} 82,${y - 11} 170,${y - 60}`));
 
 export default {
   last: shape(
@@ -37,13 +35,17 @@ export default {
       panelId: 'anklePanel',
       padding: 12,
       shape: shape(whole('210,140! 210,560!')),
-      stitchLines: line(QUILT_SEAMS.map(quiltLine).join('|')),
-      airbrush: QUILT_SEAMS.flatMap((y) => [
-        glow(taper(quiltLine(y - 32), 26), 0.2, 8),
-        shade(taper(quiltLine(y - 7), 20), 0.2, 6),
-      ]),
+      stitchLines: line(QUILTING.join('|')),
+      folds: QUILTING.map((seam) => ({ area: ribbon(seam, () => 12), blur: 9, height: -17 })),
+      airbrush: QUILTING.map((seam) => shade(taper(seam, 22), 0.24, 7, -6)),
     },
-    { panelId: 'collar', padding: 18, stitchRows: [7], shape: shape(whole('200,100! 200,200! 144,242 80,270 0,278')) },
+    {
+      panelId: 'collar',
+      folds: gathers(spanning('0,276 80,268 130,248'), 8, 36),
+      padding: 18,
+      stitchRows: [7],
+      shape: shape(whole('200,100! 200,200! 144,242 80,270 0,278')),
+    },
     { panelId: 'ankleStrap', stitchRows: [8, 15], shape: shape(paired('56,476! 120,426 180,350! 226,450! 130,540!')) },
     {
       panelId: 'heelCounter',

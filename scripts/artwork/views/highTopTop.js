@@ -2,7 +2,7 @@ import { shape } from '../geometry/spline';
 import { THROAT, throatEdge, topLacing } from './topLacing';
 import {
   ankleOpening,
-  flexCrease,
+  flexCreases,
   paired,
   pairedHoles,
   tongueShade,
@@ -37,7 +37,7 @@ const vampPerforations = [8, 8, 7, 5].flatMap((count, row) =>
   perforations(1176 - 2 * row ** 2, 36 * row, count, [23, -0.7 * row]),
 );
 
-const quarterPerforations = [...perforations(640, 157, 6, [20, -0.6]), ...perforations(590, 170, 7, [20, -0.2])];
+const quarterPerforations = [...perforations(640, 157, 6, [20, -0.6]), ...perforations(590, 172, 7, [20, 0])];
 
 export default {
   last: shape(whole('122,0 139,84 204,146 324,175 480,182 660,192 860,218 1060,233 1236,222 1380,169 1458,87 1480,0')),
@@ -55,12 +55,12 @@ export default {
       thickness: 0.6,
       shape: shape(whole('950,110! 790,260! 790,310! 1550,310!')),
       holes: pairedHoles(vampPerforations, 2.9),
-      airbrush: flexCrease(1140),
+      folds: flexCreases(1142),
     },
     {
       panelId: 'sideOverlay',
       stitchRows: [7],
-      shape: shape(paired('870,110! 1010,110! 860,200! 800,250! 400,210! 410,175! 720,181!30')),
+      shape: shape(paired('870,110! 1010,110! 860,200! 800,250! 520,220! 560,190! 730,184!30')),
     },
     { panelId: 'anklePanel', shape: shape(whole('140,0 176,112 300,160 440,164 570,144!')) },
     {
@@ -73,7 +73,6 @@ export default {
     ...ankleOpening({
       rim: '208,0 220,46 266,84 352,104 450,106 560,94 640,60!',
       footbed: '244,0 255,34 292,61 364,76 450,78 560,68 630,46!',
-      depthShade: 0.55,
     }),
     {
       panelId: 'mudguard',
@@ -98,7 +97,9 @@ export default {
       panelId: 'ankleStrap',
       stitchRows: [7],
       shape: shape(
-        paired(`580,${THROAT}!26 706,${THROAT + 1}! 700,130! 560,165 350,184! 330,158! 470,151 540,134!14 550,98`),
+        paired(
+          `580,${THROAT}!26 706,${THROAT + 1}! 700,130! 560,164 400,184! 300,180! 300,160! 470,150 540,134!14 550,98`,
+        ),
       ),
     },
     {

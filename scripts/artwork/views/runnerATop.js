@@ -3,7 +3,7 @@ import { shape } from '../geometry/spline';
 import { throatEdge, topLacing } from './topLacing';
 import {
   ankleOpening,
-  flexCrease,
+  flexCreases,
   paired,
   pairedHoles,
   tongueShade,
@@ -40,7 +40,7 @@ export default {
     { panelId: 'midsole', group: 'base', padding: 6, shape: sole },
     { panelId: 'heelClip', group: 'base', shape: shape(whole('113,0 131,86 198,151 322,177 396,178!8 410,0')) },
     { panelId: 'quarter', thickness: 1.4, shape: shape(whole('60,300! 980,300!')) },
-    { panelId: 'vamp', thickness: 0.6, shape: shape(whole('960,310! 1550,310!')), airbrush: flexCrease(1156) },
+    { panelId: 'vamp', thickness: 0.6, shape: shape(whole('960,310! 1550,310!')), folds: flexCreases(1156) },
     { panelId: 'sideUnderlay', thickness: 0.6, shape: shape(paired(`${pinking} 600,224! 780,120!`)) },
     {
       panelId: 'sideOverlay',
@@ -67,7 +67,6 @@ export default {
     ...ankleOpening({
       rim: '204,0 218,50 268,89 364,107 470,106 580,90 660,60!',
       footbed: '240,0 252,38 292,66 370,80 470,79 580,67 650,46!',
-      depthShade: 0.4,
     }),
     {
       panelId: 'mudguard',

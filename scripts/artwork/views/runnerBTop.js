@@ -4,6 +4,7 @@ import { knot, line, shape, stationsAlong } from '../geometry/spline';
 import { throatEdge, topLacing } from './topLacing';
 import {
   ankleOpening,
+  flexCreases,
   paired,
   pairedTapers,
   spanning,
@@ -68,7 +69,7 @@ export default {
       scoops: [{ area: pairedTapers('116,40 200,160 380,195 600,197', 16), depth: 6 }],
     },
     { panelId: 'quarter', thickness: 1.6, shape: shape(whole('60,300! 1050,300!')) },
-    { panelId: 'vamp', thickness: 0.6, shape: shape(whole('1000,100! 900,310! 1550,310!')) },
+    { panelId: 'vamp', thickness: 0.6, shape: shape(whole('1000,100! 900,310! 1550,310!')), folds: flexCreases(1172) },
     { panelId: 'collar', padding: 16, stitchRows: [7], shape: shape(whole('196,0 234,98 340,135 460,141 650,122!')) },
     { panelId: 'heelTab', stitchRows: [7], shape: shape(whole('150,0 160,130 450,178! 400,156 316,127 258,84 236,0')) },
     { panelId: 'sideOverlay', thickness: 1.1, shape: shape(paired(cage.join('|'))) },
@@ -80,7 +81,6 @@ export default {
     ...ankleOpening({
       rim: '218,0 232,48 282,86 378,104 490,103 600,88 690,60!',
       footbed: '252,0 264,36 304,63 384,77 490,77 600,65 680,46!',
-      depthShade: 0.4,
     }),
     {
       panelId: 'mudguard',

@@ -1,5 +1,5 @@
 // What the Top views share. A point is "x,offset": x as in the Side view, and the offset from the centre line.
-import { glow, shade } from '../geometry/airbrush';
+import { crease, glow, shade } from '../geometry/airbrush';
 import { circle, taper } from '../geometry/figures';
 import { shape } from '../geometry/spline';
 import { mirrorOf } from './mirror';
@@ -37,21 +37,24 @@ export const pairedHoles = (positions, radius) =>
     .map((position) => circle(...onFoot(position), radius))
     .join('');
 
-/** The padded rim of the ankle opening and, sunk inside it, the footbed. */
-export function ankleOpening({ rim, footbed, depthShade }) {
+/**
+ * The padded rim of the ankle opening and, sunk inside it, the footbed. The bake exposes a panel by its median,
+ * so the depth comes from dark walls round a lit floor.
+ */
+export function ankleOpening({ rim, footbed }) {
   const bed = shape(whole(footbed));
   const lining = { panelId: 'lining', group: 'opening' };
   return [
-    { ...lining, shape: shape(whole(rim)), thickness: 0.4, padding: 7, airbrush: [shade(bed, 0.85, 11)] },
+    { ...lining, shape: shape(whole(rim)), thickness: 0.4, padding: 7, airbrush: [shade(bed, 0.9, 9)] },
     {
       ...lining,
       shape: bed,
       thickness: 0,
       airbrush: [
-        shade(bed, depthShade, 1),
-        shade(taper(placed('250,70 264,-40 400,-80 660,-60'), 70), 0.75, 15),
-        shade(taper(placed('240,10 380,84 640,60'), 36), 0.6, 10),
-        shade(taper(placed('570,-120 550,0 570,120'), 110), 0.8, 22),
+        shade(bed, 0.3, 1),
+        shade(taper(placed('300,110 250,10 290,-60 420,-78 700,-56'), 76), 0.96, 17),
+        shade(taper(placed('244,-30 268,54 400,84 680,58'), 36), 0.9, 11),
+        shade(taper(placed('570,-150 540,0 570,150'), 150), 0.96, 30),
       ],
     },
   ];
@@ -60,10 +63,10 @@ export function ankleOpening({ rim, footbed, depthShade }) {
 /** The shade on a tongue where it sinks under the eyestay. */
 export const tongueShade = (from) => [shade(pairedTapers(`${from},62 840,56 1120,44`, 40), 0.6, 9)];
 
-/** The fold where the vamp bends. */
-export const flexCrease = (x) => [
-  shade(taper(spanning(`${x},0 ${x - 22},140`), 14), 0.1, 6),
-  glow(taper(spanning(`${x + 17},0 ${x - 4},130`), 12), 0.14, 6),
+/** The folds where the vamp bends, starting at `x`. */
+export const flexCreases = (x) => [
+  crease(placed(`${x - 26},-150 ${x},-20 ${x - 12},110`), 15, 2.6),
+  crease(placed(`${x + 34},-70 ${x + 38},40 ${x + 12},150`), 12, 1.6),
 ];
 
 export const topGroundShadow = (sole) => [shade(sole, 0.3, 20, 22), shade(sole, 0.4, 4, 4)];
