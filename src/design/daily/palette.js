@@ -1,39 +1,39 @@
 import { DYE_BANDS } from '../../catalog/dailyDyes';
+import { STORIES } from '../../catalog/dailyStories';
 import { hexOf } from '../../utils/color';
+import { clamp } from '../../utils/numbers';
 
 const HUE_OFFSETS = [0, 30, 180, 210, 330];
 
-/** `weight` is how much of the shoe a role covers, and so how much its dye's appeal counts. */
-export const ROLES = [
-  { label: 'Base', tone: 'pale', weight: 3 },
-  { label: 'Overlay', tone: 'mid', weight: 2.5 },
-  { label: 'Anchor', tone: 'dark', weight: 3 },
-  { label: 'Accent', tone: 'bright', weight: 2 },
-  { label: 'Detail', tone: 'bright', weight: 0.5 },
-];
+/** In the order of a story's cast. */
+const ROLES = ['Base', 'Overlay', 'Anchor', 'Accent', 'Detail'];
 
-export const bandOf = (hue) => DYE_BANDS.findLast(({ from }) => from <= hue);
+// Inside 40–85 and 25–80 by as much as rounding to a hex can move a colour.
+const SATURATION = [41.5, 83.5];
+const LIGHTNESS = [25.3, 79.7];
 
-const orderings = (items) =>
-  items.length === 1
-    ? [items]
-    : items.flatMap((first) => orderings(items.filter((item) => item !== first)).map((rest) => [first, ...rest]));
+/** How far the hash may move a dye's saturation and lightness, either way. */
+const DRIFT = { s: 3, l: 1.5 };
 
-const apart = (a, b) => 180 - Math.abs(Math.abs(a - b) - 180);
+const pick = (items, byte) => items[byte % items.length];
+const drift = (reach, byte) => reach * (byte / 127.5 - 1);
 
-function merit(hues) {
-  const [base, overlay, anchor, accent] = hues;
-  const appeal = ROLES.reduce((sum, { tone, weight }, role) => sum + weight * bandOf(hues[role])[tone].appeal, 0);
-  const spread = apart(base, overlay) + apart(overlay, anchor) + apart(anchor, base);
-  return appeal - spread / 20 + apart(accent, anchor) / 40;
+function mixDye(hue, tone, nextByte) {
+  const { name, s, l } = DYE_BANDS.filter(({ from }) => from <= hue).pop()[tone];
+  const hex = hexOf({
+    h: hue,
+    s: clamp(s + drift(DRIFT.s, nextByte()), ...SATURATION),
+    l: clamp(l + drift(DRIFT.l, nextByte()), ...LIGHTNESS),
+  });
+  return { hex, hue, name };
 }
 
-export function paletteFor(baseHue, bytes) {
-  const hues = HUE_OFFSETS.map((offset) => (baseHue + offset) % 360);
-  const cast = orderings(hues).reduce((best, next) => (merit(next) > merit(best) ? next : best));
-  return hues.map((hue, index) => {
-    const { label, tone } = ROLES[cast.indexOf(hue)];
-    const { s, l } = bandOf(hue)[tone];
-    return { hex: hexOf({ h: hue, s: s + (bytes[index] % 3), l }), role: label, hue };
+/** The five named colours on `baseHue`, and a scene that suits them. `nextByte` deals out the day's hash. */
+export function choosePalette(baseHue, nextByte) {
+  const { cast, scenes } = pick(STORIES[Math.floor((baseHue * STORIES.length) / 360)], nextByte());
+  const palette = HUE_OFFSETS.map((offset) => {
+    const part = cast.findIndex((member) => member.offset === offset);
+    return { ...mixDye((baseHue + offset) % 360, cast[part].tone, nextByte), role: ROLES[part] };
   });
+  return { palette, scene: pick(scenes, nextByte()) };
 }
