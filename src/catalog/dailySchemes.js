@@ -7,7 +7,7 @@ export const PAPER = { warm: '#F4EFE3', cool: '#F4F3EF' };
  * The panels that each role and each neutral covers. A scheme gives its large areas to two of the five colours at most.
  * Shuffle walks each list in a ring, so neighbours (and the last and first) differ over most of the upper.
  */
-export const SCHEMES = {
+export const COLOR_BLOCKING = {
   runnerA: [
     {
       base: 'toe mudguard eyestay',

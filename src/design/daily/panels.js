@@ -1,4 +1,4 @@
-import { MATERIAL_SETS, NEUTRALS, PAPER, SCHEMES } from '../../catalog/dailySchemes';
+import { MATERIAL_SETS, NEUTRALS, PAPER, COLOR_BLOCKING } from '../../catalog/dailySchemes';
 import { completePanels } from '../design';
 
 const isWarm = (hue) => hue < 110 || hue >= 320;
@@ -15,7 +15,7 @@ function paintsFor(palette) {
 /** The day's palette laid on a shoe. Each step of `shuffle` moves on to the next scheme and the next materials. */
 export function dailyPanels(inspiration, { silhouetteId = inspiration.silhouetteId, shuffle = 0 } = {}) {
   const inTurn = (choices) => choices[(inspiration.firstLayout + shuffle) % choices.length];
-  const scheme = inTurn(SCHEMES[silhouetteId]);
+  const scheme = inTurn(COLOR_BLOCKING[silhouetteId]);
   const materials = inTurn(MATERIAL_SETS[silhouetteId]);
   const paints = paintsFor(inspiration.palette);
   return completePanels(silhouetteId).map((style) => ({
