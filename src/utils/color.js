@@ -1,4 +1,7 @@
-import { colord } from 'colord';
+import { colord, extend } from 'colord';
+import a11y from 'colord/plugins/a11y';
+
+extend([a11y]);
 
 const upperHex = (color) => color.toHex().toUpperCase();
 
@@ -18,4 +21,20 @@ export const isDark = (hex) => colord(hex).brightness() < 0.55;
 export function standoutTint(hex) {
   const { h, s } = hslOf(hex);
   return hexOf({ h, s: Math.min(s, 45), l: isDark(hex) ? 93 : 15 });
+}
+
+/** A pale ground of the same hue, on which dark text stays readable. */
+export function washOf(hex) {
+  const { h, s } = hslOf(hex);
+  return hexOf({ h, s: Math.min(s, 55), l: 89 });
+}
+
+/** Black or white, whichever has more contrast on `hex`. */
+export const inkOn = (hex) =>
+  colord(hex).contrast('#000000') > colord(hex).contrast('#FFFFFF') ? '#000000' : '#FFFFFF';
+
+/** How far from grey, 0–255. Unlike saturation, it stays low for off-whites and near-blacks. */
+export function chromaOf(hex) {
+  const { r, g, b } = colord(hex).toRgb();
+  return Math.max(r, g, b) - Math.min(r, g, b);
 }

@@ -1,0 +1,17 @@
+export const NAME_LENGTH = 40;
+export const HISTORY_LENGTH = 50;
+export const RECENT_COLORS = 16;
+
+export const STROKE_WIDTHS = { brush: { min: 4, max: 40 }, pencil: { min: 1, max: 3 } };
+export const PATTERN_SCALE = { min: 50, max: 200, initial: 100 };
+export const MAX_ZOOM = 6;
+
+export const KICKS_BYTES = 5 * 1024 * 1024;
+/** What strokes may take of a .kicks file. The rest holds the longest name and panel list. */
+export const STROKE_BUDGET_BYTES = KICKS_BYTES - 4096;
+
+export const FREE_EXPORTS_PER_DAY = 3;
+export const REWARDS_PER_DAY = 5;
+export const ENTITLEMENT_GRACE_DAYS = 7;
+
+export const CODE_LIMITS = { pasted: 20_000, code: 4096, inflatedBytes: 64 * 1024 };

@@ -1,0 +1,15 @@
+import { NAME_LENGTH } from './limits';
+
+/** The wording that the specification fixes, and messages that several screens show. */
+export const MESSAGES = {
+  saveFailed: "Couldn't save — free up space",
+  invalidCode: "This code isn't valid",
+  newerFile: 'Update the app to open this file',
+  noVideo: 'No video available right now — try later or go Pro',
+  purchaseOffline: 'Connect to the internet to purchase',
+  noAffiliation: 'Sneaker Design is not affiliated with any footwear brand.',
+  badName: `Use 1–${NAME_LENGTH} characters for the name`,
+  designFull: 'This design is full — erase some strokes to draw more',
+  openFailed: "Couldn't open this design. It has been left as it is.",
+  storageFailed: "Couldn't reach the app's storage. Try again.",
+};

@@ -1,0 +1,46 @@
+import { randomUUID } from 'expo-crypto';
+import { findSilhouette } from '../catalog/silhouettes';
+import { PATTERN_SCALE } from '../constants/limits';
+import { timestamp } from '../utils/dates';
+
+export const FORMAT_VERSION = 1;
+
+export const NO_PATTERN = { patternId: null, patternTintHex: null, patternScale: PATTERN_SCALE.initial };
+
+/** Every panel of the shoe in catalogue order: its defaults, overlaid with any matching entry of `styles`. */
+export const completePanels = (silhouetteId, styles = []) =>
+  findSilhouette(silhouetteId).panels.map(({ panelId, colorHex, materialId }) => ({
+    panelId,
+    colorHex,
+    materialId,
+    ...NO_PATTERN,
+    ...styles.find((style) => style.panelId === panelId),
+  }));
+
+/**
+ * A design under a new id. Strokes gain a `position`, which rises in paint order and never changes,
+ * so that undo, storage and the canvas can all tell cheaply what an edit did.
+ */
+export function createDesign({ silhouetteId, name, panels, strokes = [], createdAt }) {
+  const now = timestamp();
+  return {
+    id: randomUUID(),
+    name,
+    silhouetteId,
+    panels: completePanels(silhouetteId, panels),
+    strokes: strokes.map((stroke, position) => ({ ...stroke, position })),
+    createdAt: createdAt ?? now,
+    updatedAt: now,
+    formatVersion: FORMAT_VERSION,
+  };
+}
+
+export const styleOf = (design, panelId) => design.panels.find((style) => style.panelId === panelId);
+
+/** Each colour once: panels, then pattern tints, then brushwork. */
+export function colorsIn({ panels, strokes }) {
+  const found = new Set(panels.map((style) => style.colorHex));
+  for (const style of panels) if (style.patternId && style.patternTintHex) found.add(style.patternTintHex);
+  for (const stroke of strokes) found.add(stroke.colorHex);
+  return [...found];
+}

@@ -1,0 +1,52 @@
+import { findMaterial } from '../catalog/materials';
+import { findPattern } from '../catalog/patterns';
+import { ENTITLEMENT_GRACE_DAYS, FREE_EXPORTS_PER_DAY, REWARDS_PER_DAY } from '../constants/limits';
+
+const DAY = 24 * 60 * 60 * 1000;
+
+export const FREE_ENTITLEMENT = { isPro: false, plan: 'none', expiresAt: null };
+
+export const isEntitled = ({ isPro, expiresAt }, now) =>
+  isPro && (expiresAt === null || now <= Date.parse(expiresAt) + ENTITLEMENT_GRACE_DAYS * DAY);
+
+export const findItem = (id) => findMaterial(id) ?? findPattern(id);
+
+export const exportsLeft = ({ quota }) => FREE_EXPORTS_PER_DAY - quota.freeExportsUsed;
+
+const allow = (terms) => ({ allowed: true, ...terms });
+const refuse = (reason, terms) => ({ allowed: false, reason, ...terms });
+
+const isOnTrial = ({ trials }, design, itemId) =>
+  trials.some((trial) => trial.designId === design.id && trial.itemId === itemId);
+
+function proItemsIn({ panels }) {
+  const used = new Set(panels.flatMap(({ materialId, patternId }) => [materialId, patternId]));
+  return [...used].filter((id) => findItem(id)?.isPro);
+}
+
+function decideFreeExport(plan, kind, design) {
+  if (kind === '4k' && plan.quota.hasRewardExport) return allow({ watermark: false, cost: 'reward' });
+  if (kind === '4k' || kind === 'pdf') return refuse('needsPro');
+
+  // A backup may hold Pro items that arrived some other way than by trial.
+  const itemIds = proItemsIn(design).filter((id) => kind !== 'kicks' || isOnTrial(plan, design, id));
+  if (itemIds.length > 0) return refuse('proItems', { itemIds });
+
+  if (kind === '1080p' && exportsLeft(plan) <= 0) return refuse('exportCap');
+  return allow({ watermark: kind !== 'kicks', cost: kind === '1080p' ? 'freeExport' : null });
+}
+
+/**
+ * The one judge of what a plan allows.
+ *
+ * `plan` is `{ isPro, quota, trials }`. `request` is one of `{ item, design }`, `{ view }`, `{ reward: true }` and
+ * `{ exportKind, design }`, where the kind is '1080p', '4k', 'story', 'pdf' or 'kicks'. An allowed export says whether
+ * it has a `watermark`, and its `cost`: 'freeExport', 'reward' or null. A refusal has a `reason`.
+ */
+export function decide(plan, { item, view, reward, exportKind, design }) {
+  if (plan.isPro) return reward ? refuse('noAdsForPro') : allow({ watermark: false, cost: null });
+  if (reward) return plan.quota.rewardsUsed < REWARDS_PER_DAY ? allow() : refuse('rewardCap');
+  if (exportKind) return decideFreeExport(plan, exportKind, design);
+  const isLocked = view ? view !== 'side' : findItem(item)?.isPro && !isOnTrial(plan, design, item);
+  return isLocked ? refuse('needsPro') : allow();
+}

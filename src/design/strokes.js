@@ -1,0 +1,36 @@
+import { randomUUID } from 'expo-crypto';
+import simplify from 'simplify-js';
+import { ARTBOARD } from '../constants/artboard';
+import { clamp } from '../utils/numbers';
+
+// In artboard units: about one device pixel at the closest zoom.
+const THINNING = 0.25;
+
+const fraction = (value, whole) => Math.round(clamp(value / whole, 0, 1) * 1e4) / 1e4;
+
+/** A finger's trail of artboard points, as stored: fractions of the artboard, to four decimals. */
+export const toStoredPoints = (trail) =>
+  trail.map(({ x, y }) => [fraction(x, ARTBOARD.width), fraction(y, ARTBOARD.height)]);
+
+export const createStroke = ({ panelId, tool, colorHex, width }, trail) => ({
+  id: randomUUID(),
+  panelId,
+  tool,
+  colorHex,
+  width,
+  points: toStoredPoints(simplify(trail, THINNING, true)),
+});
+
+/** A stroke as a .kicks file holds it. */
+export const portableStroke = ({ id, panelId, tool, colorHex, width, points }) => ({
+  id,
+  panelId,
+  tool,
+  colorHex,
+  width,
+  points,
+});
+
+/** What these strokes take in a .kicks file, commas included. Every field is ASCII. */
+export const strokeBytes = (strokes) =>
+  strokes.reduce((bytes, stroke) => bytes + JSON.stringify(portableStroke(stroke)).length + 1, 0);

@@ -1,0 +1,25 @@
+import { between, distance } from '../utils/points';
+
+// In artboard units: close enough that a curve shows no corners.
+const SPACING = 6;
+
+/** Turns a finger's samples into a smooth line: a curve through their midpoints, which bends towards each sample. */
+export function createTrail(start) {
+  const points = [start];
+  let finger = start;
+  return {
+    /** The line so far, ending under the finger. */
+    points: () => (finger === start ? points : [...points, finger]),
+
+    extend(sample) {
+      const from = points[points.length - 1];
+      const to = between(finger, sample);
+      const steps = Math.ceil((distance(from, finger) + distance(finger, to)) / SPACING);
+      for (let step = 1; step <= steps; step++) {
+        const share = step / steps;
+        points.push(between(between(from, finger, share), between(finger, to, share), share));
+      }
+      finger = sample;
+    },
+  };
+}
