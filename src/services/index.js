@@ -1,0 +1,29 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import { createLocalAds } from './AdService';
+import { createLocalBilling } from './BillingService';
+import { createConnectivity } from './connectivity';
+import { openDatabase } from './database';
+import { haptics } from './haptics';
+import { inbox } from './inbox';
+import { notices } from './notices';
+import { outbox } from './outbox';
+import { thumbnailFiles } from './thumbnailFiles';
+import { createThumbnails } from './thumbnails';
+
+/** What thunks receive as their third argument. */
+export async function createServices() {
+  const database = await openDatabase();
+  const connectivity = createConnectivity();
+  return {
+    database,
+    connectivity,
+    haptics,
+    notices,
+    inbox,
+    outbox,
+    clipboard: { read: getStringAsync, write: setStringAsync },
+    thumbnails: createThumbnails(database.designs, thumbnailFiles),
+    billing: createLocalBilling({ settings: database.settings, connectivity }),
+    ads: createLocalAds(),
+  };
+}

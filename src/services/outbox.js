@@ -1,0 +1,50 @@
+// Files on their way out of the app.
+import { Directory, File, Paths } from 'expo-file-system';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Share } from 'react-native';
+
+// Another app may read a shared file well after the share sheet has closed.
+const KEEP_FOR = 60 * 60 * 1000;
+// In points. iOS ignores the page's own margins, and Android these.
+const MARGINS = { top: 37, right: 37, bottom: 37, left: 37 };
+
+/** Each export has a folder named for its time, so that the file's own name can be the design's. */
+function freshFile(name) {
+  const root = new Directory(Paths.cache, 'exports');
+  root.create({ idempotent: true });
+  for (const old of root.list()) if (Math.abs(Date.now() - Number(old.name)) > KEEP_FOR) old.delete();
+  const folder = new Directory(root, String(Date.now()));
+  folder.create({ idempotent: true });
+  return new File(folder, name);
+}
+
+export const outbox = {
+  async write(name, bytes) {
+    const file = freshFile(name);
+    file.write(bytes);
+    return file.uri;
+  },
+
+  async print(name, html) {
+    const { uri } = await printToFileAsync({ html, margins: MARGINS });
+    const file = freshFile(name);
+    await new File(uri).move(file);
+    return file.uri;
+  },
+
+  share: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
+
+  /** Resolves to 'saved', or to what would get the permission: 'retry' or 'settings'. */
+  async saveToPhotos({ uri }) {
+    const { granted, canAskAgain } = await requestPermissionsAsync(true);
+    if (!granted) return canAskAgain ? 'retry' : 'settings';
+    await Asset.create(uri);
+    return 'saved';
+  },
+
+  openSettings: () => Linking.openSettings(),
+
+  shareText: (message) => Share.share({ message }),
+};

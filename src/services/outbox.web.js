@@ -1,0 +1,30 @@
+// A browser has no share sheet or photo library for files, so both are downloads. A PDF comes from its print dialog.
+let latest = null;
+
+function hold(content, type) {
+  if (latest) URL.revokeObjectURL(latest);
+  latest = URL.createObjectURL(new Blob([content], { type }));
+  return latest;
+}
+
+function printPage(uri) {
+  document.getElementById('print-frame')?.remove();
+  const frame = Object.assign(document.createElement('iframe'), { id: 'print-frame', title: 'Spec sheet', src: uri });
+  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
+  frame.onload = () => frame.contentWindow.print();
+  document.body.append(frame);
+}
+
+async function download({ uri, name, mimeType }) {
+  if (mimeType === 'application/pdf') printPage(uri);
+  else Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+  return 'saved';
+}
+
+export const outbox = {
+  write: async (_name, bytes, mimeType) => hold(bytes, mimeType),
+  print: async (_name, html) => hold(html, 'text/html'),
+  share: download,
+  saveToPhotos: download,
+  shareText: async (text) => navigator.share({ text }),
+};

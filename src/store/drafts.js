@@ -1,0 +1,44 @@
+import { createAction } from '@reduxjs/toolkit';
+
+/** `{ design, stored }`: a new version of a design, and the one in the database (null if there is none). */
+export const drafted = createAction('drafts/drafted');
+export const saveSucceeded = createAction('drafts/saveSucceeded');
+export const saveFailed = createAction('drafts/saveFailed');
+export const designDeleted = createAction('drafts/designDeleted');
+
+function without(drafts, id) {
+  const { [id]: dropped, ...rest } = drafts;
+  return rest;
+}
+
+/** Designs that the database has yet to catch up with, by id. They outlive the Editor, so a failed save loses nothing. */
+export function draftsReducer(drafts = {}, { type, payload }) {
+  switch (type) {
+    case drafted.type: {
+      const { design, stored } = payload;
+      return { ...drafts, [design.id]: { stored, hasFailed: false, ...drafts[design.id], design } };
+    }
+    case saveSucceeded.type: {
+      const { design } = drafts[payload.id];
+      if (design === payload) return without(drafts, design.id);
+      return { ...drafts, [design.id]: { design, stored: payload, hasFailed: false } };
+    }
+    case saveFailed.type:
+      return { ...drafts, [payload]: { ...drafts[payload], hasFailed: true } };
+    case designDeleted.type:
+      return without(drafts, payload);
+    default:
+      return drafts;
+  }
+}
+
+/** Rises whenever a list of designs may have changed. */
+export const libraryVersionReducer = (version = 0, { type }) =>
+  [saveSucceeded.type, saveFailed.type, designDeleted.type].includes(type) ? version + 1 : version;
+
+/** 'saved', 'saving' or 'failed', for the open design. */
+export function selectSaveStatus({ drafts, editor }) {
+  const draft = drafts[editor.design?.id];
+  if (!draft) return 'saved';
+  return draft.hasFailed ? 'failed' : 'saving';
+}

@@ -1,0 +1,28 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { createAutosave } from './autosave';
+import { draftsReducer, libraryVersionReducer } from './drafts';
+import { editorReducer } from './editor';
+import { planReducer, refreshPlan } from './plan';
+import { recentColorsLoaded, toolsReducer } from './tools';
+
+/** A store that has read what every screen needs from the database. */
+export async function startStore(services) {
+  const store = configureStore({
+    reducer: {
+      editor: editorReducer,
+      tools: toolsReducer,
+      drafts: draftsReducer,
+      libraryVersion: libraryVersionReducer,
+      plan: planReducer,
+    },
+    // The development checks would walk every point of every stroke on each action.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }).concat(
+        createAutosave(services),
+      ),
+    devTools: false,
+  });
+  await store.dispatch(refreshPlan());
+  store.dispatch(recentColorsLoaded(await services.database.recentColors.load()));
+  return store;
+}
