@@ -1,0 +1,60 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { colors, radius, space } from '../constants/theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { Touchable } from './Touchable';
+import { Txt } from './Txt';
+
+/** Shown for as long as it is mounted. It has no animation, so that one dialog can lead straight to another on iOS. */
+export function Dialog({ title, message, closeTitle = 'Cancel', onClose, closesOnScrim = true, children }) {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        {closesOnScrim && <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />}
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.box} contentContainerStyle={styles.content}>
+          <Txt role="heading" variant="title">
+            {title}
+          </Txt>
+          {message && <Txt tone="muted">{message}</Txt>}
+          {children}
+          <Button kind="quiet" title={closeTitle} onPress={onClose} />
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** A dialog that lists `actions`, each `{ title, icon, tone?, onPress }`, and closes when one is chosen. */
+export function ActionMenu({ title, actions, onClose }) {
+  const choose = (action) => {
+    onClose();
+    action.onPress();
+  };
+  return (
+    <Dialog title={title} onClose={onClose}>
+      {actions.map((action) => (
+        <Touchable key={action.title} onPress={() => choose(action)} style={[layout.row, styles.action]}>
+          <Icon name={action.icon} tone={action.tone ?? 'muted'} />
+          <Txt tone={action.tone} style={layout.fill}>
+            {action.title}
+          </Txt>
+        </Touchable>
+      ))}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  box: {
+    flexGrow: 0,
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '86%',
+    borderRadius: radius.dialog,
+    backgroundColor: colors.card,
+  },
+  content: { padding: space.xl, paddingBottom: space.md, gap: space.md },
+  action: { gap: space.lg, marginVertical: -space.xs },
+});

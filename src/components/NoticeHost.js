@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import FlashMessage from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, radius, space } from '../constants/theme';
+import { Txt } from './Txt';
+
+const Notice = ({ message }) => (
+  <Txt
+    role="alert"
+    aria-live="polite"
+    variant="label"
+    tone="onAccent"
+    style={[styles.notice, { backgroundColor: message.backgroundColor }]}
+  >
+    {message.message}
+  </Txt>
+);
+
+/** Notices hang below the header, and let touches through. */
+export function NoticeHost() {
+  const { top } = useSafeAreaInsets();
+  return <FlashMessage position={{ top: top + 60, left: space.lg, right: space.lg }} MessageComponent={Notice} />;
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    alignSelf: 'center',
+    maxWidth: CONTENT_WIDTH,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.tile,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

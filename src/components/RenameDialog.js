@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { MESSAGES } from '../constants/messages';
+import { cleanName, isValidName } from '../design/names';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Field } from './Field';
+
+export function RenameDialog({ name, onRename, onClose }) {
+  const [text, setText] = useState(name);
+  const [wasRefused, setWasRefused] = useState(false);
+  const cleaned = cleanName(text);
+
+  function submit() {
+    if (!isValidName(cleaned)) return setWasRefused(true);
+    onRename(cleaned);
+    onClose();
+  }
+
+  return (
+    <Dialog title="Rename design" onClose={onClose} closesOnScrim={text === name}>
+      <Field
+        testID="rename-text"
+        label="Name"
+        value={text}
+        error={wasRefused && !isValidName(cleaned) ? MESSAGES.badName : null}
+        autoFocus
+        selectTextOnFocus
+        onChangeText={setText}
+        onSubmitEditing={submit}
+      />
+      <Button testID="rename-submit" title="Rename" onPress={submit} />
+    </Dialog>
+  );
+}

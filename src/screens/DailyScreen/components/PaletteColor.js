@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { layout } from '../../../components/layout';
+import { Touchable } from '../../../components/Touchable';
+import { Txt } from '../../../components/Txt';
+import { radius, space } from '../../../constants/theme';
+
+export function PaletteColor({ hex, role, onCopy }) {
+  return (
+    <Touchable label={`${role}, ${hex}. Copy`} onPress={() => onCopy(hex)} style={[layout.row, styles.row]}>
+      <View style={[styles.color, { backgroundColor: hex }]} />
+      <Txt variant="label" style={layout.fill}>
+        {role}
+      </Txt>
+      <Txt variant="mono">{hex}</Txt>
+      <Icon name="content-copy" size={18} tone="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.md },
+  color: { width: 64, height: 36, borderRadius: radius.swatch },
+});

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { IconButton } from '../../../components/Button';
+import { ActionMenu } from '../../../components/Dialog';
+import { HeaderBar } from '../../../components/HeaderBar';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/layout';
+import { RenameDialog } from '../../../components/RenameDialog';
+import { Touchable } from '../../../components/Touchable';
+import { Txt } from '../../../components/Txt';
+import { BAR_FONT_SCALE } from '../../../constants/theme';
+import { selectSaveStatus } from '../../../store/drafts';
+import { renamed, selectDesign } from '../../../store/editor';
+import { continueInCopy, saveAndReport } from '../../../store/library';
+import { SAVE_STATES } from '../constants';
+
+export function EditorHeader({ view }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const name = useSelector((state) => selectDesign(state).name);
+  const status = SAVE_STATES[useSelector(selectSaveStatus)];
+  const [dialog, setDialog] = useState(null);
+  const closeDialog = () => setDialog(null);
+
+  const actions = [
+    { title: 'Rename', icon: 'form-textbox', onPress: () => setDialog('rename') },
+    { title: 'Save as a copy', icon: 'content-copy', onPress: () => dispatch(continueInCopy()) },
+    { title: 'Preview', icon: 'eye-outline', onPress: () => navigation.navigate('Preview', { view }) },
+  ];
+
+  return (
+    <HeaderBar onBack={navigation.goBack}>
+      <Touchable
+        testID="design-menu"
+        label={`${name}, ${status.text}. Rename, copy or preview`}
+        onPress={() => setDialog('menu')}
+        style={styles.title}
+      >
+        <Row style={styles.nameRow}>
+          <Txt
+            testID="design-name"
+            variant="strong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_FONT_SCALE}
+            style={styles.name}
+          >
+            {name}
+          </Txt>
+          <Icon name="chevron-down" size={18} tone="muted" />
+        </Row>
+        <Txt testID="save-status" variant="caption" tone={status.tone} maxFontSizeMultiplier={BAR_FONT_SCALE}>
+          {status.text}
+        </Txt>
+      </Touchable>
+      <IconButton testID="save" icon={status.icon} label="Save" onPress={() => dispatch(saveAndReport())} />
+      <IconButton testID="open-share" icon="qrcode" label="Share" onPress={() => navigation.navigate('Share')} />
+      <IconButton
+        testID="open-export"
+        icon="tray-arrow-up"
+        tone="brand"
+        label="Export"
+        onPress={() => navigation.navigate('Export')}
+      />
+      {dialog === 'menu' && <ActionMenu title={name} actions={actions} onClose={closeDialog} />}
+      {dialog === 'rename' && (
+        <RenameDialog name={name} onRename={(next) => dispatch(renamed(next))} onClose={closeDialog} />
+      )}
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1, justifyContent: 'center' },
+  nameRow: { gap: 0 },
+  name: { flexShrink: 1 },
+});

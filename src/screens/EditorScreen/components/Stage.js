@@ -1,0 +1,109 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { findPanel, findSilhouette } from '../../../catalog/silhouettes';
+import { IconButton } from '../../../components/Button';
+import { LockedView } from '../../../components/LockedView';
+import { Txt } from '../../../components/Txt';
+import { ViewTabs } from '../../../components/ViewTabs';
+import { BAR_FONT_SCALE, colors, radius, space } from '../../../constants/theme';
+import { VIEW_NAMES } from '../../../constants/views';
+import { useResolved } from '../../../hooks/useResolved';
+import { useViewedDesign } from '../../../hooks/useViewedDesign';
+import { loadArtwork } from '../../../rendering/artwork';
+import { redone, selectDesign, undone } from '../../../store/editor';
+import { ShoeCanvas } from '../canvas/ShoeCanvas';
+import { HINT_HEIGHT, STAGE_BAR_HEIGHT, STROKE_TOOLS } from '../constants';
+import { hintFor } from '../hint';
+
+const NO_STROKES = [];
+
+function History() {
+  const dispatch = useDispatch();
+  const canUndo = useSelector((state) => state.editor.past.length > 0);
+  const canRedo = useSelector((state) => state.editor.future.length > 0);
+  return (
+    <View style={styles.history}>
+      <IconButton testID="undo" icon="undo" label="Undo" disabled={!canUndo} onPress={() => dispatch(undone())} />
+      <IconButton testID="redo" icon="redo" label="Redo" disabled={!canRedo} onPress={() => dispatch(redone())} />
+    </View>
+  );
+}
+
+function gestureFor(tool, view, sheetName) {
+  if (sheetName) return sheetName === 'picker' ? 'select' : 'look';
+  return view !== 'side' && STROKE_TOOLS.includes(tool) ? 'select' : tool;
+}
+
+/** The shoe, and what floats over it. `covered` is how much of it an open sheet hides. */
+export function Stage({ view, onViewChange, sheetName, covered }) {
+  const { design, isLocked } = useViewedDesign(useSelector(selectDesign), view);
+  const { tool, panelId, isBucketLoaded, previewPanels } = useSelector((state) => state.tools);
+  const { silhouetteId, strokes } = design;
+  const art = useResolved(useCallback(() => loadArtwork(silhouetteId, view), [silhouetteId, view]));
+  const [size, setSize] = useState(null);
+
+  const measure = ({ nativeEvent: { layout } }) => {
+    const { width, height } = layout;
+    if (width > 0 && height > 0 && (width !== size?.width || height !== size?.height)) setSize({ width, height });
+  };
+  const panelName = panelId && findPanel(silhouetteId, panelId).name;
+
+  return (
+    <View style={styles.stage} onLayout={measure}>
+      {art && size && (
+        <ShoeCanvas
+          art={art}
+          size={size}
+          topInset={STAGE_BAR_HEIGHT - space.sm}
+          bottomInset={sheetName ? covered : HINT_HEIGHT}
+          label={`${findSilhouette(silhouetteId).name}, ${VIEW_NAMES[view]} view`}
+          panels={(!isLocked && previewPanels) || design.panels}
+          strokes={view === 'side' ? strokes : NO_STROKES}
+          selectedPanelId={isLocked ? null : panelId}
+          gestureName={gestureFor(tool, view, sheetName)}
+        />
+      )}
+      {isLocked && <LockedView />}
+      <View style={styles.bar}>
+        <History />
+        <ViewTabs view={view} testIDPrefix="view" onChange={onViewChange} />
+      </View>
+      {!sheetName && !isLocked && (
+        <Txt
+          testID="hint"
+          aria-live="polite"
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
+          style={styles.hint}
+        >
+          {hintFor({ tool, isBucketLoaded, panelName, view, hasStrokes: strokes.length > 0 })}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.stage, overflow: 'hidden' },
+  bar: {
+    height: STAGE_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.sm,
+    pointerEvents: 'box-none',
+  },
+  history: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.card },
+  hint: {
+    alignSelf: 'center',
+    marginBottom: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 2,
+    borderRadius: radius.button,
+    overflow: 'hidden',
+    backgroundColor: colors.stage,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { Txt } from '../../../components/Txt';
+import { colors, radius, space } from '../../../constants/theme';
+import { TOOLS } from '../constants';
+
+function ToolButton({ title, icon, selected, ...props }) {
+  const tone = selected ? 'selected' : 'muted';
+  return (
+    <Touchable selected={selected} {...props} style={[styles.tool, selected && styles.selected]}>
+      <Icon name={icon} size={22} tone={tone} />
+      <Txt variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1}>
+        {title}
+      </Txt>
+    </Touchable>
+  );
+}
+
+export function ToolBar({ tool, onChoose, onOpenPicker }) {
+  return (
+    <View style={styles.bar}>
+      {TOOLS.map(({ id, ...look }) => (
+        <ToolButton key={id} testID={`tool-${id}`} {...look} selected={id === tool} onPress={() => onChoose(id)} />
+      ))}
+      <ToolButton
+        testID="open-picker"
+        title="Material"
+        label="Material and pattern"
+        icon="texture-box"
+        onPress={onOpenPicker}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', padding: space.xs, borderTopWidth: 1, borderTopColor: colors.divider },
+  tool: { flex: 1, height: 48, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radius.tile },
+  selected: { backgroundColor: colors.actionWash },
+});

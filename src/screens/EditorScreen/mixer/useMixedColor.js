@@ -1,0 +1,34 @@
+import { useCallback, useState } from 'react';
+import { readHexText } from '../../../design/hexText';
+import { hexOf, hslOf } from '../../../utils/color';
+
+const fromHex = (hex) => ({ hex, hsl: hslOf(hex), text: hex });
+
+/**
+ * Holds the colour as both hex and HSL. Whichever the user set is kept as they set it, because whole-number HSL can't
+ * name every hex, and a grey has no hue.
+ */
+export function useMixedColor(initialHex) {
+  const [color, setColor] = useState(() => fromHex(initialHex));
+  const { error, isUnfinished } = readHexText(color.text);
+
+  return {
+    ...color,
+    isValid: !error,
+    error: isUnfinished && !color.isFinished ? null : error,
+    setHex: useCallback((hex) => setColor(fromHex(hex)), []),
+    finishText: () => setColor((now) => ({ ...now, isFinished: true })),
+
+    setText(text) {
+      const { hex } = readHexText(text);
+      setColor((now) => ({ ...(hex && hex !== now.hex ? fromHex(hex) : now), text, isFinished: false }));
+    },
+
+    setChannel: (channel, value) =>
+      setColor((now) => {
+        if (value === now.hsl[channel]) return now;
+        const hsl = { ...now.hsl, [channel]: value };
+        return { hsl, hex: hexOf(hsl), text: hexOf(hsl) };
+      }),
+  };
+}

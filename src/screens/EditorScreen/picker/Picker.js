@@ -1,0 +1,109 @@
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { MATERIALS } from '../../../catalog/materials';
+import { PATTERNS } from '../../../catalog/patterns';
+import { findPanel } from '../../../catalog/silhouettes';
+import { IconButton } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { layout, Row } from '../../../components/layout';
+import { Txt } from '../../../components/Txt';
+import { UpgradeOffer } from '../../../components/UpgradeOffer';
+import { BAR_FONT_SCALE, space } from '../../../constants/theme';
+import { styleOf } from '../../../design/design';
+import { setItem } from '../../../design/edits';
+import { decide } from '../../../design/plan';
+import { useSingleTask } from '../../../hooks/useSingleTask';
+import { edit } from '../../../store/editing';
+import { selectDesign } from '../../../store/editor';
+import { selectPlan } from '../../../store/plan';
+import { tryItem } from '../../../store/rewards';
+import { ItemTile } from './ItemTile';
+import { PatternControls } from './PatternControls';
+
+const NONE = { id: null, name: 'None' };
+const GROUPS = [
+  { kind: 'material', title: 'Materials', items: [NONE, ...MATERIALS] },
+  { kind: 'pattern', title: 'Patterns', items: [NONE, ...PATTERNS] },
+];
+
+export function Picker({ onMixTint, onDone }) {
+  const dispatch = useDispatch();
+  const design = useSelector(selectDesign);
+  const plan = useSelector(selectPlan);
+  const panelId = useSelector((state) => state.tools.panelId);
+  const { run } = useSingleTask();
+  const [offer, setOffer] = useState(null);
+  const list = useRef(null);
+  const offsets = useRef({});
+  const style = styleOf(design, panelId);
+  const { name, finish } = findPanel(design.silhouetteId, panelId);
+
+  function renderTile(kind, item) {
+    const change = setItem(panelId, kind, item.id);
+    const { colorHex, materialId, patternId, patternTintHex } = styleOf(change(design), panelId);
+    const selected = style[`${kind}Id`] === item.id;
+    const isLocked = !decide(plan, { item: item.id, design }).allowed;
+    return (
+      <ItemTile
+        key={item.name}
+        testID={`${kind}-${item.id ?? 'none'}`}
+        name={item.name}
+        label={item.id ? item.name : `No ${kind}`}
+        sample={kind === 'material' ? { colorHex, materialId } : { colorHex, patternId, patternTintHex }}
+        finish={kind === 'material' ? finish : 'smooth'}
+        isLocked={isLocked}
+        selected={selected}
+        onPress={() => (isLocked ? setOffer({ item, change }) : dispatch(edit(change)))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Row style={styles.header}>
+        <Txt
+          role="heading"
+          aria-level={2}
+          variant="strong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
+          style={layout.fill}
+        >
+          {name}
+        </Txt>
+        {GROUPS.map(({ kind, title }) => (
+          <Chip key={kind} title={title} onPress={() => list.current.scrollTo({ y: offsets.current[kind] })} />
+        ))}
+        <IconButton testID="close-sheet" icon="check" tone="action" label="Done" onPress={onDone} />
+      </Row>
+      <ScrollView ref={list} contentContainerStyle={styles.body}>
+        {GROUPS.map(({ kind, title, items }) => (
+          <View key={kind} onLayout={({ nativeEvent }) => (offsets.current[kind] = nativeEvent.layout.y)}>
+            <Txt variant="caption" tone="muted" style={styles.groupTitle}>
+              {title}
+            </Txt>
+            <View style={styles.grid}>{items.map((item) => renderTile(kind, item))}</View>
+          </View>
+        ))}
+      </ScrollView>
+      {style.patternId && <PatternControls style={style} onMixTint={onMixTint} />}
+      {offer && (
+        <UpgradeOffer
+          title={`${offer.item.name} comes with Pro`}
+          message="A video unlocks it to try in this design. Exporting it then takes Pro, or another video for one 4K picture."
+          watchTitle="Watch video to try"
+          onWatch={() => run(() => dispatch(tryItem(offer.item.id, offer.change)))}
+          onClose={() => setOffer(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.xs, paddingLeft: space.md },
+  body: { paddingHorizontal: space.sm },
+  groupTitle: { padding: space.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+});

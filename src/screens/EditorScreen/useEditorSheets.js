@@ -1,0 +1,47 @@
+import { useCallback, useState } from 'react';
+import { useStore } from 'react-redux';
+import { findPanel } from '../../catalog/silhouettes';
+import { replaceColor, restylePanel } from '../../design/edits';
+import { chooseColor, edit } from '../../store/editing';
+import { selectDesign } from '../../store/editor';
+import { panelSelected } from '../../store/tools';
+
+/**
+ * Which sheet is open. The mixer has a `job`: the colour it starts from, its button's title, the edit that it
+ * previews (`editFor`), the action that applies a colour, and any sheet to go back to.
+ */
+export function useEditorSheets() {
+  const store = useStore();
+  const [sheet, setSheet] = useState(null);
+  const mix = (job, returnTo = null) =>
+    setSheet({ name: 'mixer', returnTo, job: { apply: (hex) => edit(job.editFor(hex)), ...job } });
+
+  return {
+    sheet,
+    close: useCallback(() => setSheet(null), []),
+    finish: () => setSheet(sheet.returnTo ?? null),
+
+    mixActiveColor() {
+      const { tool, panelId, colorHex } = store.getState().tools;
+      const { silhouetteId } = selectDesign(store.getState());
+      const fills = tool === 'fill' && panelId;
+      mix({
+        colorHex,
+        label: fills ? `Apply to ${findPanel(silhouetteId, panelId).name}` : 'Apply',
+        editFor: fills ? (hex) => restylePanel(panelId, { colorHex: hex }) : null,
+        apply: chooseColor,
+      });
+    },
+
+    mixReplacement: (colorHex) => mix({ colorHex, title: 'Replace', editFor: (hex) => replaceColor(colorHex, hex) }),
+
+    mixTint: (panelId, colorHex) =>
+      mix({ colorHex, editFor: (hex) => restylePanel(panelId, { patternTintHex: hex }) }, sheet),
+
+    openPicker() {
+      const { lastPanelId } = store.getState().tools;
+      store.dispatch(panelSelected(lastPanelId ?? selectDesign(store.getState()).panels[0].panelId));
+      setSheet({ name: 'picker' });
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useSingleTask } from '../../hooks/useSingleTask';
+import { selectDesign } from '../../store/editor';
+import { deliverExport, prepareExport } from '../../store/exporting';
+import { refreshPlan } from '../../store/plan';
+import { earnReward } from '../../store/rewards';
+import { delay } from '../../utils/async';
+
+// Lets the spinner reach the screen before drawing takes the thread.
+const PAINT_PAUSE = 30;
+
+export function useExport() {
+  const dispatch = useDispatch();
+  const design = useSelector(selectDesign);
+  const { run, running } = useSingleTask();
+  const [backdrop, setBackdrop] = useState('light');
+  const [outcome, setOutcome] = useState({});
+
+  useEffect(() => {
+    dispatch(refreshPlan()).catch(console.error);
+  }, [dispatch]);
+
+  async function prepare(kind) {
+    await delay(PAINT_PAUSE);
+    setOutcome({ kind, ...(await dispatch(prepareExport(kind, design, backdrop))) });
+  }
+
+  async function deliver(destination) {
+    const status = await dispatch(deliverExport(outcome, destination));
+    // While this result stays open, sending it again is free.
+    setOutcome((now) => (now === outcome ? { ...now, status, cost: status === 'delivered' ? null : now.cost } : now));
+  }
+
+  return {
+    design,
+    backdrop,
+    outcome,
+    running,
+    setBackdrop,
+    start: (kind) => run(() => prepare(kind), kind),
+    deliver: (destination) => run(() => deliver(destination), destination),
+    watchVideo: () => run(async () => (await dispatch(earnReward())) && prepare('4k'), '4k'),
+    dismiss: () => setOutcome({}),
+  };
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../../components/Button';
+import { ActionMenu, Dialog } from '../../../components/Dialog';
+import { ExportRefusal } from '../../../components/ExportRefusal';
+import { RenameDialog } from '../../../components/RenameDialog';
+import { useSingleTask } from '../../../hooks/useSingleTask';
+import { openWithoutItems, sendKicks } from '../../../store/exporting';
+import { deleteDesign, duplicateDesign, loadDesign, openDesign, renameDesign } from '../../../store/library';
+
+/** The menu for `target`, a design's summary, and the dialogs that it leads to. */
+export function DesignActions({ target, launch, onClose }) {
+  const dispatch = useDispatch();
+  const { run } = useSingleTask();
+  const [followUp, setFollowUp] = useState(null);
+  const finish = () => setFollowUp(null);
+
+  if (target) {
+    const { id, name } = target;
+    const exportKicks = async () => {
+      const design = await dispatch(loadDesign(id));
+      const refusal = design && (await dispatch(sendKicks(design)));
+      if (refusal) setFollowUp({ id, refusal });
+    };
+    const actions = [
+      { title: 'Open', icon: 'pencil-outline', onPress: () => launch(openDesign(id)) },
+      { title: 'Rename', icon: 'form-textbox', onPress: () => setFollowUp({ id, name, step: 'rename' }) },
+      { title: 'Duplicate', icon: 'content-copy', onPress: () => dispatch(duplicateDesign(id)) },
+      { title: 'Export .kicks', icon: 'tray-arrow-up', onPress: () => run(exportKicks) },
+      {
+        title: 'Delete',
+        icon: 'trash-can-outline',
+        tone: 'danger',
+        onPress: () => setFollowUp({ id, name, step: 'delete' }),
+      },
+    ];
+    return <ActionMenu title={name} actions={actions} onClose={onClose} />;
+  }
+
+  if (!followUp) return null;
+  const { id, name, step, refusal } = followUp;
+  if (refusal) {
+    return (
+      <ExportRefusal
+        refusal={refusal}
+        onReplace={(itemIds) => launch(openWithoutItems(id, itemIds))}
+        onClose={finish}
+      />
+    );
+  }
+  if (step === 'rename') {
+    return <RenameDialog name={name} onRename={(next) => dispatch(renameDesign(id, next))} onClose={finish} />;
+  }
+  const confirm = () => {
+    finish();
+    dispatch(deleteDesign(id));
+  };
+  return (
+    <Dialog
+      title="Delete this design?"
+      message={`“${name}” will be gone for good. This can’t be undone.`}
+      onClose={finish}
+    >
+      <Button testID="confirm-delete" kind="danger" title="Delete" onPress={confirm} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { EmptyState } from '../../../components/EmptyState';
+import { ShoeTiles } from '../../../components/ShoeTiles';
+import { startDesign } from '../../../store/library';
+
+export function NoDesigns({ launch }) {
+  const [isChoosing, setIsChoosing] = useState(false);
+  const start = (silhouetteId) => {
+    setIsChoosing(false);
+    launch(startDesign({ silhouetteId }));
+  };
+  return (
+    <EmptyState icon="shoe-sneaker" title="No designs yet" hint="Pick a shoe and colour it. It saves as you go.">
+      <Button icon="plus" title="New design" onPress={() => setIsChoosing(true)} />
+      {isChoosing && (
+        <Dialog title="Pick a shoe" onClose={() => setIsChoosing(false)}>
+          <ShoeTiles testIDPrefix="pick" onPick={start} />
+        </Dialog>
+      )}
+    </EmptyState>
+  );
+}

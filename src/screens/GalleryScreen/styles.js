@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+import { CELL_MARGIN } from '../../components/DesignCard';
+import { space } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  search: { flex: 1, minWidth: 0 },
+  grid: { flexGrow: 1, paddingHorizontal: space.lg - CELL_MARGIN, paddingBottom: space.lg },
+});

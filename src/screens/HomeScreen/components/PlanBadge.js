@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/layout';
+import { Txt } from '../../../components/Txt';
+import { BAR_FONT_SCALE, colors, radius, space } from '../../../constants/theme';
+import { selectPlan } from '../../../store/plan';
+
+export function PlanBadge() {
+  const navigation = useNavigation();
+  const { isPro } = useSelector(selectPlan);
+  if (!isPro) return <Chip icon="crown-outline" title="Upgrade" onPress={() => navigation.navigate('Pro')} />;
+  return (
+    <Row testID="pro-badge" style={styles.badge}>
+      <Icon name="crown" size={16} />
+      <Txt variant="label" maxFontSizeMultiplier={BAR_FONT_SCALE}>
+        Pro
+      </Txt>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.badge,
+  },
+});

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { CELL_MARGIN } from '../../components/DesignCard';
+
+export const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_MARGIN },
+});

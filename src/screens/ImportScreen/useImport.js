@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useSingleTask } from '../../hooks/useSingleTask';
+import { importCode, importPickedFile, importPickedPicture } from '../../store/importing';
+import { pasteText } from '../../store/sharing';
+
+export function useImport(navigation) {
+  const dispatch = useDispatch();
+  const { run, running } = useSingleTask();
+  const [text, setText] = useState('');
+  const [errors, setErrors] = useState({});
+
+  const attempt = (source, thunk) =>
+    run(async () => {
+      // The second half of a double tap can land while this screen slides away.
+      if (!navigation.isFocused()) return;
+      setErrors({});
+      const { design, error } = await dispatch(thunk);
+      if (design) navigation.popTo('Editor');
+      else setErrors({ [source]: error });
+    }, source);
+
+  function type(next) {
+    setText(next);
+    setErrors({});
+  }
+
+  return {
+    text,
+    errors,
+    running,
+    type,
+    submit: () => (text.trim() ? attempt('code', importCode(text)) : setErrors({ code: 'Paste a code first' })),
+    chooseFile: () => attempt('file', importPickedFile()),
+    choosePicture: () => attempt('picture', importPickedPicture()),
+
+    async paste() {
+      const pasted = await dispatch(pasteText());
+      if (pasted) type(pasted);
+      else setErrors({ code: 'Nothing to paste. Copy a code first, and allow pasting if asked.' });
+    },
+  };
+}

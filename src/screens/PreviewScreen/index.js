@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { LockedView } from '../../components/LockedView';
+import { ShoePicture } from '../../components/ShoePicture';
+import { Txt } from '../../components/Txt';
+import { ViewTabs } from '../../components/ViewTabs';
+import { colors, space } from '../../constants/theme';
+import { SIDE_ONLY_BRUSHWORK, VIEW_NAMES } from '../../constants/views';
+import { useViewedDesign } from '../../hooks/useViewedDesign';
+import { selectDesign } from '../../store/editor';
+
+export function PreviewScreen({ route }) {
+  const [view, setView] = useState(route.params.view);
+  const { design, isLocked } = useViewedDesign(useSelector(selectDesign), view);
+  return (
+    <View style={styles.screen}>
+      <ViewTabs view={view} testIDPrefix="preview" onChange={setView} />
+      <View style={styles.stage}>
+        <ShoePicture key={view} testID="preview-shoe" design={design} view={view} label={`${VIEW_NAMES[view]} view`} />
+        <Txt variant="title" center>
+          {design.name}
+        </Txt>
+        <Txt variant="small" tone="muted" center>
+          {view !== 'side' && design.strokes.length > 0 ? SIDE_ONLY_BRUSHWORK : ' '}
+        </Txt>
+        {isLocked && <LockedView />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, paddingTop: space.md, backgroundColor: colors.stage },
+  stage: { flex: 1, width: '100%', maxWidth: 900, alignSelf: 'center', justifyContent: 'center', gap: space.sm },
+});

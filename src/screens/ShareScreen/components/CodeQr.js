@@ -1,0 +1,33 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { QR_MARGIN, qrOf } from '../../../design/formats/qr';
+
+/** As wide as the card allows, since a long code makes a dense QR. */
+export function CodeQr({ code }) {
+  const [width, setWidth] = useState(0);
+  const { modules } = useMemo(() => qrOf(code), [code]);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="QR of the colorway code"
+      testID="share-qr"
+      style={styles.box}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 && <QRCode value={code} ecl="M" size={(width * (modules - 2 * QR_MARGIN)) / modules} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    width: '100%',
+    maxWidth: 440,
+    aspectRatio: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

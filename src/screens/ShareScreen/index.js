@@ -1,0 +1,96 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { ExportRefusal } from '../../components/ExportRefusal';
+import { Card, layout, Page, Row } from '../../components/layout';
+import { ShoePicture } from '../../components/ShoePicture';
+import { Txt } from '../../components/Txt';
+import { colors, space } from '../../constants/theme';
+import { writeCode } from '../../design/formats/colorwayCode';
+import { useResolved } from '../../hooks/useResolved';
+import { useSingleTask } from '../../hooks/useSingleTask';
+import { selectDesign } from '../../store/editor';
+import { replaceItems, sendKicks } from '../../store/exporting';
+import { copyText, shareCode } from '../../store/sharing';
+import { CodeQr } from './components/CodeQr';
+
+export function ShareScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const design = useSelector(selectDesign);
+  const code = useResolved(useCallback(() => writeCode(design), [design]));
+  const { run, running } = useSingleTask();
+  const [refusal, setRefusal] = useState(null);
+  const sendFile = () => run(async () => setRefusal(await dispatch(sendKicks(design))), 'file');
+
+  if (!code) return null;
+  return (
+    <Page>
+      <View style={layout.card}>
+        <Row style={styles.summary}>
+          <View style={styles.shoe}>
+            <ShoePicture design={design} label={design.name} />
+          </View>
+          <Txt role="heading" aria-level={2} variant="heading" style={layout.fill}>
+            {design.name}
+          </Txt>
+        </Row>
+        <CodeQr code={code} />
+      </View>
+
+      <Row style={layout.wrap}>
+        <Button
+          testID="copy-code"
+          icon="content-copy"
+          title="Copy code"
+          onPress={() => dispatch(copyText(code, 'Code copied'))}
+          style={layout.grow}
+        />
+        <Button
+          kind="secondary"
+          icon="share-variant-outline"
+          title="Share code"
+          onPress={() => run(() => dispatch(shareCode(code)))}
+          style={layout.grow}
+        />
+      </Row>
+
+      {design.strokes.length > 0 && (
+        <Card>
+          <Txt variant="small">
+            The code and QR leave out your brush and pencil strokes. A .kicks file has everything.
+          </Txt>
+          <Button
+            testID="share-kicks"
+            kind="secondary"
+            icon="file-outline"
+            title="Send .kicks file"
+            busy={running === 'file'}
+            onPress={sendFile}
+          />
+        </Card>
+      )}
+
+      <Card>
+        <Txt variant="label">Colorway code</Txt>
+        <Txt testID="share-code" selectable variant="mono" tone="muted" style={styles.code}>
+          {code}
+        </Txt>
+      </Card>
+      <Button kind="quiet" title="Import a code or file" onPress={() => navigation.navigate('Import')} />
+      {refusal && (
+        <ExportRefusal
+          refusal={refusal}
+          onReplace={(ids) => dispatch(replaceItems(ids))}
+          onClose={() => setRefusal(null)}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: space.md, gap: space.md, backgroundColor: colors.stage },
+  shoe: { width: '52%' },
+  code: { fontSize: 11, lineHeight: 16, fontVariant: ['no-contextual'] },
+});
