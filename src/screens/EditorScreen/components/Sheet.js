@@ -44,7 +44,7 @@ export function Sheet({ isOpen, height, onClose, children }) {
       keyboardBlurBehavior="restore"
       handleComponent={Grip}
       backgroundComponent={Background}
- backgroundStyle={isOpen ? shadows.floating : undefined}
+      backgroundStyle={isOpen ? shadows.floating : undefined}
       onClose={onClose}
     >
       <View style={[styles.content, { paddingBottom: bottom }]}>{children}</View>
@@ -57,7 +57,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.dialog,
     borderTopRightRadius: radius.dialog,
-    ,
   },
   grip: { height: 20, alignItems: 'center', justifyContent: 'center' },
   gripBar: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: colors.outline },
