@@ -10,18 +10,22 @@ import { rgbaLayout } from './lighting/raster';
 const BAKED = 'src/catalog/baked';
 const LOSSLESS = 100;
 
+/** The panels that each view sees deep inside the shoe. */
+const HOLLOWS = { Side: [], Top: ['lining'], Heel: [] };
+
 const VIEWS = SILHOUETTES.flatMap((silhouette) =>
-  ['Side', 'Top', 'Heel'].map((view) => ({
+  Object.entries(HOLLOWS).map(([view, hollows]) => ({
     name: silhouette.id + view,
     key: `${silhouette.id}/${view.toLowerCase()}`,
     silhouette,
+    hollows,
   })),
 ).filter(({ name }) => existsSync(`scripts/artwork/views/${name}.js`));
 
 const mapFile = (name, map) => `assets/shoes/${name}-${map}.webp`;
 
-function writeView({ name, silhouette }) {
-  const { geometry, maps } = bakeView(require(`./views/${name}.js`).default);
+function writeView({ name, silhouette, hollows }) {
+  const { geometry, maps } = bakeView(require(`./views/${name}.js`).default, hollows);
   const stranger = geometry.panels.find(({ panelId }) => !silhouette.panels.some((panel) => panel.panelId === panelId));
   if (stranger) throw new Error(`${silhouette.id} has no panel called ${stranger.panelId}.`);
   for (const [map, { frame, pixels }] of Object.entries(maps)) {

@@ -1,9 +1,10 @@
 import { assemble } from './geometry/assemble';
 import { overlap, pathOf, roundedSvg } from './geometry/paths';
-import { edgesOf, stitchesOf } from './geometry/seams';
+import { channelsOf, edgesOf, stitchesOf } from './geometry/seams';
 import { deepestPoint } from './lighting/fields';
 import { bakeGloss } from './lighting/glossMap';
 import { bakeGroundShadow, bakeLight } from './lighting/lightMap';
+import { addRelief, exposePanel } from './lighting/modelling';
 import { bleed, coverageOf, frameAround } from './lighting/raster';
 import { slopesOf } from './lighting/relief';
 
@@ -28,7 +29,7 @@ function panelOf(panelId, pieces) {
 function shadowFrameOf(marks) {
   const reaches = marks.map(({ area, blur, drop }) => {
     const { x, y, width, height } = pathOf(area).computeTightBounds();
-    return frameAround({ x, y: y + drop, width, height }, 2.8 * blur);
+    return frameAround({ x, y: y + drop, width, height }, 2.5 * blur);
   });
   const [x, y] = ['x', 'y'].map((axis) => Math.min(...reaches.map((reach) => reach[axis])));
   const width = Math.max(...reaches.map((reach) => reach.x + reach.width)) - x;
@@ -36,8 +37,8 @@ function shadowFrameOf(marks) {
   return { x, y, width, height };
 }
 
-/** An authored view as the catalogue's geometry and the pixels of its three maps. */
-export function bakeView(view) {
+/** An authored view as the catalogue's geometry and the pixels of its three maps. `hollows` keep all their shade. */
+export function bakeView(view, hollows) {
   const assembled = assemble(view);
   const shoe = { ...assembled, pieces: assembled.pieces.map(sew) };
   const { pieces, outline } = shoe;
@@ -45,7 +46,15 @@ export function bakeView(view) {
   const lightFrame = frameAround(tight, BLEED);
   const shadowFrame = shadowFrameOf(view.groundShadow);
   const light = bakeLight(lightFrame, shoe, view.light);
-  const gloss = bakeGloss(light, slopesOf(lightFrame, shoe));
+  const slopes = slopesOf(lightFrame, shoe);
+  addRelief(light, slopes);
+  const panels = [...new Set(pieces.map((piece) => piece.panelId))]
+    .map((panelId) => panelOf(panelId, pieces))
+    .map((panel) => ({
+      ...panel,
+      fillLight: hollows.includes(panel.panelId) ? 0 : exposePanel(light, lightFrame, pathOf(panel.path)),
+    }));
+  const gloss = bakeGloss(light, lightFrame, slopes);
   const punched = pieces.filter((piece) => piece.holes);
 
   return {
@@ -55,8 +64,9 @@ export function bakeView(view) {
       lightFrame,
       shadowFrame,
       edges: pieces.map((piece) => piece.edges).join(''),
+      channels: pieces.map(channelsOf).join(''),
       holes: punched.map(({ holes, visible }) => svgOf(overlap(pathOf(holes), visible))).join(''),
-      panels: [...new Set(pieces.map((piece) => piece.panelId))].map((panelId) => panelOf(panelId, pieces)),
+      panels,
     },
     maps: {
       light: { frame: lightFrame, pixels: bleed(light, lightFrame, BLEED) },

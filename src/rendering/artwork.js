@@ -4,7 +4,7 @@ import { findPanel } from '../catalog/silhouettes';
 import { findView } from '../catalog/views';
 import { loadSurfaces } from './surfaces';
 
-const STITCH = { length: 4.6, gap: 4.4 };
+const STITCH = { length: 4.8, gap: 4 };
 
 function pathOf(svg) {
   const parsed = Skia.Path.MakeFromSVGString(svg);
@@ -44,8 +44,9 @@ async function buildArtwork(silhouetteId, viewId) {
     shadowFrame: view.shadowFrame,
     outline: pathOf(view.svgPath),
     edges: pathOf(view.edges),
+    channels: view.channels ? pathOf(view.channels) : null,
     holes: view.holes ? pathOf(view.holes) : null,
-    panels: view.panels.map(({ panelId, path: svg, anchor, stitches }) => {
+    panels: view.panels.map(({ panelId, path: svg, anchor, fillLight, stitches }) => {
       const path = pathOf(svg);
       const { x, y, width, height } = path.computeTightBounds();
       const { finish } = findPanel(silhouetteId, panelId);
@@ -54,6 +55,7 @@ async function buildArtwork(silhouetteId, viewId) {
         path,
         anchor,
         finish,
+        fillLight,
         bounds: { x, y, width, height },
         stitching: stitches ? stitchingOf(stitches) : null,
       };

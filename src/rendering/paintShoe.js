@@ -23,7 +23,7 @@ const trace = (canvas, path, color, opacity, width) =>
     paint.setColor(Float32Array.of(...color, opacity));
     paint.setStyle(PaintStyle.Stroke);
     paint.setStrokeWidth(width);
-    paint.setStrokeCap(StrokeCap.Butt);
+    paint.setStrokeCap(StrokeCap.Round);
     paint.setStrokeJoin(StrokeJoin.Bevel);
     canvas.drawPath(path, paint);
   });
@@ -34,8 +34,8 @@ const dress = (art, panels) =>
     return { ...panel, style, dye: dyeOf(style.colorHex), textureId: style.materialId ?? panel.finish };
   });
 
-function paintLight(canvas, maps, { path, textureId, dye }) {
-  const { map, matrix } = lightFor(textureId, dye);
+function paintLight(canvas, maps, { path, textureId, dye, fillLight }) {
+  const { map, matrix } = lightFor(textureId, dye, fillLight);
   const filter = Skia.ColorFilter.MakeMatrix(matrix);
   withPaint((paint) => {
     paint.setShader(maps[map]);
@@ -62,19 +62,20 @@ export function paintBase(canvas, art, panels) {
   }
 }
 
-/** Material, stitches, light and seams, over whatever has been painted on the panels. */
+/** Material, light, stitches and seams, over whatever has been painted on the panels. */
 export function paintFinish(canvas, art, panels) {
   for (const panel of dress(art, panels)) {
     const { path, textureId, style, stitching, dye } = panel;
     paintTexture(canvas, art.surfaces, path, textureId, style.colorHex);
-    if (stitching) {
-      trace(canvas, stitching.seam, INK, 0.3, 1.5);
-      trace(canvas, stitching.thread, threadOf(dye), 1, 2);
-    }
     paintLight(canvas, art.maps, panel);
+    if (stitching) {
+      trace(canvas, stitching.seam, INK, 0.26, 2.3);
+      trace(canvas, stitching.thread, threadOf(dye), 0.9, 1.8);
+    }
   }
+  if (art.channels) fill(canvas, art.channels, INK, 0.2);
   if (art.holes) fill(canvas, art.holes, INK, 0.8);
-  trace(canvas, art.edges, INK, 0.3, 1.2);
+  trace(canvas, art.edges, INK, 0.26, 1.1);
 }
 
 export function paintShoe(canvas, art, panels) {

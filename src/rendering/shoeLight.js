@@ -19,30 +19,38 @@ export function dyeOf(hex) {
 /** Tonal thread, a little lighter than the panel. */
 export function threadOf(dye) {
   const highlight = towardsWhite(hueOf(dye), 0.55);
-  return dye.map((value, channel) => value + (highlight[channel] - value) * 0.24);
+  return dye.map((value, channel) => value + (highlight[channel] - value) * 0.28);
 }
 
 /** Each response gives one colour channel's weights for a map's red, green and blue, then a constant. */
 const MIRRORS = {
-  patent: ({ shadow, value }) => [-1.1 * shadow, 0.95 + 0.2 * value, 0, -0.12 * shadow],
-  metallic: ({ shadow, hue }) => [-0.7 * shadow, 0, 0.5 * shadow + 0.42 + 0.3 * hue, -0.5 * shadow],
+  patent: ({ shadow, value }) => [-shadow, 1.05 - 0.7 * value ** 3, 0, -0.09 * shadow],
+  metallic: ({ shadow, hue, value }) => {
+    const unlit = shadow * (0.16 + 0.46 * Math.sqrt(value));
+    return [-0.7 * shadow, 0, unlit + 0.26 + 0.5 * hue - 0.6 * value ** 4, -unlit];
+  },
 };
 
 const matte =
   (sheen) =>
-  ({ shadow, hue }) => [-shadow, sheen * (0.6 + 0.3 * hue), 0.55 + 0.35 * hue, 0];
+  ({ shadow, hue, value }) => {
+    const headroom = 1 - 0.7 * value ** 3;
+    return [-shadow, headroom * sheen * (0.55 + 0.6 * hue), headroom * (0.6 + 0.35 * hue), 0];
+  };
 
 /**
  * The map to draw over a panel in hard light, and the colour matrix that turns its channels into that panel's light.
  * Shadows spare the colour's strongest channel, so they deepen its hue and don't turn it grey.
  */
-export function lightFor(textureId, dye) {
+export function lightFor(textureId, dye, fillLight) {
+  // Fill light would only grey a black and flatten a white.
+  const fill = fillLight * Math.min(1, 4 * Math.max(...dye) ** 2) * (1 - 0.8 * Math.min(...dye) ** 3);
   const respond = MIRRORS[textureId] ?? matte(sheenOf(textureId));
   const rows = hueOf(dye).flatMap((hue, channel) => {
     const value = dye[channel];
     const shadow = 1 - COOL_SHADOW[channel] * hue ** 5 + 0.3 * (1 - value);
     const [red, green, blue, constant] = respond({ shadow, hue, value });
-    return [red / 2, green / 2, blue / 2, 0, (1 + constant) / 2];
+    return [red / 2, green / 2, blue / 2, 0, (1 + constant + fill * shadow) / 2];
   });
   return { map: MIRRORS[textureId] ? 'gloss' : 'light', matrix: [...rows, 0, 0, 0, 1, 0] };
 }

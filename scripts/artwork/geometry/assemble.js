@@ -9,6 +9,7 @@ const PIECE_DEFAULTS = {
   holes: '',
   grooves: [],
   scoops: [],
+  folds: [],
   airbrush: [],
 };
 

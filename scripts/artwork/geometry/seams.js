@@ -1,11 +1,13 @@
-// The lines that stay vectors: cut edges and rows of stitches, kept only where their piece shows.
+// The lines that stay vectors: cut edges, grooves and rows of stitches, kept only where their piece shows.
+import { Skia, StrokeCap } from '@shopify/react-native-skia';
 import simplify from 'simplify-js';
 
-import { pathOf, roundedSvg, walk } from './paths';
+import { overlap, pathOf, roundedSvg, walk } from './paths';
 
 const SPACING = 1;
 const SHORTEST_STITCH_RUN = 14;
 const SHORTEST_EDGE_RUN = 3;
+const FAINTEST_CHANNEL = 0.6;
 
 function runsWhere(points, isKept, shortest) {
   const runs = [[]];
@@ -54,6 +56,14 @@ export function stitchesOf(piece, isShowing) {
   const lines = piece.stitchLines ? walk(pathOf(piece.stitchLines), SPACING) : [];
   return svgOf([...rows, ...lines].flatMap((points) => runsWhere(points, isShowing, SHORTEST_STITCH_RUN)));
 }
+
+/** The floors of a piece's grooves, as shapes. Fainter ones are left to the light map. */
+export const channelsOf = ({ grooves, visible }) =>
+  grooves
+    .filter(({ strength = 1 }) => strength >= FAINTEST_CHANNEL)
+    .map(({ along, width }) => Skia.Path.Stroke(pathOf(along), { width, cap: StrokeCap.Round, precision: 4 }))
+    .map((floor) => roundedSvg(overlap(floor, visible).toSVGString()))
+    .join('');
 
 export const edgesOf = (piece, isShowing) =>
   svgOf(

@@ -1,5 +1,5 @@
 // What a mirror finish reflects of a photo studio. Red is shade, green is patent's highlights, blue is metal's brightness.
-import { smoothstep } from './fields';
+import { blurred, smoothstep } from './fields';
 
 const band = (value, from, to, softness) =>
   smoothstep(from - softness, from + softness, value) * (1 - smoothstep(to - softness, to + softness, value));
@@ -13,7 +13,7 @@ const reflectionOf = (across, down) => ({
 function patentHighlight({ bearing, elevation }) {
   const softbox = band(elevation, 30, 58, 3) * band(bearing, -75, 75, 20) * (0.5 + 0.5 * smoothstep(28, 56, elevation));
   const strip = band(bearing, -82, -58, 4) * band(elevation, -30, 40, 14);
-  const ceiling = smoothstep(-2, 4, elevation) * (0.05 + 0.12 * smoothstep(0, 110, elevation));
+  const ceiling = smoothstep(-2, 4, elevation) * (0.03 + 0.2 * smoothstep(0, 130, elevation));
   const floor = 0.12 * smoothstep(-45, -80, elevation);
   return Math.min(1, Math.max(0.9 * softbox, 0.6 * strip) + ceiling + floor);
 }
@@ -22,20 +22,29 @@ function metalBrightness({ bearing, elevation }) {
   const softbox = band(elevation, 14, 62, 22) * band(bearing, -90, 90, 45);
   const strip = band(bearing, -85, -50, 16) * band(elevation, -45, 40, 25);
   const floor = band(elevation, -85, -38, 18);
-  return Math.min(1, 0.12 + 0.88 * Math.max(softbox, 0.8 * strip) + 0.36 * floor);
+  const ceiling = smoothstep(85, 135, elevation);
+  return Math.min(1, 0.18 + 0.82 * Math.max(softbox, 0.8 * strip) + 0.36 * floor + 0.4 * ceiling);
 }
 
-export function bakeGloss(light, { across, down }) {
+const horizonShade = ({ elevation }) => 0.1 * band(elevation, -40, 1, 6);
+
+export function bakeGloss(light, frame, { across, down }) {
+  // A reflection squeezed thinner than a pixel would break into beads.
+  const [horizon, patent, metal] = [horizonShade, patentHighlight, metalBrightness].map((look) =>
+    blurred(
+      across.map((slope, index) => look(reflectionOf(slope, down[index]))),
+      frame,
+      1,
+    ),
+  );
   const gloss = light.slice();
-  across.forEach((slope, index) => {
+  for (let index = 0; index < across.length; index++) {
     const at = index * 4;
-    const reflection = reflectionOf(slope, down[index]);
     const [shade, glint] = [light[at] / 255, light[at + 2] / 255];
-    const open = 1 - smoothstep(0.15, 0.7, shade);
-    const horizon = 0.14 * band(reflection.elevation, -40, 1, 4);
-    gloss[at] = 255 * (shade + (1 - shade) * horizon);
-    gloss[at + 1] = 255 * Math.max(open * patentHighlight(reflection), glint);
-    gloss[at + 2] = 255 * Math.max(open * metalBrightness(reflection), glint);
-  });
+    const open = 1 - smoothstep(0.2, 0.75, shade);
+    gloss[at] = 255 * (shade + (1 - shade) * horizon[index]);
+    gloss[at + 1] = 255 * Math.max(open * patent[index], glint);
+    gloss[at + 2] = 255 * Math.max(open * metal[index], glint);
+  }
   return gloss;
 }

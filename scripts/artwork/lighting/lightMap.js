@@ -64,7 +64,7 @@ function groove(canvas, { along, width, strength = 1 }) {
   const path = pathOf(along);
   spray(canvas, path, 'shade', 0.16 * strength, { width: 3 * width, blur: 1.2 * width, dy: -0.5 * width });
   spray(canvas, path, 'glint', 0.3 * strength, { width: 0.7 * width, blur: 0.7, dy: 0.8 * width });
-  spray(canvas, path, 'shade', 0.5 * strength, { width, blur: 0.7 });
+  spray(canvas, path, 'shade', 0.36 * strength, { width, blur: 0.7 });
 }
 
 function modelPiece(canvas, piece) {
@@ -78,7 +78,10 @@ function modelPiece(canvas, piece) {
     sprayRim(canvas, path, 'shade', 0.36, { dx: -0.6, dy: -2, blur: 0.9 });
   }
   piece.grooves.forEach((channel) => groove(canvas, channel));
-  if (holes) spray(canvas, pathOf(holes), 'glint', 0.4, { dx: 0.5, dy: 1.6, blur: 0.5 });
+  if (holes) {
+    spray(canvas, pathOf(holes), 'glint', 0.4, { dx: 0.5, dy: 1.6, blur: 0.5 });
+    spray(canvas, pathOf(holes), 'shade', 0.5);
+  }
   if (stitches) spray(canvas, pathOf(stitches), 'shade', 0.1, { width: 6, blur: 2.5 });
 }
 

@@ -9,7 +9,7 @@ const OVER_RELAXATION = 1.92;
 const PIECE_MARGIN = 40;
 
 /** 1 makes a form as deep as it is wide. */
-const ROUNDNESS = { upper: 0.9, sole: 0.55, lace: 0.35 };
+const ROUNDNESS = { upper: 0.9, sole: 0.55, lace: 0.15 };
 const DEFAULT_ROUNDNESS = 0.7;
 
 /** Solves Poisson's equation on a coarse grid. The root of its solution is round in every cross-section. */
@@ -39,18 +39,18 @@ function inflate(frame, path, roundness) {
 
 /** What a piece adds to its form, as [coverage, blur, height]. */
 function featuresOf(piece, box) {
-  const { pattern, path, padding, thickness, stitches, holes, scoops, grooves, group } = piece;
+  const { pattern, path, padding, thickness, stitches, holes, scoops, grooves, folds, group } = piece;
   const cover = (svg, options) => coverageOf(box, pathOf(svg), options);
   const body = coverageOf(box, pattern);
   return [
-    [body, 2, 2.5 * thickness],
+    [body, 2, 1.6 * thickness],
     group !== 'lace' && [body, 10, 7],
     padding && [coverageOf(box, path), 0.7 * padding, 1.3 * padding],
     stitches && [cover(stitches, { width: 4 }), 3, -1.1],
     holes && [cover(holes), 3, -2],
     ...scoops.map(({ area, depth, strength = 1 }) => [cover(area), 0.4 * depth, -0.7 * depth * strength]),
     ...grooves.map(({ along, width, strength = 1 }) => [cover(along, { width }), 0.6 * width, -width * strength]),
-    ...piece.airbrush.filter(({ lift }) => lift).map(({ area, blur, lift }) => [cover(area), blur, lift]),
+    ...folds.map(({ area, blur, height }) => [cover(area), blur, height]),
   ].filter(Boolean);
 }
 

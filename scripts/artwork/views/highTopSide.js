@@ -1,5 +1,5 @@
-import { glow, shade, sideGroundShadow } from '../geometry/airbrush';
-import { dots, taper, ticks } from '../geometry/figures';
+import { crease, gathers, glow, shade, sideGroundShadow } from '../geometry/airbrush';
+import { dots, ribbon, taper, ticks } from '../geometry/figures';
 import { sideLacing } from '../geometry/sideLacing';
 import { line, shape } from '../geometry/spline';
 
@@ -7,8 +7,10 @@ const lacing = sideLacing({
   eyeletLine: '622,196 694,316 836,428 1008,504',
   ridgeLine: '668,96 692,176 754,270 868,368 980,426 1090,472',
   count: 8,
-  width: 26,
+  width: 29,
 });
+
+const QUILTING = ['140,330 290,322 430,274 590,238', '130,386 290,378 430,326 600,280'];
 
 const cupsoleSeam = line('106,668 200,676 380,680 434,686 494,707 600,713 900,721 1150,719 1340,701 1496,666');
 
@@ -53,6 +55,7 @@ export default {
     ...lacing.under,
     {
       panelId: 'quarter',
+      folds: [crease('690,400 640,395 570,410', 14, 1.6), crease('420,500 470,560 560,610', 44, 3.5)],
       thickness: 0.6,
       shape: shape('100,100! 1000,100! 1000,780! 100,780!'),
       holes: quarterPerforations,
@@ -65,25 +68,26 @@ export default {
         dots('1160,520 1240,541 1320,556', 8, 2.6) +
         dots('1160,543 1230,561 1298,574', 7, 2.6) +
         dots('1158,566 1205,578 1252,587', 5, 2.6),
-      airbrush: [
-        shade(taper('1142,490 1136,540 1112,590', 12), 0.08, 5),
-        glow(taper('1156,495 1150,540 1128,585', 10), 0.12, 5),
-      ],
+      folds: [crease('1138,470 1138,535 1112,596', 11, 2.4), crease('1112,548 1098,580 1070,604', 9, 1.4)],
     },
     {
       panelId: 'anklePanel',
       padding: 12,
       shape: shape('100,180! 640,100! 640,280! 300,490! 100,480!'),
-      airbrush: [
-        glow(taper('170,300 290,296 430,248 590,214', 22), 0.2, 8),
-        glow(taper('160,358 290,352 430,304 590,264', 22), 0.2, 8),
-        shade(taper('150,318 290,314 430,266 620,228', 18), 0.18, 6),
-        shade(taper('140,376 290,370 430,318 620,274', 18), 0.18, 6),
-      ],
-      stitchLines: line('170,330 290,322 430,274 590,238|160,386 290,378 430,326 600,280'),
+      stitchLines: line(QUILTING.join('|')),
+      airbrush: QUILTING.map((seam) =>
+        shade(
+          ribbon(seam, () => 12),
+          0.26,
+          6,
+          -5,
+        ),
+      ),
+      folds: QUILTING.map((seam) => ({ area: ribbon(seam, () => 12), blur: 8, height: -22 })),
     },
     {
       panelId: 'collar',
+      folds: gathers('250,268 350,248 440,210 530,190', 8, 40),
       padding: 18,
       stitchRows: [7],
       shape: shape('100,80! 640,80! 600,186! 520,194 430,216 340,256 260,272 100,262!'),
@@ -136,7 +140,7 @@ export default {
       group: 'sole',
       thickness: 0.6,
       shape: shape(
-        '104,752!4 200,762 600,768 900,768!20 960,744!20 1160,742 1340,724 1499,688!4 1486,746!20 1340,784 1150,800 600,800 220,800 114,792!20',
+        '104,752!4 200,762 600,768 900,768!20 960,744!20 1160,742 1340,724 1499,688!4 1496,718 1485,748!20 1340,784 1150,800 600,800 220,800 114,792!20',
       ),
       grooves: [
         { along: ticks('1010,790 1170,788 1340,772 1470,740', 24, 2, 34, 4), width: 3, strength: 0.8 },

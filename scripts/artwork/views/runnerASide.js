@@ -1,4 +1,4 @@
-import { glow, shade, sideGroundShadow } from '../geometry/airbrush';
+import { crease, gathers, glow, shade, sideGroundShadow } from '../geometry/airbrush';
 import { dots, taper, teeth } from '../geometry/figures';
 import { sideLacing } from '../geometry/sideLacing';
 import { line, shape } from '../geometry/spline';
@@ -7,7 +7,7 @@ const lacing = sideLacing({
   eyeletLine: '640,318 820,416 990,492',
   ridgeLine: '560,190 660,256 780,324 900,384 1070,462',
   count: 6,
-  width: 25,
+  width: 29,
 });
 
 const lugs = teeth(
@@ -56,18 +56,21 @@ export default {
       shape: shape('590,176! 680,240! 634,266!5 574,222!5'),
     },
     ...lacing.under,
-    { panelId: 'quarter', thickness: 0.6, shape: shape('100,200! 1000,200! 1000,780! 100,780!') },
+    {
+      panelId: 'quarter',
+      folds: [crease('380,450 470,500 520,590', 50, 6), crease('850,480 810,570 780,660', 34, 4)],
+      thickness: 0.6,
+      shape: shape('100,200! 1000,200! 1000,780! 100,780!'),
+    },
     {
       panelId: 'vamp',
       thickness: 0.6,
       shape: shape('1000,400! 1550,400! 1550,780! 880,780! 960,580!'),
-      airbrush: [
-        shade(taper('1150,490 1140,540 1110,590', 14), 0.14, 5),
-        glow(taper('1168,495 1160,540 1134,585', 12), 0.14, 5),
-      ],
+      folds: [crease('1146,480 1142,530 1116,588', 14, 3.5), crease('1190,492 1188,535 1170,580', 11, 2.2)],
     },
     {
       panelId: 'collar',
+      folds: gathers('290,404 420,424 540,380', 8, 34),
       padding: 16,
       stitchRows: [7],
       shape: shape('150,200! 640,200! 610,330! 530,392 420,428 310,416 150,350!'),

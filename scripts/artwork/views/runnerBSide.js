@@ -1,4 +1,4 @@
-import { glow, shade, sideGroundShadow } from '../geometry/airbrush';
+import { crease, gathers, glow, shade, sideGroundShadow } from '../geometry/airbrush';
 import { taper, teeth } from '../geometry/figures';
 import { sideLacing } from '../geometry/sideLacing';
 import { knot, line, shape } from '../geometry/spline';
@@ -7,7 +7,7 @@ const lacing = sideLacing({
   eyeletLine: '676,284 846,376 1002,444',
   ridgeLine: '590,150 694,222 800,284 930,348 1090,420',
   count: 5,
-  width: 23,
+  width: 28,
 });
 
 const tread = (spine, count) =>
@@ -68,7 +68,7 @@ export default {
     {
       panelId: 'pullLoop',
       group: 'back',
-      shape: shape('200,372! 166,290 140,226 146,192 178,194 216,250! | 194,286! 170,220 160,212 160,230'),
+      shape: shape('204,384! 166,290 140,226 146,192 178,194 216,250! 224,320! | 190,272! 172,222 161,212 161,230'),
     },
     {
       panelId: 'lining',
@@ -93,9 +93,15 @@ export default {
     },
     ...lacing.under,
     { panelId: 'quarter', thickness: 0.6, shape: shape('100,150! 1050,150! 1050,780! 100,780!') },
-    { panelId: 'vamp', thickness: 0.6, shape: shape('1000,360! 1550,360! 1550,780! 860,780!') },
+    {
+      panelId: 'vamp',
+      folds: [crease('1166,430 1162,490 1136,548', 15, 3.5), crease('1212,446 1210,495 1192,545', 12, 2.2)],
+      thickness: 0.6,
+      shape: shape('1000,360! 1550,360! 1550,780! 860,780!'),
+    },
     {
       panelId: 'collar',
+      folds: gathers('310,350 446,382 570,336', 8, 36),
       padding: 18,
       stitchRows: [7],
       shape: shape('150,150! 680,150! 640,290! 556,350 446,386 330,364 150,260!'),
@@ -114,7 +120,7 @@ export default {
       panelId: 'heelCounter',
       thickness: 1.4,
       shape: shape('120,408! 230,420 340,462 430,520 520,620! 120,700!'),
-      scoops: [{ area: taper('150,452 280,478 420,556', 30), depth: 7 }],
+      scoops: [{ area: taper('150,452 280,478 420,556', 34), depth: 9 }],
     },
     {
       panelId: 'mudguard',

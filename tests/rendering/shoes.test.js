@@ -1,0 +1,180 @@
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { colord, extend } from 'colord';
+import labPlugin from 'colord/plugins/lab';
+
+import { SILHOUETTES } from '../../src/catalog/silhouettes';
+import { findView } from '../../src/catalog/views';
+import { ARTBOARD } from '../../src/constants/artboard';
+import { loadArtwork } from '../../src/rendering/artwork';
+import { paintBase, paintFinish, paintShoe } from '../../src/rendering/paintShoe';
+
+extend([labPlugin]);
+
+const SCALE = 0.4;
+const [WIDTH, HEIGHT] = [ARTBOARD.width * SCALE, ARTBOARD.height * SCALE];
+const MID_TONES = ['#808080', '#C0392B', '#2E6FD0', '#27AE60', '#E67E22', '#8E44AD', '#1A9C9C', '#A56C35', '#FF5A36'];
+
+const SHOES = SILHOUETTES.map(({ id }) => id);
+const VIEWS = SHOES.flatMap((id) => ['side', 'top', 'heel'].map((view) => [id, view]));
+
+function render(draw) {
+  const surface = Skia.Surface.Make(WIDTH, HEIGHT);
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color('transparent'));
+  canvas.scale(SCALE, SCALE);
+  draw(canvas);
+  const image = surface.makeImageSnapshot();
+  const pixels = image.readPixels(0, 0, {
+    width: WIDTH,
+    height: HEIGHT,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  image.dispose();
+  surface.dispose();
+  return pixels;
+}
+
+function fill(canvas, path, color) {
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(color));
+  canvas.drawPath(path, paint);
+  paint.dispose();
+}
+
+function offsetsWhere(isWanted) {
+  const offsets = [];
+  for (let at = 0; at < WIDTH * HEIGHT * 4; at += 4) if (isWanted(at)) offsets.push(at);
+  return offsets;
+}
+
+function offsetsInside(path) {
+  const mask = render((canvas) => fill(canvas, path, 'black'));
+  return offsetsWhere((at) => mask[at + 3] === 255);
+}
+
+const difference = (first, second, at) =>
+  Math.max(
+    Math.abs(first[at] - second[at]),
+    Math.abs(first[at + 1] - second[at + 1]),
+    Math.abs(first[at + 2] - second[at + 2]),
+  );
+
+function medianColor(pixels, offsets) {
+  const [r, g, b] = [0, 1, 2].map(
+    (channel) => Uint8Array.from(offsets, (at) => pixels[at + channel]).sort()[offsets.length >> 1],
+  );
+  return colord({ r, g, b });
+}
+
+const allIn = (art, colorHex, materialId = null) =>
+  art.panels.map(({ panelId }) => ({
+    panelId,
+    colorHex,
+    materialId,
+    patternId: null,
+    patternTintHex: null,
+    patternScale: 100,
+  }));
+
+const renderShoe = (art, panels) => render((canvas) => paintShoe(canvas, art, panels));
+
+describe.each(SILHOUETTES)('$id from the side', ({ id, panels }) => {
+  test('shows all 18 panels, each with room to see its colour', async () => {
+    const art = await loadArtwork(id);
+    const seen = art.panels.filter(({ path }) => offsetsInside(path).length > 50).map(({ panelId }) => panelId);
+    expect(seen).toHaveLength(18);
+    expect(seen.sort()).toEqual(panels.map(({ panelId }) => panelId).sort());
+  });
+
+  test('a plain panel’s median is within ΔE2000 5 of a mid-tone', async () => {
+    const art = await loadArtwork(id);
+    const insides = art.panels.map(({ path }) => offsetsInside(path));
+    const misses = MID_TONES.flatMap((hex) => {
+      const pixels = renderShoe(art, allIn(art, hex));
+      // colord gives ΔE2000 divided by 100.
+      return art.panels
+        .map(({ panelId }, index) => ({ panelId, hex, deltaE: 100 * medianColor(pixels, insides[index]).delta(hex) }))
+        .filter(({ deltaE }) => deltaE > 5);
+    });
+    expect(misses).toEqual([]);
+  });
+
+  test.each(['#FFFFFF', '#2E6FD0', '#000000'])('leather, patent and metallic differ in %s', async (hex) => {
+    const art = await loadArtwork(id);
+    const inside = offsetsInside(art.outline);
+    const looks = ['leather', 'patent', 'metallic'].map((material) => renderShoe(art, allIn(art, hex, material)));
+    looks.forEach((look, index) => {
+      const other = looks[(index + 1) % looks.length];
+      expect(inside.filter((at) => difference(look, other, at) > 16).length / inside.length).toBeGreaterThan(0.2);
+    });
+  });
+
+  test.each(['#FFFFFF', '#000000'])('red paint on a %s panel stays red and takes the light', async (hex) => {
+    const art = await loadArtwork(id);
+    const { path } = art.panels.find(({ panelId }) => panelId === 'heelCounter');
+    const pixels = render((canvas) => {
+      paintBase(canvas, art, allIn(art, hex));
+      fill(canvas, path, '#D02020');
+      paintFinish(canvas, art, allIn(art, hex));
+    });
+    const inside = offsetsInside(path);
+    const reds = Uint8Array.from(inside, (at) => pixels[at]).sort();
+    expect(100 * medianColor(pixels, inside).delta('#D02020')).toBeLessThan(7);
+    expect(reds[Math.floor(reds.length * 0.9)] - reds[Math.floor(reds.length * 0.1)]).toBeGreaterThan(30);
+  });
+});
+
+describe.each(VIEWS)('%s, %s view', (id, view) => {
+  test('changing a panel changes that panel and no other', async () => {
+    const art = await loadArtwork(id, view);
+    const plain = allIn(art, '#E8E8E8');
+    const before = renderShoe(art, plain);
+    const insides = art.panels.map(({ path }) => offsetsInside(path));
+    art.panels.forEach(({ panelId }, index) => {
+      const after = renderShoe(
+        art,
+        plain.map((style) => (style.panelId === panelId ? { ...style, colorHex: '#1030C0' } : style)),
+      );
+      const shares = insides.map(
+        (inside) => inside.filter((at) => difference(before, after, at) > 12).length / inside.length,
+      );
+      const touched = art.panels.filter((_, other) => shares[other] > 0.02).map((panel) => panel.panelId);
+      expect(touched).toEqual([panelId]);
+      expect(shares[index]).toBeGreaterThan(0.9);
+    });
+  });
+
+  test('the panels fill the outline, and each anchor is in its own panel alone', async () => {
+    const art = await loadArtwork(id, view);
+    const covered = render((canvas) => art.panels.forEach(({ path }) => fill(canvas, path, 'black')));
+    expect(offsetsInside(art.outline).filter((at) => covered[at + 3] < 128)).toEqual([]);
+    for (const { panelId, anchor } of findView(id, view).panels) {
+      expect(art.panels.filter(({ path }) => path.contains(...anchor)).map((panel) => panel.panelId)).toEqual([
+        panelId,
+      ]);
+    }
+  });
+
+  test('no backdrop shows through the shoe, and its shadow fades out inside the artboard', async () => {
+    const art = await loadArtwork(id, view);
+    const pixels = renderShoe(art, allIn(art, '#FFFFFF'));
+    const isOnBorder = (at) =>
+      [0, WIDTH - 1].includes((at / 4) % WIDTH) || [0, HEIGHT - 1].includes(Math.floor(at / 4 / WIDTH));
+    expect(offsetsInside(art.outline).filter((at) => pixels[at + 3] < 255)).toEqual([]);
+    expect(offsetsWhere((at) => pixels[at + 3] > 1 && isOnBorder(at))).toEqual([]);
+  });
+});
+
+test('a failed load is tried again, and a good one is kept', async () => {
+  let load;
+  let decode;
+  jest.isolateModules(() => {
+    load = require('../../src/rendering/artwork').loadArtwork;
+    decode = jest.spyOn(require('@shopify/react-native-skia').Skia.Image, 'MakeImageFromEncoded');
+  });
+  decode.mockReturnValue(null);
+  await expect(load('runnerA')).rejects.toThrow('could not be decoded');
+  decode.mockRestore();
+  expect(await load('runnerA')).toBe(await load('runnerA', 'side'));
+});
