@@ -31,7 +31,7 @@ export const MATERIALS = [
     name: 'Canvas',
     isPro: false,
     textureAsset: canvas,
-    grain: { span: 170, angle: -12, onWhite: 0.7 },
+    grain: { span: 180, angle: -12, onWhite: 0.7 },
     sheen: 0.4,
     specNote:
       'Plain-weave cotton. Wash and dry; do not deglaze. Mix acrylic paint 1:1 with fabric medium and work 2–3 coats ' +
@@ -42,7 +42,7 @@ export const MATERIALS = [
     name: 'Mesh',
     isPro: false,
     textureAsset: mesh,
-    grain: { span: 128, angle: -14, onWhite: 0.65 },
+    grain: { span: 116, angle: -14, onWhite: 0.62 },
     sheen: 0.55,
     specNote:
       'Polyester spacer mesh. Clean with isopropyl alcohol and stuff the shoe. Airbrush light coats of acrylic paint ' +
@@ -53,7 +53,7 @@ export const MATERIALS = [
     name: 'Suede',
     isPro: false,
     textureAsset: suede,
-    grain: { span: 340, angle: -20, onWhite: 0.7 },
+    grain: { span: 340, angle: -20, onWhite: 0.6 },
     sheen: 0.3,
     specNote:
       'Short-nap suede. Dry-brush and mask the edges. Use suede dye, as paint stiffens the nap; dye only darkens, so ' +
@@ -96,7 +96,7 @@ export const MATERIALS = [
     name: 'Carbon',
     isPro: true,
     textureAsset: carbon,
-    grain: { span: 140, angle: 0, onWhite: 0.8 },
+    grain: { span: 124, angle: 0, onWhite: 0.8 },
     sheen: 1.1,
     specNote:
       '2×2 twill, best on panels that do not flex. Scuff with 800 grit and add adhesion promoter. Lay a dark base, ' +

@@ -5,7 +5,7 @@ import { dyeOf } from './shoeLight';
 import { paintPattern, paintTexture, sheenOf } from './surfaces';
 
 /** Artboard units across a swatch. A pattern needs a wider look than a grain does. */
-const SPAN = { grain: 104, pattern: 210 };
+const SPAN = { grain: 104, pattern: 200 };
 
 // Lights are drawn in a box of 100. Each is a shape filled with rings of light and shade around a centre.
 const BOX = 'M0 0H100V100H0Z';
@@ -32,42 +32,36 @@ const GLOSS = {
   patent: [
     {
       shape: BOX,
-      centre: { x: 86, y: 118 },
+      centre: { x: 110, y: 190 },
       rings: [
-        [16, shade(0.04)],
-        [46, shade(0.1)],
-        [74, shade(0.3)],
-        [75, shade(0)],
-        [75, light(0.2)],
-        [104, light(0.04)],
-        [112, light(0)],
-        [112, shade(0)],
-        [146, shade(0.24)],
+        [90, light(0.12)],
+        [108, light(0)],
+        [108, shade(0)],
+        [128, shade(0.14)],
+        [143, shade(0.26)],
+        [146, shade(0.08)],
+        [180, shade(0.1)],
+        [220, shade(0.3)],
       ],
     },
     {
-      shape: 'M9 70C17 46 38 24 66 16C72 14.5 75 20 71 25C69 27.5 66 28.5 62 30C42 37 24 50 9 70Z',
-      centre: { x: 56, y: 22 },
+      shape: 'M0 86C18 52 52 28 100 21V45C62 48 28 64 0 94Z',
+      centre: { x: 110, y: 190 },
       rings: [
-        [0, light(0.97)],
-        [26, light(0.86)],
-        [68, light(0.3)],
+        [144, light(0)],
+        [147, light(0.16)],
+        [157, light(0.3)],
+        [161, light(0.82)],
+        [167, light(0.96)],
+        [169.5, light(0)],
       ],
     },
     {
-      shape: 'M79 14C83 12.5 88 12 94 12C90 16 86 19 81 21C77 22 75.5 15.5 79 14Z',
-      centre: { x: 78, y: 18 },
+      shape: 'M0 52C14 30 38 12 70 3C40 15 18 32 0 57Z',
+      centre: { x: 22, y: 28 },
       rings: [
-        [0, light(0.9)],
-        [18, light(0.4)],
-      ],
-    },
-    {
-      shape: 'M46 97C56 80 74 69 97 66C77 73 61 83 46 97Z',
-      centre: { x: 68, y: 76 },
-      rings: [
-        [0, light(0.4)],
-        [32, light(0.08)],
+        [0, light(0.6)],
+        [52, light(0)],
       ],
     },
   ],

@@ -4,7 +4,7 @@ import { BlendMode, ClipOp, FilterMode, loadData, MipmapMode, Skia, StrokeCap } 
 import { colord } from 'colord';
 
 import { FINISHES, MATERIALS } from '../catalog/materials';
-import { findPattern, PATTERNS } from '../catalog/patterns';
+import { findPattern } from '../catalog/patterns';
 import { standoutTint } from '../utils/color';
 import { localBounds, repeatsOver } from './repeats';
 
@@ -32,13 +32,12 @@ function buildLayer(layer) {
 
 async function buildSurfaces() {
   const tiles = await Promise.all(TEXTURES.filter((texture) => texture.textureAsset).map(loadTile));
-  const layers = PATTERNS.map(({ id, overlayAsset }) => [id, overlayAsset.layers.map(buildLayer)]);
-  return { tiles: Object.fromEntries(tiles), layers: Object.fromEntries(layers) };
+  return { tiles: Object.fromEntries(tiles), patternLayers: {} };
 }
 
 let loading = null;
 
-/** The tiles and pattern outlines, loaded once and kept. A failed load is tried again on the next call. */
+/** The tiles, loaded once and kept. A failed load is tried again on the next call. */
 export function loadSurfaces() {
   loading ??= buildSurfaces().catch((error) => {
     loading = null;
@@ -61,12 +60,14 @@ function within(canvas, path, scale, degrees, draw) {
 export function paintPattern(canvas, surfaces, path, { colorHex, patternId, patternTintHex, patternScale }) {
   if (!patternId) return;
   const { overlayAsset } = findPattern(patternId);
+  // Built on first use, to keep twelve patterns out of the app's start.
+  surfaces.patternLayers[patternId] ??= overlayAsset.layers.map(buildLayer);
   const ground = Skia.Color(colorHex);
   const tint = Skia.Color(patternTintHex ?? standoutTint(colorHex));
   const paint = Skia.Paint();
   const builder = Skia.PathBuilder.Make();
   within(canvas, path, patternScale / 100, overlayAsset.angle ?? 0, (box) => {
-    for (const { outline, reach, strength } of surfaces.layers[patternId]) {
+    for (const { outline, reach, strength } of surfaces.patternLayers[patternId]) {
       // One path for all repeats: drawn apart, they would show hairlines where they meet.
       for (const { x, y } of repeatsOver(box, reach, overlayAsset)) {
         const shift = Skia.Matrix([1, 0, x, 0, 1, y, 0, 0, 1]);

@@ -66,7 +66,7 @@ function innerEdge(edge, inset) {
 function splitAtTips(edge) {
   const isTip = (index) => edge[index][1] < edge[index - 1]?.[1] && edge[index][1] <= edge[index + 1]?.[1];
   const cuts = [0, ...times(edge.length, (index) => index).filter(isTip), edge.length - 1];
-  return cuts.slice(1).map((end, index) => respace({ points: edge.slice(cuts[index], end + 1), isClosed: false }, 7.5));
+  return cuts.slice(1).map((end, index) => respace({ points: edge.slice(cuts[index], end + 1), isClosed: false }, 9));
 }
 
 function sway([x, y]) {

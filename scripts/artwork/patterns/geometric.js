@@ -9,7 +9,7 @@ const block = (columns, rows, motif) =>
   times(columns * rows, (index) => motif(index % columns, Math.floor(index / columns)));
 
 export function stripes() {
-  const stripe = (index) => rectangle(30 * index, 0, 13, 300);
+  const stripe = (index) => rectangle(30 * index + 8, 0, 13, 300);
   return { width: 180, height: 300, angle: 34, layers: [solid(times(6, stripe))] };
 }
 
@@ -19,7 +19,7 @@ export function dots() {
 }
 
 export function checker() {
-  const square = (column, row) => rectangle(30 * (2 * column + (row % 2)), 30 * row, 30, 30);
+  const square = (column, row) => rectangle(30 * (2 * column + (row % 2) + 0.5), 30 * (row + 0.5), 30, 30);
   return { width: 180, height: 180, layers: [solid(block(3, 6, square))] };
 }
 
@@ -69,6 +69,7 @@ export function houndstooth() {
     [-1, 2],
     [-2, 2],
   ];
-  const check = (column, row) => polygon(tooth.map(([x, y]) => [unit * (x + 4 * column), unit * (y + 4 * row)]));
+  const check = (column, row) =>
+    polygon(tooth.map(([x, y]) => [unit * (x + 4 * column + 0.5), unit * (y + 4 * row + 0.5)]));
   return { width: 16 * unit, height: 16 * unit, layers: [solid(block(4, 4, check))] };
 }

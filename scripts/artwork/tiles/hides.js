@@ -18,14 +18,14 @@ export function leather(random) {
 /** Suede: a pile of short fibres, paler where a hand has brushed it the other way. */
 export function suede(random) {
   const size = 768;
-  const [sweeps, streaks, tufts, frayX, frayY] = [[3, 5], [9, 22], [96], [70], [70]].map((counts) =>
+  const [sweeps, streaks, tufts, frayX, frayY] = [[4, 6], [11, 24], [130], [70], [70]].map((counts) =>
     noise(random, ...counts),
   );
   const brushed = (u, v) => {
     const [x, y] = [u + 0.008 * frayX(u, v), v + 0.008 * frayY(u, v)];
     return smoothstep(-0.7, 0.8, sweeps(x, y) + 0.5 * streaks(x, y));
   };
-  const relief = makeRelief(size, (u, v) => [0.7 + 0.35 * tufts(u, v), 0.92 + 0.2 * brushed(u, v)]);
+  const relief = makeRelief(size, (u, v) => [0.7 + 0.35 * tufts(u, v), 0.95 + 0.1 * brushed(u, v)]);
   times(110_000, () => {
     const [u, v] = [random(), random()];
     const [nap, tuft] = [brushed(u, v), tufts(u, v)];
@@ -36,9 +36,9 @@ export function suede(random) {
       v * size + length * t * Math.sin(heading),
       z + 0.3 * t,
     ];
-    layFibre(relief, course, { length, radius: 1, shade: 0.9 + 0.2 * nap + 0.04 * tuft + random.spread(0.13) });
+    layFibre(relief, course, { length, radius: 1, shade: 0.93 + 0.1 * nap + 0.07 * tuft + random.spread(0.13) });
   });
-  return { relief, hollow: 5, shine: 0, contrast: 0.062 };
+  return { relief, hollow: 5, shine: 0, contrast: 0.054, dim: 0.2 };
 }
 
 /** Foil on leather: brushed one way, with flakes that glint. */

@@ -12,8 +12,8 @@ const WEBP_QUALITY = 88;
 
 /** WebP, because it decodes to RGBA: Skia's fast bilinear sampler does not take the grey of a small PNG. */
 export function bakeTile(id) {
-  const { relief, contrast, ...lighting } = TILE_RECIPES[id](seeded(id));
-  const greys = centreOnGrey(lightRelief(relief, lighting), contrast);
+  const { relief, ...look } = TILE_RECIPES[id](seeded(id));
+  const greys = centreOnGrey(lightRelief(relief, look), look);
   const data = Skia.Data.fromBytes(greys);
   const format = { width: relief.size, height: relief.size, colorType: ColorType.Gray_8, alphaType: AlphaType.Opaque };
   const image = Skia.Image.MakeImage(format, data, relief.size);

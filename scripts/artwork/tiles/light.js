@@ -7,9 +7,10 @@ const unit = (vector) => vector.map((part) => part / Math.hypot(...vector));
 const LIGHT = unit([-0.35, -0.7, 0.75]);
 const HALFWAY = unit([LIGHT[0], LIGHT[1], LIGHT[2] + 1]);
 const SHADOW_REACH = 28;
+const CREVICE = 3;
 
 // Hard light pales a dark or saturated colour far more than it darkens it, so highlights are held back.
-const HIGHLIGHT_GAIN = 0.62;
+const HIGHLIGHT_GAIN = 0.72;
 
 function blur(values, size, radius) {
   const pass = (source, stepX, stepY) =>
@@ -35,7 +36,7 @@ function lightReaching({ size, heights }, x, y) {
 /** One lamp with cast shadows, plus a sky that reaches less into hollows up to `hollow` pixels across. */
 export function lightRelief(relief, { hollow, shine }) {
   const { size, heights, brightness } = relief;
-  const surroundings = blur(heights, size, hollow);
+  const horizons = [CREVICE, hollow].map((radius) => ({ radius, level: blur(heights, size, radius) }));
   return heights.map((height, index) => {
     const [x, y] = [index % size, Math.floor(index / size)];
     const at = (right, down) => heights[indexAt(size, x + right, y + down)];
@@ -45,19 +46,23 @@ export function lightRelief(relief, { hollow, shine }) {
         0,
         normal.reduce((sum, part, axis) => sum + part * direction[axis], 0),
       );
-    const sky = smoothstep(-1.2, 0.7, (height - surroundings[index]) / hollow);
+    const [near, far] = horizons.map(({ radius, level }) => smoothstep(-1.2, 0.7, (height - level[index]) / radius));
+    const sky = far * (0.5 + 0.65 * near);
     const lamp = lightReaching(relief, x, y) * (0.5 * facing(LIGHT) + shine * facing(HALFWAY) ** 24);
     return brightness[index] * (0.6 * sky + lamp);
   });
 }
 
-/** Grey levels around the neutral 128 of a hard-light tile. `contrast` is their standard deviation, out of 1. */
-export function centreOnGrey(values, contrast) {
+/**
+ * Grey levels around the neutral 128 of a hard-light tile. `contrast` is their standard deviation, out of 1. Only
+ * shade shows on a white panel, so `dim` lowers them by part of a deviation to keep the modelling of raised yarn.
+ */
+export function centreOnGrey(values, { contrast, dim = 0 }) {
   const average = (list) => list.reduce((sum, value) => sum + value, 0) / list.length;
   const mean = average(values);
   const gain = contrast / Math.sqrt(average(values.map((value) => (value - mean) ** 2)));
   return Uint8ClampedArray.from(values, (value) => {
-    const offset = (value - mean) * gain;
+    const offset = (value - mean) * gain - dim * contrast;
     return 127.5 + 255 * offset * (offset > 0 ? HIGHLIGHT_GAIN : 1);
   });
 }

@@ -43,40 +43,40 @@ export function canvas(random) {
         const z = (isWarp ? 2.8 : -2.8) * Math.cos(Math.PI * (t * threads + thread));
         return isWarp ? [across, along, z] : [along, across, z];
       };
-      const radius = (t) => pitch * (0.43 + 0.025 * weight + 0.09 * slub(t, 0.3));
-      layYarn(relief, random, course, { length: SIZE, radius, fibres: 6, twists: 13, shade: 1 + 0.06 * weight });
+      const radius = (t) => pitch * (0.43 + 0.025 * weight + 0.11 * slub(t, 0.3));
+      layYarn(relief, random, course, { length: SIZE, radius, fibres: 6, twists: 13, shade: 1 + 0.1 * weight });
     });
   }
   addFuzz(relief, random, 160, 5);
-  return { relief, hollow: 7, shine: 0, contrast: 0.105 };
+  return { relief, hollow: 7, shine: 0, contrast: 0.095, dim: 0.15 };
 }
 
-/** Spacer mesh: chains of stitches that meet and part around open holes, above a finer backing cloth. */
+/** Spacer mesh: chains of stitches that meet and part around bound holes, above a finer backing cloth. */
 export function mesh(random) {
-  const [holes, chains, stitches] = [8, 12, 56];
-  const pitch = SIZE / chains;
+  const [holes, chains, stitches] = [8, 12, 48];
+  const [across, down] = [SIZE / holes, SIZE / chains];
   const relief = makeRelief(SIZE, (u, v) => {
-    const rib = Math.sin(TURN * (48 * u + 24 * v)) + 0.5 * Math.sin(TURN * (32 * v - 64 * u));
-    return [-13 + 0.9 * rib, 1 + 0.2 * rib];
+    const rib = Math.sin(TURN * (48 * u + 24 * v)) + Math.sin(TURN * (48 * v - 32 * u));
+    return [-17 + 0.7 * rib, 1.05 + 0.2 * rib];
   });
-  const drift = noise(random, 5);
   times(chains, (chain) => {
-    const centre = (x) =>
-      pitch * (chain + 0.21 * Math.cos((TURN * holes * x) / SIZE + Math.PI * chain)) +
-      1.5 * drift(x / SIZE, chain / chains);
-    layFibre(relief, (t) => [t * SIZE, centre(t * SIZE), -9.5], { length: SIZE, radius: 12.5, shade: 1 });
+    times(holes, (hole) => {
+      const [x, y] = [across * (hole + (chain % 2 ? 0 : 0.5)), down * (chain + 0.5)];
+      const [wide, tall] = [25.5 + random.spread(1), 19.5 + random.spread(0.8)];
+      const rim = (t) => [x + wide * Math.cos(TURN * t), y + tall * Math.sin(TURN * t), -2];
+      layYarn(relief, random, rim, { length: 150, radius: () => 5.6, fibres: 5, twists: 3, shade: 1 });
+    });
+    const centre = (x) => down * (chain + 0.2 * Math.cos((TURN * x) / across + Math.PI * chain));
+    layFibre(relief, (t) => [t * SIZE, centre(t * SIZE), -15], { length: SIZE, radius: 13, shade: 0.85 });
     times(stitches, (stitch) => {
       const x = ((stitch + 0.5 * chain) * SIZE) / stitches;
       const heading = Math.atan2(centre(x + 7) - centre(x - 7), 14);
-      const shape = { length: 20, width: 21, radius: 4.3, rise: 3, fibres: 5, shade: 1 + random.spread(0.03) };
-      layStitch(relief, random, {
-        tip: [x - 10 * Math.cos(heading), centre(x) - 10 * Math.sin(heading), 0],
-        heading,
-        ...shape,
-      });
+      const tip = [x - 9 * Math.cos(heading), centre(x) - 9 * Math.sin(heading), 1];
+      const shade = 1 + random.spread(0.04);
+      layStitch(relief, random, { tip, heading, length: 18, width: 19, radius: 3.9, rise: 3.5, fibres: 4, shade });
     });
   });
-  return { relief, hollow: 20, shine: 0.12, contrast: 0.135 };
+  return { relief, hollow: 22, shine: 0.15, contrast: 0.125, dim: 0.22 };
 }
 
 export function knit(random) {
@@ -90,7 +90,7 @@ export function knit(random) {
     layStitch(relief, random, { tip, heading: 0, length: 46, width: 50, radius: 10, rise: 9, fibres: 9, shade });
   });
   addFuzz(relief, random, 260, 11);
-  return { relief, hollow: 12, shine: 0, contrast: 0.11 };
+  return { relief, hollow: 12, shine: 0, contrast: 0.11, dim: 0.25 };
 }
 
 /** A fine herringbone braid, for laces, webbing and linings. */
