@@ -14,10 +14,17 @@ export const { placed, paired, whole, spanning } = mirrorOf({
 
 /** What shows over the heel: the far ends of the collar, their lining, and the back of the tongue. */
 export function beyondHeel({ collar, lining, tongue, tongueStitchRows, shadeY }) {
-  const depths = shade(taper(spanning(`0,${shadeY} 170,${shadeY + 40}`), 110), 0.7, 20);
+  const depths = taper(spanning(`0,${shadeY} 170,${shadeY + 40}`), 110);
   return [
     { panelId: 'collar', group: 'back', padding: 10, shape: shape(whole(collar)) },
-    { panelId: 'lining', group: 'back', thickness: 0.4, padding: 8, shape: shape(whole(lining)), airbrush: [depths] },
+    {
+      panelId: 'lining',
+      group: 'back',
+      thickness: 0.4,
+      padding: 8,
+      shape: shape(whole(lining)),
+      airbrush: [shade(depths, 0.3, 20)],
+    },
     {
       panelId: 'tongue',
       group: 'back',
@@ -25,13 +32,19 @@ export function beyondHeel({ collar, lining, tongue, tongueStitchRows, shadeY })
       padding: 16,
       stitchRows: tongueStitchRows,
       shape: shape(whole(tongue)),
-      airbrush: [depths],
+      airbrush: [shade(depths, 0.7, 20)],
     },
   ];
 }
 
 /** The lining where it rolls over the top of the heel. */
-export const liningRoll = (half) => ({ panelId: 'lining', group: 'back', padding: 5, shape: shape(whole(half)) });
+export const liningRoll = (half) => ({
+  panelId: 'lining',
+  group: 'back',
+  thickness: 0.4,
+  shape: shape(whole(half)),
+  airbrush: [shade(shape(whole(half)), 0.16, 1)],
+});
 
 /** A piece's closed seam down the back of the heel. */
 export const backSeam = (top, bottom) => ({

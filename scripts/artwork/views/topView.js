@@ -37,10 +37,7 @@ export const pairedHoles = (positions, radius) =>
     .map((position) => circle(...onFoot(position), radius))
     .join('');
 
-/**
- * The padded rim of the ankle opening and, sunk inside it, the footbed. The bake exposes a panel by its median,
- * so the depth comes from dark walls round a lit floor.
- */
+/** The padded rim of the ankle opening and, sunk inside it, the footbed. */
 export function ankleOpening({ rim, footbed }) {
   const bed = shape(whole(footbed));
   const lining = { panelId: 'lining', group: 'opening' };
