@@ -53,7 +53,7 @@ export const MATERIALS = [
     name: 'Suede',
     isPro: false,
     textureAsset: suede,
-    grain: { span: 340, angle: -20, onWhite: 0.6 },
+    grain: { span: 340, angle: -20, onWhite: 0.55 },
     sheen: 0.3,
     specNote:
       'Short-nap suede. Dry-brush and mask the edges. Use suede dye, as paint stiffens the nap; dye only darkens, so ' +

@@ -25,20 +25,20 @@ export function suede(random) {
     const [x, y] = [u + 0.008 * frayX(u, v), v + 0.008 * frayY(u, v)];
     return smoothstep(-0.7, 0.8, sweeps(x, y) + 0.5 * streaks(x, y));
   };
-  const relief = makeRelief(size, (u, v) => [0.7 + 0.35 * tufts(u, v), 0.95 + 0.1 * brushed(u, v)]);
-  times(110_000, () => {
+  const relief = makeRelief(size, (u, v) => [0.7 + 0.35 * tufts(u, v), 0.94 + 0.13 * brushed(u, v)]);
+  times(160_000, () => {
     const [u, v] = [random(), random()];
     const [nap, tuft] = [brushed(u, v), tufts(u, v)];
     const heading = TURN * (0.1 + 0.25 * nap + random.spread(0.2));
-    const [length, z] = [random.between(3, 8), 0.35 * tuft + random.spread(0.2)];
+    const [length, z] = [random.between(2, 5.5), 0.35 * tuft + random.spread(0.2)];
     const course = (t) => [
       u * size + length * t * Math.cos(heading),
       v * size + length * t * Math.sin(heading),
       z + 0.3 * t,
     ];
-    layFibre(relief, course, { length, radius: 1, shade: 0.93 + 0.1 * nap + 0.07 * tuft + random.spread(0.13) });
+    layFibre(relief, course, { length, radius: 1, shade: 0.9 + 0.13 * nap + 0.07 * tuft + random.spread(0.07) });
   });
-  return { relief, hollow: 5, shine: 0, contrast: 0.054, dim: 0.2 };
+  return { relief, hollow: 5, shine: 0, contrast: 0.05, dim: 0.1 };
 }
 
 /** Foil on leather: brushed one way, with flakes that glint. */
