@@ -75,7 +75,7 @@ export function paintFinish(canvas, art, panels) {
   }
   if (art.channels) fill(canvas, art.channels, INK, 0.2);
   if (art.holes) fill(canvas, art.holes, INK, 0.8);
-  trace(canvas, art.edges, INK, 0.26, 1.1);
+  trace(canvas, art.edges, INK, 0.33, 1.1);
 }
 
 export function paintShoe(canvas, art, panels) {

@@ -19,19 +19,18 @@ function cutPieces(view, last) {
     const piece = { ...PIECE_DEFAULTS, ...authored, pattern: pathOf(authored.shape) };
     const parent = piece.within && pieces.findLast(({ panelId }) => panelId === piece.within);
     if (piece.within && !parent) throw new Error(`${piece.panelId} must come after ${piece.within}.`);
-    const trim = parent ? parent.path : piece.group === 'upper' && !piece.untrimmed ? last : null;
-    const blank = piece.without ? subtract(piece.pattern, pathOf(piece.without)) : piece.pattern;
-    pieces.push({ ...piece, parent, trim, blank, path: trim ? overlap(blank, trim) : blank });
+    const trim = parent ? parent.path : piece.group === 'upper' ? last : null;
+    pieces.push({ ...piece, parent, trim, path: trim ? overlap(piece.pattern, trim) : piece.pattern });
   }
   return pieces;
 }
 
-/** Subtracts untrimmed blanks where it can, because Skia's path operations stumble on edges that coincide. */
+/** Subtracts pieces as drawn where it can, because Skia's path operations stumble on edges that coincide. */
 function visiblePartOf(piece, piecesAbove) {
   const uncovered = piecesAbove.reduce((rest, above) => {
-    if (above.parent === piece || above.trim === piece.trim) return subtract(rest, above.blank);
+    if (above.parent === piece || above.trim === piece.trim) return subtract(rest, above.pattern);
     return piecesAbove.includes(above.parent) ? rest : subtract(rest, above.path);
-  }, piece.blank);
+  }, piece.pattern);
   return piece.trim ? overlap(uncovered, piece.trim) : uncovered;
 }
 

@@ -1,6 +1,6 @@
 // Criss-cross lacing from the side. Each eyelet sends a flat strand over the tongue's ridge,
 // and the strand from the far side comes down beneath it and goes under the eyestay.
-import { shade } from './airbrush';
+import { glow, shade } from './airbrush';
 import { circle, taper } from './figures';
 import { between, distance } from './hobby';
 import { knot, line, shape, stationsAlong } from './spline';
@@ -44,6 +44,7 @@ function overStrand(eyelet, ridge, { reach, width, proud }) {
     thickness: 0.8,
     grooves: [{ along: line(`${spine(lengthways(0.17))}|${spine(lengthways(0.83))}`), width: 1, strength: 0.22 }],
     airbrush: [
+      glow(circle(...across(0.66, -0.2), 11), 0.55, 7),
       shade(circle(...eyelet.at(-3, -4), 8), 0.75, 4),
       shade(taper(spine([eyelet.at(-3, -6), across(0.2, 0.05), across(0.5, 0.15)]), 5), 0.3, 1.6),
       shade(taper(spine([crest.at(-2 * half, proud + 2), crest.at(2.6 * half, proud - 1)]), 12), 0.3, 3.5),

@@ -30,8 +30,8 @@ const FORM_LIGHT = {
 function castShadow(canvas, { path, group, parent, thickness }) {
   if (group === 'lace') return spray(canvas, path, 'shade', 0.5, { dx: 1, dy: 5, blur: 4 });
   const drop = group === 'sole' && !parent ? -2 : 4;
-  spray(canvas, path, 'shade', 0.3, { dx: 1, dy: drop * thickness, blur: 5 * thickness });
-  spray(canvas, path, 'shade', 0.36, { dy: 1.2, width: 2.2, blur: 1.1 });
+  spray(canvas, path, 'shade', 0.36, { dx: 1, dy: drop * thickness, blur: 5 * thickness });
+  spray(canvas, path, 'shade', 0.46, { dy: 1.2, width: 2.6, blur: 1.1 });
 }
 
 function pad(canvas, { path, padding }) {

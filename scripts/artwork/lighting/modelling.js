@@ -9,7 +9,7 @@ const HALFWAY = normalised([KEY[0], KEY[1], KEY[2] + 1]);
 
 const MEDIAN_SHADE = 0.16;
 const MEDIAN_SHEEN = 0.1;
-const UNNOTICED_SHADE = 0.04;
+const UNNOTICED_SHADE = 0.045;
 
 const screen = (level, amount) => level + (255 - level) * amount;
 
