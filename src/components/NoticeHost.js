@@ -1,8 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, radius, space } from '../constants/theme';
 import { Txt } from './Txt';
+
+// The library's fade insists on it, and warns in a browser.
+const HAS_NATIVE_DRIVER = Platform.OS !== 'web';
 
 const Notice = ({ message }) => (
   <Txt
@@ -19,7 +22,13 @@ const Notice = ({ message }) => (
 /** Notices hang below the header, and let touches through. */
 export function NoticeHost() {
   const { top } = useSafeAreaInsets();
-  return <FlashMessage position={{ top: top + 60, left: space.lg, right: space.lg }} MessageComponent={Notice} />;
+  return (
+    <FlashMessage
+      position={{ top: top + 60, left: space.lg, right: space.lg }}
+      MessageComponent={Notice}
+      animated={HAS_NATIVE_DRIVER}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

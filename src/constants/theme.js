@@ -28,7 +28,7 @@ export const TOUCH_TARGET = 44;
 
 export const CONTENT_WIDTH = 520;
 
-export const fonts = { regular: 'Inter', medium: 'InterSemiBold', bold: 'InterBold', mono: 'JetBrainsMono' };
+export const fonts = { regular: 'Inter', medium: 'InterSemiBold', bold: 'InterBold', mono: 'IBMPlexMono' };
 
 const textStyle = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
 

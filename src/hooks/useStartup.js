@@ -3,10 +3,12 @@ import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { createServices } from '../services';
 import { claimStorage } from '../services/claimStorage';
+import { loadAssetsAhead } from '../services/loadAssetsAhead';
 import { startStore } from '../store';
 
 async function start(fontFiles, report) {
   const fontsLoaded = loadAsync(fontFiles).catch(console.error);
+  loadAssetsAhead();
   const outcome = await claimStorage(() => report({ problem: 'otherTab' }))
     .then(createServices)
     .then(startStore)

@@ -29,12 +29,11 @@ export async function loadTypesetter() {
       color: Skia.Color(color),
       letterSpacing: spacing * size,
       heightMultiplier: leading,
-      // The monospace font would otherwise join "--" and "__" in a code into other shapes.
-      fontFeatures: [{ name: 'calt', value: 0 }],
     });
     builder.addText(text);
     const paragraph = builder.build();
-    builder.dispose();
+    // Only a browser's builder has to be freed, or can be.
+    builder.dispose?.();
     paragraph.layout(width);
     return paragraph;
   };

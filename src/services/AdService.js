@@ -4,10 +4,11 @@ import { delay } from '../utils/async';
  * An AdService with no ad network. `showRewarded(onEvent, signal)` reports 'loaded' and then 'completed' or
  * 'dismissed', or just 'failed', and shows nothing once `signal` has aborted.
  *
- * `script.outcome` is 'play' (the stand-in video, which the user ends), 'complete', 'dismiss' or 'fail'.
+ * `script.outcome` is 'play' (the stand-in video, which the user ends), 'complete', 'dismiss', 'fail' or
+ * 'unavailable'.
  */
-export function createLocalAds() {
-  const script = { available: true, outcome: 'play', loadDelay: 300, playDelay: 500 };
+export function createLocalAds(overrides) {
+  const script = { outcome: 'play', loadDelay: 300, playDelay: 500, ...overrides };
   let showPlayer = null;
 
   async function play() {
@@ -24,7 +25,7 @@ export function createLocalAds() {
       showPlayer = player;
     },
 
-    isAvailable: async () => script.available,
+    isAvailable: async () => script.outcome !== 'unavailable',
 
     async showRewarded(onEvent, signal) {
       await delay(script.loadDelay);

@@ -7,6 +7,7 @@ import { haptics } from './haptics';
 import { inbox } from './inbox';
 import { notices } from './notices';
 import { outbox } from './outbox';
+import { readTestScripts } from './testScripts';
 import { thumbnailFiles } from './thumbnailFiles';
 import { createThumbnails } from './thumbnails';
 
@@ -14,6 +15,7 @@ import { createThumbnails } from './thumbnails';
 export async function createServices() {
   const database = await openDatabase();
   const connectivity = createConnectivity();
+  const scripts = readTestScripts();
   return {
     database,
     connectivity,
@@ -23,7 +25,7 @@ export async function createServices() {
     outbox,
     clipboard: { read: getStringAsync, write: setStringAsync },
     thumbnails: createThumbnails(database.designs, thumbnailFiles),
-    billing: createLocalBilling({ settings: database.settings, connectivity }),
-    ads: createLocalAds(),
+    billing: createLocalBilling({ settings: database.settings, connectivity }, scripts.billing),
+    ads: createLocalAds(scripts.ads),
   };
 }

@@ -15,7 +15,7 @@ export function hslOf(hex) {
 
 export const hexOf = ({ h, s, l }) => upperHex(colord({ h, s, l }));
 
-export const isDark = (hex) => colord(hex).brightness() < 0.55;
+export const isDark = (hex) => colord(hex).contrast('#FFFFFF') > colord(hex).contrast('#000000');
 
 /** A shade of the same hue that is far enough in lightness to read on `hex`. */
 export function standoutTint(hex) {
@@ -30,8 +30,7 @@ export function washOf(hex) {
 }
 
 /** Black or white, whichever has more contrast on `hex`. */
-export const inkOn = (hex) =>
-  colord(hex).contrast('#000000') > colord(hex).contrast('#FFFFFF') ? '#000000' : '#FFFFFF';
+export const inkOn = (hex) => (isDark(hex) ? '#FFFFFF' : '#000000');
 
 /** How far from grey, 0–255. Unlike saturation, it stays low for off-whites and near-blacks. */
 export function chromaOf(hex) {

@@ -17,7 +17,7 @@ export function AboutScreen() {
           a .kicks file to back one up.
         </Txt>
         <Txt variant="small" tone="muted">
-          Set in Inter and JetBrains Mono, under the SIL Open Font License.
+          Set in Inter and IBM Plex Mono, under the SIL Open Font License.
         </Txt>
       </Card>
     </Page>

@@ -39,10 +39,10 @@ export function EditorScreen() {
         />
       </CrashBoundary>
       <Controls sheets={sheets} isCovered={Boolean(sheet)} onLayout={keepHeight(setControlsHeight)} />
-      {sheetHeight > 0 && (
-        <Sheet isOpen={Boolean(sheet)} height={sheetHeight} onClose={sheets.close}>
-          {sheet?.name === 'mixer' && <Mixer job={sheet.job} onDone={sheets.finish} />}
-          {sheet?.name === 'picker' && <Picker onMixTint={sheets.mixTint} onDone={sheets.close} />}
+      {sheet && (
+        <Sheet height={sheetHeight} onClose={sheets.close}>
+          {sheet.name === 'mixer' && <Mixer job={sheet.job} onDone={sheets.finish} />}
+          {sheet.name === 'picker' && <Picker onMixTint={sheets.mixTint} onDone={sheets.close} />}
         </Sheet>
       )}
     </View>

@@ -78,5 +78,5 @@ export function ImportScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  code: { height: 120, fontFamily: fonts.mono, fontSize: 13, fontVariant: ['no-contextual'], textAlignVertical: 'top' },
+  code: { height: 120, fontFamily: fonts.mono, fontSize: 13, textAlignVertical: 'top' },
 });

@@ -92,5 +92,5 @@ export function ShareScreen({ navigation }) {
 const styles = StyleSheet.create({
   summary: { padding: space.md, gap: space.md, backgroundColor: colors.stage },
   shoe: { width: '52%' },
-  code: { fontSize: 11, lineHeight: 16, fontVariant: ['no-contextual'] },
+  code: { fontSize: 11, lineHeight: 16 },
 });

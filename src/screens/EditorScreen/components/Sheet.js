@@ -1,11 +1,12 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows } from '../../../constants/theme';
 import { useBackButton } from '../useBackButton';
 
 const TIMING = { duration: 200 };
+const NUDGE_INTERVAL = 500;
 
 const Grip = () => (
   <View style={styles.grip}>
@@ -15,23 +16,24 @@ const Grip = () => (
 
 const Background = ({ style }) => <View style={[style, styles.background]} />;
 
-/** Always mounted and opened by hand, since a sheet that mounts during heavy work can stay invisible on Android. */
-export function Sheet({ isOpen, height, onClose, children }) {
+/** Open for as long as it is mounted: the library's own open and close calls are dropped when they overlap. */
+export function Sheet({ height, onClose, children }) {
   const sheet = useRef(null);
   const { top, bottom } = useSafeAreaInsets();
   const snapPoints = useMemo(() => [height], [height]);
-  useBackButton(isOpen ? onClose : null);
+  const [hasOpened, setHasOpened] = useState(false);
+  useBackButton(onClose);
 
+  // On Android, a sheet that mounts during heavy work can stay invisible until it is told to open.
   useEffect(() => {
-    if (isOpen) return sheet.current.snapToIndex(0);
-    Keyboard.dismiss();
-    sheet.current.forceClose();
-  }, [isOpen]);
+    if (hasOpened) return undefined;
+    const timer = setInterval(() => sheet.current.snapToIndex(0), NUDGE_INTERVAL);
+    return () => clearInterval(timer);
+  }, [hasOpened]);
 
   return (
     <BottomSheet
       ref={sheet}
-      index={-1}
       snapPoints={snapPoints}
       topInset={top}
       animationConfigs={TIMING}
@@ -44,7 +46,7 @@ export function Sheet({ isOpen, height, onClose, children }) {
       keyboardBlurBehavior="restore"
       handleComponent={Grip}
       backgroundComponent={Background}
-      backgroundStyle={isOpen ? shadows.floating : undefined}
+      onChange={() => setHasOpened(true)}
       onClose={onClose}
     >
       <View style={[styles.content, { paddingBottom: bottom }]}>{children}</View>
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.dialog,
     borderTopRightRadius: radius.dialog,
+    ...shadows.floating,
   },
   grip: { height: 20, alignItems: 'center', justifyContent: 'center' },
   gripBar: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: colors.outline },

@@ -13,7 +13,7 @@ import { useViewedDesign } from '../../../hooks/useViewedDesign';
 import { loadArtwork } from '../../../rendering/artwork';
 import { redone, selectDesign, undone } from '../../../store/editor';
 import { ShoeCanvas } from '../canvas/ShoeCanvas';
-import { HINT_HEIGHT, STAGE_BAR_HEIGHT, STROKE_TOOLS } from '../constants';
+import { STAGE_BAR_HEIGHT, STAGE_INSETS, STROKE_TOOLS } from '../constants';
 import { hintFor } from '../hint';
 
 const NO_STROKES = [];
@@ -55,8 +55,8 @@ export function Stage({ view, onViewChange, sheetName, covered }) {
         <ShoeCanvas
           art={art}
           size={size}
-          topInset={STAGE_BAR_HEIGHT - space.sm}
-          bottomInset={sheetName ? covered : HINT_HEIGHT}
+          topInset={STAGE_INSETS.top}
+          bottomInset={sheetName ? covered : STAGE_INSETS.bottom}
           label={`${findSilhouette(silhouetteId).name}, ${VIEW_NAMES[view]} view`}
           panels={(!isLocked && previewPanels) || design.panels}
           strokes={view === 'side' ? strokes : NO_STROKES}

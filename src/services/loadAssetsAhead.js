@@ -1,0 +1,2 @@
+/** A phone has every asset in its bundle. */
+export async function loadAssetsAhead() {}
