@@ -229,17 +229,6 @@ describe.each(GRAINED_IDS)('the %s grain', (id) => {
 });
 
 describe('picker samples', () => {
-  beforeAll(() => {
-    // CanvasKit does not know an Array made inside Jest's sandbox, but takes the same colours as one flat list.
-    const { Shader } = Skia;
-    const make = Shader.MakeRadialGradient.bind(Shader);
-    jest
-      .spyOn(Shader, 'MakeRadialGradient')
-      .mockImplementation((centre, radius, colors, ...rest) =>
-        make(centre, radius, Float32Array.from(colors.flatMap((color) => [...color])), ...rest),
-      );
-  });
-
   const sample = (style, box = { x: 0, y: 0, width: 96, height: 96 }) =>
     render(box, 1, (canvas) => paintSample(canvas, art.surfaces, { patternScale: 100, ...style }, 'smooth', 96));
 

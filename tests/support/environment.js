@@ -6,5 +6,6 @@ module.exports = class extends ReactNativeEnvironment {
     await super.setup();
     // The engines live outside the sandbox and check their arguments with `instanceof`.
     Object.assign(this.global, await loadEngines(), { Float32Array, Uint8Array, ArrayBuffer });
+    Object.defineProperty(Array, Symbol.hasInstance, { value: Array.isArray, configurable: true });
   }
 };

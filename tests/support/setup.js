@@ -10,3 +10,10 @@ jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () =>
 );
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('expo-file-system', () => require('./phone/fileSystem'));
+jest.mock('expo-sharing', () => require('./phone/modules').sharing);
+jest.mock('expo-media-library', () => require('./phone/modules').mediaLibrary);
+jest.mock('expo-print', () => require('./phone/modules').print);
+jest.mock('expo-document-picker', () => require('./phone/modules').documentPicker);
+jest.mock('expo-image-picker', () => require('./phone/modules').imagePicker);
+jest.mock('expo-clipboard', () => require('./phone/modules').clipboard);

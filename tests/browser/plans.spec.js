@@ -1,0 +1,69 @@
+import { decodePng } from '../support/pixels';
+import { expect, kicksFixture, test } from './fixtures';
+
+test('a trial item can be used but not exported, until a video or a replacement', async ({ app }) => {
+  await app.newDesign();
+  await app.tap('open-picker', 'pattern-camo', 'watch-video');
+  await app.button('Dismiss').tap();
+  await expect(app.id('pattern-camo')).toHaveAttribute('aria-label', /locked/);
+  await app.tap('pattern-camo', 'watch-video', 'finish-video');
+  await expect(app.id('pattern-camo')).toHaveAttribute('aria-pressed', 'true');
+
+  await app.tap('close-sheet', 'open-export', 'export-story', 'watch-video', 'finish-video');
+  const file = await app.download(() => app.id('export-save').tap({ timeout: 90_000 }));
+  expect(decodePng(file.buffer).width).toBe(3840);
+  await app.tap('export-done', 'export-4k');
+  await app.button('Not now').tap();
+
+  await app.tap('back', 'back', 'tab-gallery');
+  await app.galleryAction('Retro jogger', 'Export .kicks');
+  await app.tap('replace-items');
+  expect((await app.exportedDesign()).panels[0].patternId).toBeNull();
+  await app.tap('undo', 'open-picker');
+  await expect(app.id('pattern-camo')).toHaveAttribute('aria-pressed', 'true');
+});
+
+test('Pro lasts across a restart, and shows the design from the top and the heel', async ({ app, page }) => {
+  await app.goPro();
+  await page.reload();
+  await expect(app.id('pro-badge')).toBeVisible();
+  await app.newDesign('runnerB');
+  await app.fill('heelCounter', '#FF0000');
+  await app.tap('view-heel');
+  await app.expectHueAt(await app.pointOn('heelCounter', 'Heel'), 'red');
+  await app.tap('design-menu');
+  await app.button('Preview').tap();
+  await app.tap('preview-top');
+  await expect(app.id('preview-shoe').locator('img')).toHaveCount(1);
+  await expect(app.id('locked-view')).toHaveCount(0);
+});
+
+test('a store that refuses changes nothing', async ({ app, page }) => {
+  await page.goto('/?billing=fail');
+  await app.tap('tab-pro', 'plan-monthly', 'subscribe');
+  await expect(app.text('The store couldn’t complete that')).toBeVisible();
+  await expect(app.id('subscribe')).toBeVisible();
+});
+
+test('the spec sheet prints as real text, with no row split on A4 or Letter', async ({ app, page, context }) => {
+  const { name, panels } = JSON.parse(kicksFixture('name-markup.kicks')).design;
+  await app.goPro();
+  await app.importFile(kicksFixture('name-markup.kicks'));
+  await app.tap('open-export', 'export-pdf', 'export-save');
+  const html = await page.evaluate(async () => (await fetch(document.getElementById('print-frame').src)).text());
+  const sheet = await context.newPage();
+  await sheet.setContent(html);
+  await expect(sheet.locator('h1')).toHaveText(name);
+  const rows = await sheet.locator('tbody tr').allInnerTexts();
+  expect(rows).toHaveLength(18);
+
+  const { extractText } = await import('unpdf');
+  const squeeze = (text) => text.normalize('NFKC').replace(/\s/g, '');
+  for (const format of ['A4', 'Letter']) {
+    const pages = (await extractText(new Uint8Array(await sheet.pdf({ format })))).text.map(squeeze);
+    expect(pages.length).toBeLessThanOrEqual(2);
+    for (const text of [name, panels[0].colorHex, 'not affiliated', 'Brush colours', 'CW1-', ...rows]) {
+      expect(pages).toContainEqual(expect.stringContaining(squeeze(text)));
+    }
+  }
+});

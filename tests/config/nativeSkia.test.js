@@ -1,0 +1,79 @@
+// The tests draw on CanvasKit, whose wrapper has methods that the phone's doesn't. This holds our calls against the C++.
+import { readdirSync, readFileSync } from 'node:fs';
+import { MATERIALS } from '../../src/catalog/materials';
+import { createDesign } from '../../src/design/design';
+import { loadArtwork } from '../../src/rendering/artwork';
+import { drawStoryCard } from '../../src/rendering/exports/storyCard';
+import { panelAt } from '../../src/rendering/hitTest';
+import { drawPng } from '../../src/rendering/offscreen';
+import { readQr } from '../../src/rendering/readQr';
+import { paintSample } from '../../src/rendering/sample';
+import { createScene } from '../../src/rendering/scene';
+import { busyPanels, QUARTER, scribbles } from '../support/samples';
+
+const LIBRARY = `${process.cwd()}/node_modules/@shopify/react-native-skia`;
+const WRAPPERS = `${LIBRARY}/lib/module/skia/web`;
+const ONLY_WHERE_PRESENT = ['JsiSkParagraphBuilder.dispose'];
+
+const nativeSource = readdirSync(`${LIBRARY}/cpp/api`)
+  .filter((file) => file.endsWith('.h'))
+  .map((file) => readFileSync(`${LIBRARY}/cpp/api/${file}`, 'utf8'))
+  .join('');
+const nativeMethods = new Set(
+  [...nativeSource.matchAll(/JSI_EXPORT_FUNC\(\s*(\w+),\s*(\w+)\)/g)].map(([, type, name]) => `${type}.${name}`),
+);
+
+/** Records each call that comes from outside the wrappers, and any that passes `undefined`, which C++ can't read. */
+function recordCalls() {
+  const calls = { names: new Set(), withUndefined: new Set() };
+  let depth = 0;
+  const types = readdirSync(WRAPPERS)
+    .filter((file) => /^JsiSk\w+\.js$/.test(file))
+    .flatMap((file) => Object.values(require(`${WRAPPERS}/${file}`)))
+    .filter((type) => type?.name?.startsWith('JsiSk') && type.name !== 'JsiSkApi');
+  for (const { name: typeName, prototype } of types) {
+    for (const name of new Set([...Object.getOwnPropertyNames(prototype), 'dispose'])) {
+      if (name === 'constructor' || Object.getOwnPropertyDescriptor(prototype, name)?.get) continue;
+      const method = prototype[name];
+      prototype[name] = function (...values) {
+        if (depth === 0) calls[values.includes(undefined) ? 'withUndefined' : 'names'].add(`${typeName}.${name}`);
+        depth++;
+        try {
+          return method.apply(this, values);
+        } finally {
+          depth--;
+        }
+      };
+    }
+  }
+  return calls;
+}
+
+test('every Skia method that the app calls exists on phones', async () => {
+  const calls = recordCalls();
+  const design = createDesign({
+    silhouetteId: 'runnerA',
+    name: 'A',
+    panels: busyPanels('runnerA'),
+    strokes: scribbles(QUARTER, 20, 5),
+  });
+  const art = await loadArtwork('runnerA');
+  await readQr(await drawStoryCard(design, { backdrop: 'tint', watermark: true }));
+  await drawPng({ width: 160, height: 100 }, (canvas) => {
+    const scene = createScene(art, 0.1, 1);
+    scene.focusOn(art.bounds, 0.2);
+    for (const count of [19, 20, 19]) scene.advance(design.strokes.slice(0, count), Infinity);
+    scene.paint(canvas, {
+      transform: { x: 0, y: 0, scale: 0.1 },
+      panels: design.panels,
+      selectedPanelId: panelAt(art, { x: 500, y: 500 }),
+    });
+    scene.dispose();
+    for (const { id } of MATERIALS)
+      paintSample(canvas, art.surfaces, { ...design.panels[0], materialId: id }, 'smooth', 40);
+  });
+
+  expect(calls.names.size).toBeGreaterThan(50);
+  expect([...calls.withUndefined]).toEqual([]);
+  expect([...calls.names].filter((name) => !nativeMethods.has(name))).toEqual(ONLY_WHERE_PRESENT);
+});

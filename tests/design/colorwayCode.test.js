@@ -1,0 +1,95 @@
+import { createHash } from 'node:crypto';
+import { deflateSync, inflateSync } from 'node:zlib';
+import fc from 'fast-check';
+import { completePanels } from '../../src/design/design';
+import { readCode, writeCode } from '../../src/design/formats/colorwayCode';
+import { ImportError } from '../../src/design/formats/importRules';
+import cases from '../fixtures/codes.json';
+import { anyDesign } from '../support/arbitraries';
+
+const INVALID = "This code isn't valid";
+const [{ text: GOOD }] = cases.valid;
+
+const checksum = (payload) => createHash('sha256').update(payload).digest('hex').slice(0, 6);
+const sign = (bytes) => `CW1-${bytes.toString('base64url')}-${checksum(bytes.toString('base64url'))}`;
+const refusalOf = (text) =>
+  readCode(text).then(
+    () => null,
+    (error) => error.message,
+  );
+
+test.each(cases.valid)('reads a code: $why', async ({ text, silhouetteId, panels, notice }) => {
+  const result = await readCode(text);
+  expect(result.fields).toMatchObject({ silhouetteId, panels: completePanels(silhouetteId, panels) });
+  expect(Boolean(result.notice)).toBe(notice);
+});
+
+test.each(cases.invalid)('refuses a code: $why', async ({ text }) => {
+  expect(await refusalOf(text)).toBe(INVALID);
+});
+
+test.each([
+  ['quoted in a mail', GOOD.replace(/.{70}/g, '$&\r\n> ')],
+  ['with invisible characters', `\uFEFF${GOOD.replace(/.{9}/g, '$&\u200B\u00AD')}\u200E`],
+  ['followed by words that look like its end', `${GOOD} face-decade and more`],
+  ['after a mention of the prefix', `CW1- codes are easy: ${GOOD}.`],
+])('reads a code %s', async (_how, text) => {
+  expect(await readCode(text)).toEqual(await readCode(GOOD));
+});
+
+test('refuses text past the limit, and reads text at it', async () => {
+  expect(await refusalOf(GOOD.padEnd(20_000))).toBeNull();
+  expect(await refusalOf(GOOD.padEnd(20_001))).toMatch(/too long/);
+});
+
+test('any design survives, in the documented format', () =>
+  fc.assert(
+    fc.asyncProperty(anyDesign, async (design) => {
+      const code = await writeCode(design);
+      const payload = code.slice(4, -7);
+      expect(code).toBe(`CW1-${payload}-${checksum(payload)}`);
+      expect(JSON.parse(inflateSync(Buffer.from(payload, 'base64url')))).toEqual({
+        s: design.silhouetteId,
+        p: design.panels.map(Object.values),
+      });
+      expect(await readCode(code)).toEqual({
+        fields: { silhouetteId: design.silhouetteId, panels: design.panels, strokes: [] },
+        notice: null,
+      });
+    }),
+  ));
+
+test('a change of any one character is refused', () =>
+  fc.assert(
+    fc.asyncProperty(
+      anyDesign,
+      fc.string({ unit: 'binary-ascii', minLength: 1, maxLength: 1 }),
+      async (design, other) => {
+        const code = await writeCode(design);
+        for (const [at, own] of [...code].entries()) {
+          for (const altered of [other, own.toUpperCase(), own.toLowerCase()].filter(
+            (character) => character !== own,
+          )) {
+            expect(await refusalOf(code.slice(0, at) + altered + code.slice(at + 1))).toBe(INVALID);
+          }
+        }
+      },
+    ),
+    { numRuns: 8 },
+  ));
+
+test('mangled input is refused, never a crash, even with a right checksum', () => {
+  const signedJson = fc.oneof(
+    fc.jsonValue(),
+    fc.record({ s: fc.constant('runnerA'), p: fc.array(fc.jsonValue(), { minLength: 1 }) }),
+  );
+  const mangled = fc.oneof(
+    fc.string({ unit: 'binary' }).map((text) => `CW1-${text}`),
+    fc.uint8Array().map((bytes) => sign(Buffer.from(bytes))),
+    signedJson.map((value) => sign(deflateSync(JSON.stringify(value)))),
+  );
+  return fc.assert(
+    fc.asyncProperty(mangled, (text) => expect(readCode(text)).rejects.toBeInstanceOf(ImportError)),
+    { numRuns: 300 },
+  );
+});

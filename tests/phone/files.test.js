@@ -1,0 +1,109 @@
+import { readFileSync } from 'node:fs';
+import { Linking } from 'react-native';
+import { KICKS_BYTES } from '../../src/constants/limits';
+import { watchOpenedFiles } from '../../src/services/openedFiles';
+import { deliverExport, prepareExport, sendKicks } from '../../src/store/exporting';
+import { importOpenedFile, importPickedFile, importPickedPicture } from '../../src/store/importing';
+import { closeDesign, startDesign } from '../../src/store/library';
+import { failWrites, freshInstall, grantPro, launch, mendDisk, sql } from '../support/app';
+import { storage } from '../support/phone/fileSystem';
+import { phone } from '../support/phone/modules';
+import { decodePng } from '../support/pixels';
+
+const CLEAN = readFileSync('tests/fixtures/kicks/clean.kicks');
+let app;
+const prepare = (kind) => app.dispatch(prepareExport(kind, app.design(), 'light'));
+const used = () => app.getState().plan.quota.freeExportsUsed;
+
+beforeEach(async () => {
+  freshInstall();
+  app = await launch();
+  await app.dispatch(startDesign({ silhouetteId: 'runnerB', name: 'Night / Day?' }));
+});
+afterEach(() => {
+  jest.restoreAllMocks();
+  mendDisk();
+  return app.dispatch(closeDesign());
+});
+
+test('a picture counts only once it has reached the photos', async () => {
+  const prepared = await prepare('1080p');
+  phone.permission = { granted: false, canAskAgain: true };
+  expect(await app.dispatch(deliverExport(prepared, 'photos'))).toBe('retry');
+  phone.permission.canAskAgain = false;
+  expect(await app.dispatch(deliverExport(prepared, 'photos'))).toBe('settings');
+  expect(used()).toBe(0);
+
+  phone.permission.granted = true;
+  expect(await app.dispatch(deliverExport(prepared, 'photos'))).toBe('delivered');
+  expect([used(), decodePng(phone.photos[0]).width]).toEqual([1, 1920]);
+});
+
+test('a full disk fails an export with a message, at no cost', async () => {
+  storage.isFull = true;
+  expect(await prepare('1080p')).toEqual({});
+  expect([used(), app.told]).toEqual([0, [expect.stringContaining('free up space')]]);
+});
+
+test('the PDF is shared under the name of the design', async () => {
+  await grantPro(app);
+  await app.dispatch(deliverExport(await prepare('pdf'), 'share'));
+  expect(phone.shared).toMatchObject([
+    { uri: expect.stringMatching(/\/Night-Day-spec-sheet\.pdf$/), mimeType: 'application/pdf' },
+  ]);
+  expect(storage.files.size).toBe(1);
+});
+
+test('a design that could not be saved can still leave as a .kicks file', async () => {
+  failWrites();
+  app.restyle('toe', { colorHex: '#123456' });
+  await app.dispatch(sendKicks(app.design()));
+  expect(phone.shared[0].bytes.toString()).toContain('#123456');
+});
+
+test('shared files stay for late readers, and go after an hour', async () => {
+  const start = Date.now();
+  for (const minutes of [0, 40, 80]) {
+    jest.spyOn(Date, 'now').mockReturnValue(start + minutes * 60_000);
+    await app.dispatch(sendKicks(app.design()));
+  }
+  expect(phone.shared.map(({ uri }) => storage.files.has(uri))).toEqual([false, true, true]);
+});
+
+test('a picked file makes a new design each time, and its copy is removed', async () => {
+  expect(await app.dispatch(importPickedFile())).toEqual({});
+  phone.picked = CLEAN;
+  const [first, second] = [await app.dispatch(importPickedFile()), await app.dispatch(importPickedFile())];
+  await app.dispatch(closeDesign());
+  expect(first.design.id).not.toBe(second.design.id);
+  expect([sql('SELECT count(*) FROM strokes'), storage.files.size]).toEqual([[[6]], 0]);
+});
+
+test('a story card imports from the photos', async () => {
+  app.restyle('toe', { colorHex: '#123456' });
+  const { panels } = app.design();
+  phone.picked = storage.files.get((await prepare('story')).file.uri);
+  expect((await app.dispatch(importPickedPicture())).design.panels).toEqual(panels);
+});
+
+test('a file from another app is read, whatever size it claims, and never deleted', async () => {
+  storage.files.set('content://mail/1', CLEAN).set('content://mail/2', Buffer.alloc(KICKS_BYTES + 1));
+  expect(await app.dispatch(importOpenedFile('content://mail/1'))).toMatchObject({ name: 'Harbour Fog' });
+  await app.dispatch(importOpenedFile('content://mail/2'));
+  await app.dispatch(importOpenedFile('content://mail/gone'));
+  expect(app.told).toEqual([expect.stringContaining('5 MB'), "This file couldn't be read"]);
+  expect(storage.files.size).toBe(2);
+});
+
+test('an opened file is reported once, cold or running', async () => {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue('content://mail/1');
+  const listen = jest.spyOn(Linking, 'addEventListener').mockReturnValue({ remove() {} });
+  const opened = [];
+  for (const urls of [['content://mail/1', 'file:///a.kicks', 'exp://project'], []]) {
+    const stop = watchOpenedFiles((uri) => opened.push(uri));
+    await Linking.getInitialURL();
+    for (const url of urls) listen.mock.lastCall[1]({ url });
+    stop();
+  }
+  expect(opened).toEqual(['content://mail/1', 'file:///a.kicks']);
+});

@@ -1,0 +1,118 @@
+import { readFileSync } from 'node:fs';
+import { FilterMode, ImageFormat, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { MATERIALS } from '../../src/catalog/materials';
+import { MESSAGES } from '../../src/constants/messages';
+import { createDesign } from '../../src/design/design';
+import { writeCode } from '../../src/design/formats/colorwayCode';
+import { readKicks } from '../../src/design/formats/kicks';
+import { createStroke } from '../../src/design/strokes';
+import { loadArtwork } from '../../src/rendering/artwork';
+import { drawProductShot, SHOT_SIZES, shotBox } from '../../src/rendering/exports/productShot';
+import { writeSpecSheet } from '../../src/rendering/exports/specSheet';
+import { drawStoryCard } from '../../src/rendering/exports/storyCard';
+import { withImage } from '../../src/rendering/offscreen';
+import { readQr } from '../../src/rendering/readQr';
+import { fitInto } from '../../src/utils/rects';
+import { decodePng, differenceBetween, hueAt, pixelAt, scanQr } from '../support/pixels';
+import { busyPanels } from '../support/samples';
+
+const CLEAN = { backdrop: 'light', watermark: false };
+
+/** As a social app would pass a picture on: `width` wide, as a JPEG, at the top left of a picture of `size`. */
+function recompress(bytes, width, size = { width, height: (width * 16) / 9 }) {
+  const picture = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
+  const source = { x: 0, y: 0, width: picture.width(), height: picture.height() };
+  const target = { x: 0, y: 0, width, height: (width * source.height) / source.width };
+  const paint = (canvas) => {
+    canvas.clear(Skia.Color('grey'));
+    canvas.drawImageRectOptions(picture, source, target, FilterMode.Linear, MipmapMode.None);
+  };
+  return withImage(size, paint, (image) => image.encodeToBytes(ImageFormat.JPEG, 60));
+}
+
+test.each([
+  ['runnerA', '1080p', 1920, 1080],
+  ['runnerB', '1080p', 1920, 1080],
+  ['highTop', '4k', 3840, 2160],
+])('a shot of the %s in %s has its size, colours and strokes', async (silhouetteId, kind, width, height) => {
+  const art = await loadArtwork(silhouetteId);
+  const anchor = (id) => art.panels.find(({ panelId }) => panelId === id).anchor;
+  const dot = createStroke({ panelId: 'midsole', tool: 'brush', colorHex: '#0000FF', width: 20 }, [
+    { x: anchor('midsole')[0], y: anchor('midsole')[1] },
+  ]);
+  const panels = [
+    { panelId: 'toe', colorHex: '#FF0000' },
+    { panelId: 'heelCounter', colorHex: '#00AA00' },
+  ];
+  const png = decodePng(
+    await drawProductShot(createDesign({ silhouetteId, panels, strokes: [dot] }), SHOT_SIZES[kind], CLEAN),
+  );
+
+  const { x, y, scale } = fitInto(art.bounds, shotBox(png));
+  const hues = ['toe', 'heelCounter', 'midsole', 'mudguard'].map((id) =>
+    hueAt(png, { x: x + anchor(id)[0] * scale, y: y + anchor(id)[1] * scale }),
+  );
+  expect([png.width, png.height]).toEqual([width, height]);
+  expect(hues).toEqual(['red', 'green', 'blue', 'neutral']);
+});
+
+test.each(['light', 'dark', 'tint'])(
+  'on %s, the watermark is all that differs: bottom right, 8%% of the width',
+  async (backdrop) => {
+    const design = createDesign({ silhouetteId: 'runnerA', panels: busyPanels('runnerA') });
+    const shot = async (watermark) =>
+      decodePng(await drawProductShot(design, SHOT_SIZES['1080p'], { backdrop, watermark }));
+    const { left, right, top } = differenceBetween(await shot(true), await shot(false));
+    expect(Math.abs(right - left - 1920 * 0.08)).toBeLessThan(2);
+    expect([left > 1920 * 0.85, top > 1080 * 0.85]).toEqual([true, true]);
+  },
+);
+
+describe.each([
+  ['the shortest code', { silhouetteId: 'runnerA', name: 'A' }],
+  ['the longest code and name', { silhouetteId: 'highTop', name: 'W'.repeat(40), panels: busyPanels('highTop') }],
+])('a story card with %s', (_what, fields) => {
+  let bytes;
+  let code;
+  beforeAll(async () => {
+    const design = createDesign(fields);
+    [bytes, code] = [await drawStoryCard(design, { backdrop: 'dark', watermark: true }), await writeCode(design)];
+  });
+
+  test('is 1080×1920, clear at top and bottom, and scans with another decoder', () => {
+    const png = decodePng(bytes);
+    expect([png.width, png.height]).toEqual([1080, 1920]);
+    for (const y of [0, 120, 249, 1670, 1800, 1919]) {
+      const row = new Set(Array.from({ length: 1080 }, (_, x) => pixelAt(png, { x, y }).join()));
+      expect(row.size).toBe(1);
+    }
+    expect(scanQr(png)).toBe(code);
+  });
+
+  test.each([1080, 720, 540])('is read back from a JPEG %i wide', async (width) => {
+    expect(await readQr(await recompress(bytes, width))).toBe(code);
+  });
+
+  test('is read from a 48-megapixel photo', async () => {
+    expect(await readQr(await recompress(bytes, 3000, { width: 8000, height: 6000 }))).toBe(code);
+  });
+});
+
+test('a picture with no code, or no picture, says so', async () => {
+  await expect(readQr(new Uint8Array(readFileSync('assets/app/icon.png')))).rejects.toThrow('No QR code found');
+  await expect(readQr(new Uint8Array(64))).rejects.toThrow("can't be opened");
+});
+
+test('the spec sheet lists everything, and a name stays text', async () => {
+  const { fields } = readKicks(new Uint8Array(readFileSync('tests/fixtures/kicks/name-markup.kicks')));
+  const page = await writeSpecSheet(createDesign(fields));
+  const used = MATERIALS.filter(({ id }) => fields.panels.some(({ materialId }) => materialId === id));
+
+  expect(fields.name).toContain('<');
+  expect(page).not.toContain(fields.name);
+  for (const text of [...fields.panels, ...fields.strokes].map(({ colorHex }) => colorHex))
+    expect(page).toContain(text);
+  for (const text of [...used.map(({ name }) => name), 'Dots, 186%', MESSAGES.noAffiliation, await writeCode(fields)])
+    expect(page).toContain(text);
+  expect(page.match(/data:image\/png/g)).toHaveLength(3);
+});

@@ -1,0 +1,115 @@
+import fc from 'fast-check';
+import { MATERIALS } from '../../src/catalog/materials';
+import { PATTERNS } from '../../src/catalog/patterns';
+import { KICKS_BYTES } from '../../src/constants/limits';
+import { MESSAGES } from '../../src/constants/messages';
+import { colorsIn, createDesign, styleOf } from '../../src/design/design';
+import { addStroke, clearPanel, removeStrokes, replaceColor, restylePanel, setItem } from '../../src/design/edits';
+import { readKicks, writeKicks } from '../../src/design/formats/kicks';
+import { chooseColor, commitStroke, edit, tapWithBucket } from '../../src/store/editing';
+import { opened, redone, undone } from '../../src/store/editor';
+import { closeDesign, openDesign, startDesign } from '../../src/store/library';
+import { freshInstall, launch } from '../support/app';
+import { anyHex, anyStroke, idOrNone } from '../support/arbitraries';
+import { busyPanels, QUARTER, scribbles } from '../support/samples';
+
+let app;
+const artwork = () => ({ panels: app.design().panels, strokes: app.design().strokes });
+const colorOf = (panelId) => styleOf(app.design(), panelId).colorHex;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  freshInstall();
+  app = await launch();
+  await app.dispatch(startDesign({ silhouetteId: 'runnerA' }));
+});
+afterEach(() => jest.clearAllTimers());
+
+test('any run of edits undoes and redoes exactly, 50 deep', () => {
+  const panelIds = ['toe', 'vamp', 'laces'];
+  const panel = fc.constantFrom(...panelIds);
+  const anyEdit = fc.oneof(
+    fc.tuple(panel, anyHex).map(([id, colorHex]) => restylePanel(id, { colorHex })),
+    fc.tuple(panel, idOrNone(MATERIALS)).map(([id, item]) => setItem(id, 'material', item)),
+    fc.tuple(panel, idOrNone(PATTERNS)).map(([id, item]) => setItem(id, 'pattern', item)),
+    { arbitrary: anyStroke(panelIds).map(addStroke), weight: 4 },
+    fc.integer({ min: 2, max: 5 }).map((nth) => removeStrokes(({ position }) => position % nth === 1)),
+    panel.map(clearPanel),
+    fc.tuple(fc.nat(), anyHex).map(
+      ([at, hex]) =>
+        (design) =>
+          replaceColor(colorsIn(design).at(at % colorsIn(design).length), hex)(design),
+    ),
+  );
+  const step = fc.oneof({ arbitrary: anyEdit, weight: 5 }, fc.constant('undo'), fc.constant('redo'));
+
+  fc.assert(
+    fc.property(fc.array(step, { maxLength: 140, size: 'max' }), (steps) => {
+      app.dispatch(opened(createDesign({ silhouetteId: 'runnerA', name: 'Run' })));
+      // The model keeps whole snapshots.
+      let [snapshots, at] = [[JSON.stringify(artwork())], 0];
+      for (const action of [...steps, ...Array(55).fill('undo'), ...Array(55).fill('redo')]) {
+        if (typeof action === 'string') {
+          app.dispatch(action === 'undo' ? undone() : redone());
+          at = action === 'undo' ? Math.max(0, at - 1) : Math.min(snapshots.length - 1, at + 1);
+        } else {
+          const next = JSON.stringify(action(artwork()));
+          app.dispatch(edit(action));
+          if (next !== snapshots[at]) {
+            snapshots = [...snapshots.slice(0, at + 1), next].slice(-51);
+            at = snapshots.length - 1;
+          }
+        }
+        expect(JSON.stringify(artwork())).toBe(snapshots[at]);
+      }
+    }),
+    { numRuns: 40 },
+  );
+});
+
+test('closing the Editor clears both histories', async () => {
+  const { id } = app.design();
+  app.restyle('toe', { colorHex: '#FF0000' });
+  app.restyle('toe', { colorHex: '#00FF00' });
+  app.dispatch(undone());
+  await app.dispatch(closeDesign());
+  await app.dispatch(openDesign(id));
+  expect(app.getState().editor).toMatchObject({ past: [], future: [] });
+  expect(colorOf('toe')).toBe('#FF0000');
+});
+
+test.each([
+  ['panel first', [tapWithBucket('toe'), chooseColor('#FF0000'), tapWithBucket('vamp'), chooseColor('#0000FF')]],
+  ['colour first', [chooseColor('#FF0000'), tapWithBucket('toe'), chooseColor('#0000FF'), tapWithBucket('vamp')]],
+])('two taps colour a panel, %s, and leave the last one alone', (_order, taps) => {
+  taps.forEach(app.dispatch);
+  expect([colorOf('toe'), colorOf('vamp')]).toEqual(['#FF0000', '#0000FF']);
+  expect(app.getState().editor.past).toHaveLength(2);
+});
+
+test('the last 16 colours are stored, newest first, each once', async () => {
+  app.dispatch(tapWithBucket('toe'));
+  const hexes = Array.from({ length: 20 }, (_, index) => `#0000${10 + index}`);
+  for (const hex of [...hexes, hexes[10]]) app.dispatch(chooseColor(hex));
+  await app.dispatch(closeDesign());
+  const expected = [hexes[10], ...hexes.filter((hex) => hex !== hexes[10]).reverse()].slice(0, 16);
+  expect(app.getState().tools.recentColors).toEqual(expected);
+  expect((await launch()).getState().tools.recentColors).toEqual(expected);
+});
+
+test('the largest design that the Editor allows imports again', async () => {
+  const longestPanels = busyPanels('runnerB').map((style) => ({
+    ...style,
+    materialId: 'metallic',
+    patternId: 'houndstooth',
+    patternScale: 200,
+  }));
+  await app.dispatch(startDesign({ silhouetteId: 'runnerB', name: '👟'.repeat(40), panels: longestPanels }));
+  for (const stroke of [...scribbles(QUARTER, 1700, 200), ...scribbles(QUARTER, 150, 1, 2)])
+    app.dispatch(commitStroke(stroke));
+
+  expect(app.told).toContain(MESSAGES.designFull);
+  const bytes = writeKicks(app.design());
+  expect(bytes.length).toBeGreaterThan(KICKS_BYTES - 4096);
+  expect(readKicks(bytes).fields.strokes).toHaveLength(app.design().strokes.length);
+});

@@ -1,0 +1,152 @@
+import { MESSAGES } from '../../src/constants/messages';
+import { setItem } from '../../src/design/edits';
+import { loadPlans, restorePurchase, subscribe, syncEntitlement } from '../../src/store/billing';
+import { duplicateDesign, startDesign } from '../../src/store/library';
+import { checkPlan, payForExport, refreshPlan } from '../../src/store/plan';
+import { earnReward, tryItem } from '../../src/store/rewards';
+import { freshInstall, grantPro, launch, sql, whileTimePasses } from '../support/app';
+
+const DAY = 24 * 60 * 60 * 1000;
+let app;
+const plan = () => app.getState().plan;
+const allows = async (request) => (await app.dispatch(checkPlan({ design: app.design(), ...request }))).allowed;
+const settle = (thunk, milliseconds = 20_000) =>
+  whileTimePasses(
+    app.dispatch(thunk).catch((error) => error),
+    milliseconds,
+  );
+const tryCamo = () => settle(tryItem('camo', setItem('toe', 'pattern', 'camo')));
+
+async function allowedExports(design = app.design()) {
+  const allowed = [];
+  for (const exportKind of ['1080p', '4k', 'story', 'pdf', 'kicks'])
+    if (await allows({ exportKind, design })) allowed.push(exportKind);
+  return allowed;
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 6, 12) });
+  freshInstall();
+  app = await launch();
+  app.ads.script.outcome = 'complete';
+  await app.dispatch(startDesign({ silhouetteId: 'runnerA' }));
+});
+afterEach(() => jest.clearAllTimers());
+
+describe('billing', () => {
+  test('a purchase grants Pro, is cached, and can be restored', async () => {
+    expect(await app.dispatch(loadPlans())).toEqual([
+      { id: 'monthly', period: 'month', priceString: '$2.99' },
+      { id: 'annual', period: 'year', priceString: '$19.99' },
+    ]);
+    expect(await settle(restorePurchase())).toMatchObject({ isPro: false });
+    await settle(subscribe('monthly'));
+    expect((await launch()).getState().plan).toMatchObject({ isPro: true, entitlement: { plan: 'monthly' } });
+
+    sql('DELETE FROM entitlement');
+    app = await launch();
+    expect(plan().isPro).toBe(false);
+    await settle(restorePurchase());
+    expect(plan().isPro).toBe(true);
+  });
+
+  test.each([
+    ['fail', 'failed'],
+    ['cancel', 'cancelled'],
+    ['timeout', 'timeout'],
+    ['offline', 'offline'],
+  ])('%s changes nothing', async (outcome, code) => {
+    app.billing.script.outcome = outcome;
+    expect(await settle(subscribe('annual'), 15_000)).toMatchObject({ code });
+    expect(await settle(restorePurchase(), 15_000)).toMatchObject({ code });
+    expect([plan().isPro, sql('SELECT * FROM entitlement')]).toEqual([false, []]);
+  });
+
+  test('a purchase that answers after the timeout still counts', async () => {
+    app.billing.script.delay = 16_000;
+    expect(await settle(subscribe('annual'), 15_000)).toMatchObject({ code: 'timeout' });
+    expect(plan().isPro).toBe(false);
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(plan().isPro).toBe(true);
+  });
+
+  test('Pro lasts exactly 7 days past its expiry', async () => {
+    const { expiresAt } = await settle(subscribe('monthly'));
+    jest.setSystemTime(Date.parse(expiresAt) + 7 * DAY);
+    await app.dispatch(syncEntitlement());
+    expect(await allows({ view: 'top' })).toBe(true);
+    jest.setSystemTime(Date.now() + 1);
+    expect(await allows({ view: 'top' })).toBe(false);
+  });
+});
+
+describe('rewarded videos', () => {
+  test.each([
+    ['unavailable', () => (app.ads.script.outcome = 'unavailable'), MESSAGES.noVideo],
+    ['failed', () => (app.ads.script.outcome = 'fail'), MESSAGES.noVideo],
+    ['slow, and then answering', () => (app.ads.script.loadDelay = 10_001), MESSAGES.noVideo],
+    ['offline', () => (app.connectivity.isOnline = async () => false), MESSAGES.noVideo],
+    ['throwing', () => (app.ads.showRewarded = () => Promise.reject(new Error())), MESSAGES.noVideo],
+    ['dismissed', () => (app.ads.script.outcome = 'dismiss'), 'Watch to the end to earn the reward'],
+  ])('a video that is %s grants nothing', async (_how, arrange, message) => {
+    arrange();
+    await tryCamo();
+    expect(app.told).toEqual([message]);
+    expect(await app.dispatch(refreshPlan())).toMatchObject({ quota: { rewardsUsed: 0 }, trials: [] });
+    expect(app.design().panels[0].patternId).toBeNull();
+  });
+
+  test('a long video is not cut off, and completes once however often it says so', async () => {
+    app.ads.showRewarded = async (report) => {
+      report('loaded');
+      setTimeout(() => ['completed', 'completed', 'dismissed'].forEach(report), 30_000);
+    };
+    expect(await settle(earnReward(), 30_000)).toBe(true);
+    expect(plan().quota).toMatchObject({ rewardsUsed: 1, hasRewardExport: true });
+  });
+
+  test('the sixth reward of a day, and any for Pro, asks for no ad', async () => {
+    for (let reward = 0; reward < 5; reward++) expect(await settle(earnReward())).toBe(true);
+    const asked = jest.spyOn(app.ads, 'isAvailable');
+    expect(await settle(earnReward())).toBe(false);
+    jest.setSystemTime(Date.now() + DAY);
+    expect(await allows({ reward: true })).toBe(true);
+    await grantPro(app);
+    expect(await settle(earnReward())).toBe(false);
+    expect(asked).not.toHaveBeenCalled();
+  });
+});
+
+describe('what a free plan allows', () => {
+  test('three exports a date, wherever the clock goes', async () => {
+    for (let used = 0; used < 3; used++) await app.dispatch(payForExport('freeExport'));
+    expect(await allowedExports()).toEqual(['story', 'kicks']);
+    jest.setSystemTime(new Date(2027, 0, 7));
+    expect(await allowedExports()).toEqual(['1080p', 'story', 'kicks']);
+    jest.setSystemTime(new Date(2027, 0, 6, 23, 59));
+    expect(await allowedExports()).toEqual(['story', 'kicks']);
+  });
+
+  test('a trial item works in its design alone, and blocks all but a rewarded 4K', async () => {
+    await tryCamo();
+    expect(app.design().panels[0].patternId).toBe('camo');
+    expect([await allows({ item: 'camo' }), await allows({ item: 'topo' })]).toEqual([true, false]);
+    expect(await allowedExports()).toEqual([]);
+    await settle(earnReward());
+    expect(await allowedExports()).toEqual(['4k']);
+    await app.dispatch(payForExport('reward'));
+
+    const copy = await app.dispatch(duplicateDesign(app.design().id));
+    expect(await allows({ item: 'camo', design: copy })).toBe(false);
+    expect(await allowedExports(copy)).toEqual(['kicks']);
+  });
+
+  test('a lapsed subscription keeps its items, and their backup', async () => {
+    await grantPro(app, new Date().toISOString());
+    app.restyle('toe', { materialId: 'patent' });
+    expect(await allowedExports()).toHaveLength(5);
+    jest.setSystemTime(Date.now() + 8 * DAY);
+    expect(await allowedExports()).toEqual(['kicks']);
+    expect(await allows({ item: 'patent' })).toBe(false);
+  });
+});

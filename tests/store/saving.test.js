@@ -1,0 +1,138 @@
+import { faults } from '../../scripts/headless/sqlite';
+import { MESSAGES } from '../../src/constants/messages';
+import { removeStrokes } from '../../src/design/edits';
+import { saveNow } from '../../src/store/autosave';
+import { selectSaveStatus } from '../../src/store/drafts';
+import { commitStroke, edit } from '../../src/store/editing';
+import { undone } from '../../src/store/editor';
+import { closeDesign, deleteDesign, listDesigns, openDesign, startDesign } from '../../src/store/library';
+import { failWrites, freshInstall, launch, mendDisk, sql } from '../support/app';
+import { QUARTER, scribbles } from '../support/samples';
+
+let app;
+let id;
+const stored = () => app.database.designs.load(id);
+const status = () => selectSaveStatus(app.getState());
+const wait = jest.advanceTimersByTimeAsync;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  freshInstall();
+  app = await launch();
+  ({ id } = await app.dispatch(startDesign({ silhouetteId: 'runnerA', strokes: scribbles(QUARTER, 20, 5) })));
+  await app.dispatch(saveNow());
+});
+afterEach(() => jest.clearAllTimers());
+
+function editEverything() {
+  app.restyle('toe', { colorHex: '#FF0000' });
+  app.dispatch(edit(removeStrokes(({ position }) => position === 3)));
+  app.dispatch(commitStroke(scribbles(QUARTER, 1, 5, 2)[0]));
+}
+
+test('autosave runs 2 s after the last edit', async () => {
+  editEverything();
+  await wait(1990);
+  expect(status()).toBe('saving');
+  await wait(20);
+  expect(status()).toBe('saved');
+  expect(await stored()).toEqual(app.design());
+});
+
+test('someone who never pauses is never more than 3 s from the disk', async () => {
+  for (const stroke of scribbles(QUARTER, 60, 3, 2)) {
+    app.dispatch(commitStroke(stroke));
+    await wait(200);
+    expect(app.design().strokes.length - (await stored()).strokes.length).toBeLessThan(3000 / 200);
+  }
+});
+
+test('a save writes only what changed, and undoing an erase restores the order', async () => {
+  const rowsWritten = async (change) => {
+    const [[before]] = sql('SELECT total_changes()');
+    app.dispatch(change);
+    await app.dispatch(saveNow());
+    return sql('SELECT total_changes()')[0][0] - before;
+  };
+  expect(await rowsWritten(edit(removeStrokes(({ position }) => position === 0)))).toBe(2);
+  expect(await rowsWritten(undone())).toBe(2);
+  expect(await stored()).toEqual(app.design());
+});
+
+test('a save that fails at any statement leaves the old design whole, and the next stores the new', async () => {
+  const old = await stored();
+  editEverything();
+  await app.database.designs.names();
+
+  let failures = 0;
+  for (;;) {
+    let seen = 0;
+    const failAt = failures;
+    faults.beforeStatement = () => {
+      if (seen++ === failAt) throw new Error('disk I/O error');
+    };
+    const isSaved = await app.dispatch(saveNow());
+    mendDisk();
+    if (isSaved) break;
+    failures++;
+    expect(await stored()).toEqual(old);
+  }
+  expect(failures).toBe(6);
+  expect(await stored()).toEqual(app.design());
+});
+
+test('a full database keeps the design in memory, past the Editor, and saves it once there is room', async () => {
+  const old = await stored();
+  sql(`PRAGMA max_page_count = ${sql('PRAGMA page_count')[0][0]}`);
+  for (const stroke of scribbles(QUARTER, 50, 60, 2)) app.dispatch(commitStroke(stroke));
+  const wanted = app.design();
+  await app.dispatch(closeDesign());
+  await wait(20_000);
+
+  expect(app.told).toEqual([MESSAGES.saveFailed]);
+  expect(await stored()).toEqual(old);
+  expect(await app.dispatch(listDesigns({ limit: 9 }))).toMatchObject([{ id, unsaved: wanted }]);
+  await app.dispatch(openDesign(id));
+  expect([app.design(), status()]).toEqual([wanted, 'failed']);
+
+  sql('PRAGMA max_page_count = 100000');
+  await wait(5000);
+  expect([await stored(), status()]).toEqual([wanted, 'saved']);
+});
+
+test('an edit made during a save is not lost', async () => {
+  app.restyle('toe', { colorHex: '#FF0000' });
+  faults.beforeStatement = (statement) => {
+    if (statement !== 'COMMIT') return;
+    mendDisk();
+    app.dispatch(undone());
+  };
+  await app.dispatch(saveNow());
+  expect(status()).toBe('saving');
+  await wait(2000);
+  expect(await stored()).toEqual(app.design());
+});
+
+test('opening without editing leaves the date alone', async () => {
+  const { updatedAt } = await stored();
+  await app.dispatch(closeDesign());
+  await wait(60_000);
+  await app.dispatch(openDesign(id));
+  await app.dispatch(closeDesign());
+  expect((await stored()).updatedAt).toBe(updatedAt);
+});
+
+test('no late autosave brings back a deleted design, saved before or not', async () => {
+  failWrites();
+  editEverything();
+  const neverSaved = await app.dispatch(startDesign({ silhouetteId: 'highTop' }));
+  await app.dispatch(closeDesign());
+  mendDisk();
+  await Promise.all([
+    app.dispatch(deleteDesign(id)),
+    app.dispatch(deleteDesign(neverSaved.id)),
+    app.dispatch(saveNow()),
+  ]);
+  await wait(20_000);
+  expect(['designs', 'panels', 'strokes'].flatMap((table) => sql(`SELECT * FROM ${table}`))).toEqual([]);
+});

@@ -1,0 +1,118 @@
+import { faults } from '../../scripts/headless/sqlite';
+import { SILHOUETTES } from '../../src/catalog/silhouettes';
+import { STAPLES } from '../../src/catalog/swatches';
+import { removeStrokes, replaceColor, setItem } from '../../src/design/edits';
+import { writeCode } from '../../src/design/formats/colorwayCode';
+import { saveNow } from '../../src/store/autosave';
+import { commitStroke, edit } from '../../src/store/editing';
+import { redone, undone } from '../../src/store/editor';
+import { deliverExport } from '../../src/store/exporting';
+import { importCode } from '../../src/store/importing';
+import {
+  closeDesign,
+  deleteDesign,
+  duplicateDesign,
+  listDesigns,
+  openDesign,
+  renameDesign,
+  startDesign,
+} from '../../src/store/library';
+import { checkPlan } from '../../src/store/plan';
+import { earnReward, tryItem } from '../../src/store/rewards';
+import { freshInstall, launch, mendDisk, sql, whileTimePasses } from '../support/app';
+import { QUARTER, scribbles, seededRandom } from '../support/samples';
+
+const HOUR = 60 * 60 * 1000;
+
+test('2,000 random actions, with restarts, failed saves and date changes, lose nothing and break no quota', async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 6) });
+  freshInstall();
+  const random = seededRandom(2027);
+  // The last version of each design that a save said it had stored.
+  const promised = new Map();
+  const seen = { restarts: 0, failedSaves: 0 };
+  let app;
+
+  async function restart() {
+    jest.clearAllTimers();
+    mendDisk();
+    app = await launch();
+    app.ads.script.outcome = 'complete';
+    const { save, remove } = app.database.designs;
+    app.database.designs.save = (design, stored) =>
+      save(design, stored).then(
+        () => promised.set(design.id, design),
+        (error) => {
+          seen.failedSaves++;
+          throw error;
+        },
+      );
+    app.database.designs.remove = (id) => remove(id).then((path) => (promised.delete(id), path));
+
+    expect(sql('SELECT id FROM designs').flat().sort()).toEqual([...promised.keys()].sort());
+    for (const [id, design] of promised) expect(await app.database.designs.load(id)).toEqual(design);
+    seen.restarts++;
+  }
+
+  const withAny = (thunkFor) => async () => {
+    const summary = random.pick(await app.dispatch(listDesigns({ limit: 99 })));
+    if (summary) await app.dispatch(thunkFor(summary.id));
+  };
+  const stroke = () => app.dispatch(commitStroke(scribbles(QUARTER, 1, 4, 1 + Math.floor(random() * 1e6))[0]));
+  const inEditor = [
+    stroke,
+    stroke,
+    stroke,
+    () => app.restyle(random.pick(app.design().panels).panelId, { colorHex: random.pick(STAPLES).hex }),
+    () => app.dispatch(edit(removeStrokes(() => random() < 0.2))),
+    () => app.dispatch(edit(replaceColor(random.pick(STAPLES).hex, random.pick(STAPLES).hex))),
+    () => app.dispatch(undone()),
+    () => app.dispatch(redone()),
+    () => app.dispatch(saveNow()),
+    () => app.dispatch(closeDesign()),
+    async () => app.dispatch(importCode(await writeCode(app.design()))),
+    () =>
+      whileTimePasses(
+        app.dispatch(random() < 0.2 ? tryItem('camo', setItem('toe', 'pattern', 'camo')) : earnReward()),
+        1000,
+      ),
+    async () => {
+      const { allowed, cost } = await app.dispatch(checkPlan({ exportKind: '1080p', design: app.design() }));
+      const file = { uri: await app.outbox.write('a.png', 'picture') };
+      if (allowed) await app.dispatch(deliverExport({ file, cost }, 'share'));
+    },
+  ];
+  const inGallery = [
+    () => app.dispatch(startDesign({ silhouetteId: random.pick(SILHOUETTES).id })),
+    withAny(openDesign),
+    withAny(openDesign),
+    withAny(duplicateDesign),
+    withAny(deleteDesign),
+    withAny(deleteDesign),
+    withAny((id) => renameDesign(id, `Name ${random()}`)),
+  ];
+  const upsets = [
+    restart,
+    mendDisk,
+    () => jest.setSystemTime(Date.now() + (random() - 0.45) * 24 * HOUR),
+    () => {
+      faults.beforeStatement = (statement) => {
+        if (/^(BEGIN|INSERT|UPDATE|REPLACE|DELETE|COMMIT)/.test(statement) && random() < 0.2)
+          throw new Error('disk is full');
+      };
+    },
+  ];
+
+  await restart();
+  for (let step = 0; step < 2000; step++) {
+    await random.pick(random() < 0.06 ? upsets : app.design() ? inEditor : inGallery)();
+    await jest.advanceTimersByTimeAsync(random() * 900);
+    const open = app.design();
+    if (open && !app.getState().drafts[open.id]) expect(promised.get(open.id).updatedAt).toBe(open.updatedAt);
+  }
+  await restart();
+
+  expect(sql('SELECT max(free_exports_used), max(rewards_used) FROM daily_quota')).toEqual([[3, 5]]);
+  expect([sql('PRAGMA integrity_check'), sql('PRAGMA foreign_key_check')]).toEqual([[['ok']], []]);
+  expect(Math.min(seen.restarts, seen.failedSaves, promised.size)).toBeGreaterThan(10);
+});

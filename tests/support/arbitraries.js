@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import { MATERIALS } from '../../src/catalog/materials';
+import { PATTERNS } from '../../src/catalog/patterns';
+import { SILHOUETTES } from '../../src/catalog/silhouettes';
+import { STROKE_WIDTHS } from '../../src/constants/limits';
+import { createDesign } from '../../src/design/design';
+import { fitName } from '../../src/design/names';
+
+fc.configureGlobal({ seed: 20270106, numRuns: 100 });
+
+export const anyHex = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0').toUpperCase()}`);
+
+export const idOrNone = (items) => fc.constantFrom(null, ...items.map(({ id }) => id));
+
+const anyStyle = (panelId) =>
+  fc.record({
+    panelId: fc.constant(panelId),
+    colorHex: anyHex,
+    materialId: idOrNone(MATERIALS),
+    patternId: idOrNone(PATTERNS),
+    patternTintHex: fc.option(anyHex),
+    patternScale: fc.integer({ min: 50, max: 200 }),
+  });
+
+const fraction = fc.nat(10_000).map((value) => value / 10_000);
+
+export const anyStroke = (panelIds) =>
+  fc.constantFrom('brush', 'pencil').chain((tool) =>
+    fc.record({
+      id: fc.uuid(),
+      panelId: fc.constantFrom(...panelIds),
+      tool: fc.constant(tool),
+      colorHex: anyHex,
+      width: fc.integer(STROKE_WIDTHS[tool]),
+      points: fc.array(fc.tuple(fraction, fraction), { minLength: 1, maxLength: 6 }),
+    }),
+  );
+
+export const anyDesign = fc.constantFrom(...SILHOUETTES).chain(({ id, panels }) => {
+  const panelIds = panels.map(({ panelId }) => panelId);
+  return fc
+    .record({
+      name: fc.string({ unit: 'binary', maxLength: 40 }).map(fitName).filter(Boolean),
+      panels: fc.tuple(...panelIds.map(anyStyle)),
+      strokes: fc.array(anyStroke(panelIds), { maxLength: 5 }),
+    })
+    .map((fields) => createDesign({ ...fields, silhouetteId: id }));
+});

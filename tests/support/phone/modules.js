@@ -1,0 +1,79 @@
+// The phone's sharing, photo, print and picker modules, refusing what the real ones refuse.
+import { storage } from './fileSystem';
+
+export const phone = {};
+
+export function resetPhone() {
+  Object.assign(phone, {
+    permission: { granted: true, canAskAgain: true },
+    shared: [],
+    photos: [],
+    picked: null,
+    clipboard: '',
+  });
+  Object.assign(storage, { files: new Map(), folders: new Set(), isFull: false });
+}
+
+function readLocal(uri) {
+  if (!uri.startsWith('file://') || !storage.files.has(uri)) throw new Error(`Not a local file: ${uri}`);
+  return storage.files.get(uri);
+}
+
+let isSharing = false;
+
+export const sharing = {
+  async shareAsync(uri, { mimeType }) {
+    if (isSharing) throw new Error('Another share request is being processed now.');
+    phone.shared.push({ uri, mimeType, bytes: readLocal(uri) });
+    isSharing = true;
+    await Promise.resolve();
+    isSharing = false;
+  },
+};
+
+export const mediaLibrary = {
+  async requestPermissionsAsync(writeOnly, granular) {
+    if (writeOnly !== true || granular) throw new Error('The app declares no permission to read photos');
+    return phone.permission;
+  },
+  Asset: {
+    async create(uri, album) {
+      if (!phone.permission.granted || album) throw new Error('Missing permission');
+      if (!uri.endsWith('.png')) throw new Error('Unsupported file extension');
+      phone.photos.push(readLocal(uri));
+    },
+  },
+};
+
+export const print = {
+  async printToFileAsync({ html }) {
+    if (/(src|href)="(?!data:)/.test(html)) throw new Error('iOS prints only inlined pictures');
+    const uri = 'file:///cache/0B7E1C52.pdf';
+    storage.files.set(uri, Buffer.from(html));
+    return { uri };
+  },
+};
+
+function pick() {
+  if (!phone.picked) return { canceled: true, assets: null };
+  const uri = 'file:///cache/picked';
+  storage.files.set(uri, Buffer.from(phone.picked));
+  return { canceled: false, assets: [{ uri }] };
+}
+
+export const documentPicker = {
+  getDocumentAsync: async ({ type }) => (type === '*/*' ? pick() : { canceled: true, assets: null }),
+};
+
+export const imagePicker = {
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+  async launchImageLibraryAsync({ preferredAssetRepresentationMode }) {
+    if (preferredAssetRepresentationMode !== 'compatible') throw new Error('The picture would be HEIC');
+    return pick();
+  },
+};
+
+export const clipboard = {
+  getStringAsync: async () => phone.clipboard,
+  setStringAsync: async (text) => Boolean((phone.clipboard = text)),
+};
