@@ -9,8 +9,8 @@ function tintOf({ panels }) {
     .map(({ colorHex }) => colorHex)
     .reduce((best, hex) => (chromaOf(hex) > chromaOf(best) ? hex : best));
   const { h, s } = hslOf(lead);
-  const shade = (l) => hexOf({ h, s: Math.min(s, 48), l });
-  return { glow: shade(86), edge: shade(68), ink: shade(12) };
+  const shade = (l) => hexOf({ h, s: Math.min(s, 40), l });
+  return { glow: shade(88), edge: shade(74), ink: shade(12) };
 }
 
 const BACKDROPS = {

@@ -1,16 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import simplify from 'simplify-js';
-import { ARTBOARD } from '../constants/artboard';
-import { clamp } from '../utils/numbers';
+import { toStoredPoints } from './trail';
 
 // In artboard units: about one device pixel at the closest zoom.
 const THINNING = 0.25;
-
-const fraction = (value, whole) => Math.round(clamp(value / whole, 0, 1) * 1e4) / 1e4;
-
-/** A finger's trail of artboard points, as stored: fractions of the artboard, to four decimals. */
-export const toStoredPoints = (trail) =>
-  trail.map(({ x, y }) => [fraction(x, ARTBOARD.width), fraction(y, ARTBOARD.height)]);
 
 export const createStroke = ({ panelId, tool, colorHex, width }, trail) => ({
   id: randomUUID(),

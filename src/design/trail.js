@@ -1,3 +1,5 @@
+import { ARTBOARD } from '../constants/artboard';
+import { clamp } from '../utils/numbers';
 import { between, distance } from '../utils/points';
 
 // In artboard units: close enough that a curve shows no corners.
@@ -23,3 +25,9 @@ export function createTrail(start) {
     },
   };
 }
+
+const fraction = (value, whole) => Math.round(clamp(value / whole, 0, 1) * 1e4) / 1e4;
+
+/** A finger's trail of artboard points, as stored: fractions of the artboard, to four decimals. */
+export const toStoredPoints = (trail) =>
+  trail.map(({ x, y }) => [fraction(x, ARTBOARD.width), fraction(y, ARTBOARD.height)]);

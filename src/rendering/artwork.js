@@ -37,6 +37,20 @@ async function buildArtwork(silhouetteId, viewId) {
     loadMap(view.glossAsset, view.lightFrame),
     loadMap(view.shadowAsset, view.shadowFrame),
   ]);
+  const panels = view.panels.map(({ panelId, path: svg, anchor, fillLight, stitches }) => {
+    const path = pathOf(svg);
+    const { x, y, width, height } = path.computeTightBounds();
+    const { finish } = findPanel(silhouetteId, panelId);
+    return {
+      panelId,
+      path,
+      anchor,
+      finish,
+      fillLight,
+      bounds: { x, y, width, height },
+      stitching: stitches ? stitchingOf(stitches) : null,
+    };
+  });
   return {
     surfaces,
     maps: { light, gloss, shadow },
@@ -46,20 +60,8 @@ async function buildArtwork(silhouetteId, viewId) {
     edges: pathOf(view.edges),
     channels: view.channels ? pathOf(view.channels) : null,
     holes: view.holes ? pathOf(view.holes) : null,
-    panels: view.panels.map(({ panelId, path: svg, anchor, fillLight, stitches }) => {
-      const path = pathOf(svg);
-      const { x, y, width, height } = path.computeTightBounds();
-      const { finish } = findPanel(silhouetteId, panelId);
-      return {
-        panelId,
-        path,
-        anchor,
-        finish,
-        fillLight,
-        bounds: { x, y, width, height },
-        stitching: stitches ? stitchingOf(stitches) : null,
-      };
-    }),
+    panels,
+    panelsById: Object.fromEntries(panels.map((panel) => [panel.panelId, panel])),
   };
 }
 

@@ -1,4 +1,5 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
+import { premultiplySurfaces } from './premultiplySurfaces';
 
 /** Skia tags its canvas display-p3 but draws sRGB numbers into it, which shifts every colour. */
 function pinCanvasesToSrgb() {
@@ -19,6 +20,7 @@ function freeReplacedFrames(viewApi) {
 export async function loadBrowserSkia() {
   pinCanvasesToSrgb();
   await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
+  premultiplySurfaces(globalThis.CanvasKit);
   require('@shopify/react-native-skia');
   freeReplacedFrames(globalThis.SkiaViewApi);
 }

@@ -27,13 +27,13 @@ export function createBrushwork(art, fitScale) {
       return [closeUp, whole].map((layer) => layer?.advance(strokes, deadline) ?? true).every(Boolean);
     },
 
-    paint(canvas) {
+    paint(canvas, scale) {
       canvas.save();
       if (closeUp?.isReady()) {
-        closeUp.paint(canvas);
+        closeUp.paint(canvas, scale);
         canvas.clipRect(closeUp.bounds, ClipOp.Difference, false);
       }
-      whole?.paint(canvas);
+      whole?.paint(canvas, scale);
       canvas.restore();
     },
 

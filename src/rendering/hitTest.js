@@ -24,8 +24,7 @@ export function panelAt(art, point, reach = 0) {
 
 /** Whether a line of this half-width would leave any paint on the panel. */
 export function marksPanel(art, panelId, points, halfWidth) {
-  const panel = art.panels.find((candidate) => candidate.panelId === panelId);
-  return points.some((point) => coversNear(panel, point, halfWidth));
+  return points.some((point) => coversNear(art.panelsById[panelId], point, halfWidth));
 }
 
 /** The strokes that show within `reach` of a point, bottom first. */

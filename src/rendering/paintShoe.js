@@ -63,10 +63,10 @@ export function paintBase(canvas, art, panels) {
 }
 
 /** Material, light, stitches and seams, over whatever has been painted on the panels. */
-export function paintFinish(canvas, art, panels) {
+export function paintFinish(canvas, art, panels, { isForGpu = false } = {}) {
   for (const panel of dress(art, panels)) {
     const { path, textureId, style, stitching, dye } = panel;
-    paintTexture(canvas, art.surfaces, path, textureId, style.colorHex);
+    paintTexture(canvas, art.surfaces, path, textureId, style.colorHex, isForGpu);
     paintLight(canvas, art.maps, panel);
     if (stitching) {
       trace(canvas, stitching.seam, INK, 0.26, 2.3);

@@ -21,7 +21,7 @@ export function paintPanelStrokes(canvas, art, strokes, scale) {
   paint.setStrokeCap(StrokeCap.Round);
   paint.setStrokeJoin(StrokeJoin.Round);
   canvas.save();
-  canvas.clipPath(art.panels.find(({ panelId }) => panelId === strokes[0].panelId).path, ClipOp.Intersect, true);
+  canvas.clipPath(art.panelsById[strokes[0].panelId].path, ClipOp.Intersect, true);
   for (const stroke of strokes) {
     const isHard = stroke.tool === 'pencil';
     const path = pathThrough(stroke.points);

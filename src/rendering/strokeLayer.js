@@ -104,12 +104,13 @@ export function createStrokeLayer(art, region, scale) {
       return true;
     },
 
-    /** Draws the last finished picture on a canvas that takes artboard units. */
-    paint(target) {
+    /** Draws the last finished picture on a canvas that takes artboard units, at `targetScale` pixels to the unit. */
+    paint(target, targetScale) {
       if (!image) return;
       target.save();
       target.scale(1 / scale, 1 / scale);
-      target.drawImageOptions(image, frame.x, frame.y, FilterMode.Linear, MipmapMode.None);
+      const filter = Math.abs(targetScale / scale - 1) < 1e-6 ? FilterMode.Nearest : FilterMode.Linear;
+      target.drawImageOptions(image, frame.x, frame.y, filter, MipmapMode.None);
       target.restore();
     },
 

@@ -1,6 +1,15 @@
 // What a panel is made of: its pattern and its grain. Both are anchored to the artboard, not to the panel or the
 // picture, so they have one size and place on screen, in thumbnails and in exports.
-import { BlendMode, ClipOp, FilterMode, loadData, MipmapMode, Skia, StrokeCap } from '@shopify/react-native-skia';
+import {
+  BlendMode,
+  ClipOp,
+  FilterMode,
+  loadData,
+  MipmapMode,
+  Skia,
+  StrokeCap,
+  TileMode,
+} from '@shopify/react-native-skia';
 import { colord } from 'colord';
 
 import { FINISHES, MATERIALS } from '../catalog/materials';
@@ -84,8 +93,11 @@ export function paintPattern(canvas, surfaces, path, { colorHex, patternId, patt
   paint.dispose();
 }
 
-/** Lays the grain of a material or plain finish over whatever is already inside `path`. */
-export function paintTexture(canvas, surfaces, path, textureId, colorHex) {
+/**
+ * Lays the grain of a material or plain finish over whatever is already inside `path`. A GPU may copy the canvas for
+ * each blended draw, so it gets one repeating shader; the CPU is three times as fast tile by tile.
+ */
+export function paintTexture(canvas, surfaces, path, textureId, colorHex, isForGpu) {
   const tile = surfaces.tiles[textureId];
   if (!tile) return;
   const { span, angle, onWhite } = findTexture(textureId).grain;
@@ -95,8 +107,14 @@ export function paintTexture(canvas, surfaces, path, textureId, colorHex) {
   paint.setAlphaf(1 - (1 - onWhite) * colord(colorHex).brightness() ** 2);
   // Smoothed edges would blend twice where two tiles meet.
   paint.setAntiAlias(false);
-  // Tile by tile is three times as fast on the CPU as a repeating shader, which misses Skia's fast bilinear sampler.
   within(canvas, path, span / square.width, angle, (box) => {
+    if (isForGpu) {
+      const grain = tile.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.Nearest);
+      paint.setShader(grain);
+      canvas.drawRect(box, paint);
+      grain.dispose();
+      return;
+    }
     for (const { x, y } of repeatsOver(box, square, square)) {
       canvas.drawImageOptions(tile, x, y, FilterMode.Linear, MipmapMode.Nearest, paint);
     }

@@ -9,7 +9,8 @@ import { drawPng } from '../../src/rendering/offscreen';
 import { readQr } from '../../src/rendering/readQr';
 import { paintSample } from '../../src/rendering/sample';
 import { createScene } from '../../src/rendering/scene';
-import { busyPanels, QUARTER, scribbles } from '../support/samples';
+import { busyPanels } from '../support/busyPanels';
+import { QUARTER, scribbles } from '../support/samples';
 
 const LIBRARY = `${process.cwd()}/node_modules/@shopify/react-native-skia`;
 const WRAPPERS = `${LIBRARY}/lib/module/skia/web`;
@@ -63,7 +64,8 @@ test('every Skia method that the app calls exists on phones', async () => {
     const scene = createScene(art, 0.1, 1);
     scene.focusOn(art.bounds, 0.2);
     for (const count of [19, 20, 19]) scene.advance(design.strokes.slice(0, count), Infinity);
-    scene.paint(canvas, {
+    scene.paintAround(canvas, {
+      liveStroke: scribbles([art.panelsById.quarter], 1, 60)[0],
       transform: { x: 0, y: 0, scale: 0.1 },
       panels: design.panels,
       selectedPanelId: panelAt(art, { x: 500, y: 500 }),

@@ -1,5 +1,5 @@
 import { colord } from 'colord';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { colors } from '../../src/constants/theme';
 import { BACKDROP_NAMES, backdropFor } from '../../src/design/backdrops';
 import { harmonize } from '../../src/design/harmony';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { deflateSync, inflateSync } from 'node:zlib';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { completePanels } from '../../src/design/design';
 import { readCode, writeCode } from '../../src/design/formats/colorwayCode';
 import { ImportError } from '../../src/design/formats/importRules';

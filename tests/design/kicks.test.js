@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { KICKS_BYTES } from '../../src/constants/limits';
 import { createDesign } from '../../src/design/design';
 import { fileNameFor } from '../../src/design/formats/fileName';

@@ -1,5 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createDesign } from '../../src/design/design';
 import { createStroke } from '../../src/design/strokes';
 import { createTrail } from '../../src/design/trail';
@@ -28,7 +28,7 @@ const pixelsOf = (paint, { scale = SCALE, x = 0, y = 0 } = {}) =>
       canvas.clear(Skia.Color('white'));
       canvas.scale(scale, scale);
       canvas.translate(-x, -y);
-      paint(canvas);
+      paint(canvas, scale);
     },
     (image) => ({ ...SIZE, data: image.readPixels() }),
   );

@@ -14,7 +14,7 @@ import { withImage } from '../../src/rendering/offscreen';
 import { readQr } from '../../src/rendering/readQr';
 import { fitInto } from '../../src/utils/rects';
 import { decodePng, differenceBetween, hueAt, pixelAt, scanQr } from '../support/pixels';
-import { busyPanels } from '../support/samples';
+import { busyPanels } from '../support/busyPanels';
 
 const CLEAN = { backdrop: 'light', watermark: false };
 

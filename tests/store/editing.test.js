@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MATERIALS } from '../../src/catalog/materials';
 import { PATTERNS } from '../../src/catalog/patterns';
 import { KICKS_BYTES } from '../../src/constants/limits';
@@ -11,7 +11,8 @@ import { opened, redone, undone } from '../../src/store/editor';
 import { closeDesign, openDesign, startDesign } from '../../src/store/library';
 import { freshInstall, launch } from '../support/app';
 import { anyHex, anyStroke, idOrNone } from '../support/arbitraries';
-import { busyPanels, QUARTER, scribbles } from '../support/samples';
+import { busyPanels } from '../support/busyPanels';
+import { QUARTER, scribbles } from '../support/samples';
 
 let app;
 const artwork = () => ({ panels: app.design().panels, strokes: app.design().strokes });

@@ -1,9 +1,6 @@
-// Seeded designs, shared by the tests and the benchmarks.
-import { MATERIALS } from '../../src/catalog/materials';
-import { PATTERNS } from '../../src/catalog/patterns';
+// Seeded strokes, shared by the tests and the benchmarks.
 import { STAPLES } from '../../src/catalog/swatches';
-import { completePanels } from '../../src/design/design';
-import { toStoredPoints } from '../../src/design/strokes';
+import { toStoredPoints } from '../../src/design/trail';
 
 export function seededRandom(seed) {
   let state = seed;
@@ -35,21 +32,3 @@ export function scribbles(panels, count, pointCount, seed = 1) {
 }
 
 export const QUARTER = [{ panelId: 'quarter', bounds: { x: 300, y: 400, width: 600, height: 250 } }];
-
-/** A random colour, material and pattern on every panel: the heaviest to draw, and the longest code. */
-export function busyPanels(silhouetteId, seed = 1) {
-  const random = seededRandom(seed);
-  const hex = () =>
-    `#${Math.floor(random() * 0xffffff)
-      .toString(16)
-      .padStart(6, '0')
-      .toUpperCase()}`;
-  return completePanels(silhouetteId).map(({ panelId }) => ({
-    panelId,
-    colorHex: hex(),
-    materialId: random.pick(MATERIALS).id,
-    patternId: random.pick(PATTERNS).id,
-    patternTintHex: hex(),
-    patternScale: 50 + Math.floor(random() * 151),
-  }));
-}

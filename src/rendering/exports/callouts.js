@@ -23,7 +23,7 @@ function spread(marks, width) {
 export function calloutFigure({ art, panels, pictureUri, layout: { width, height, box } }) {
   const { x, y, scale } = fitInto(art.bounds, box);
   const marks = panels.map(({ panelId }, index) => {
-    const [anchorX, anchorY] = art.panels.find((panel) => panel.panelId === panelId).anchor;
+    const [anchorX, anchorY] = art.panelsById[panelId].anchor;
     const isLow = anchorY > art.bounds.y + art.bounds.height * 0.62;
     return { number: index + 1, x: x + anchorX * scale, y: y + anchorY * scale, isLow };
   });

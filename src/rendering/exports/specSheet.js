@@ -29,12 +29,7 @@ function panelRow(silhouetteId, { panelId, colorHex, materialId, patternId, patt
     <td class="tight"><b>${name}</b></td>
     <td>${color(colorHex)}</td>
     <td>
-      ${
-        material
-          ? html`${material.name}
-              <p class="note">${material.specNote}</p>`
-          : `Plain (${finish})`
-      }
+      ${material ? html`<b>${material.name}.</b> <span class="note">${material.specNote}</span>` : `Plain (${finish})`}
     </td>
     <td class="tight">
       ${pattern ? html`${pattern.name}, ${patternScale}%<br />${color(patternTintHex ?? standoutTint(colorHex))}` : '–'}
@@ -89,6 +84,7 @@ export async function writeSpecSheet(design) {
         </header>
         ${calloutFigure({ art, panels, pictureUri, layout: pictureLayout(SIDE_WIDTH) })}
         <div class="views">${await Promise.all(['top', 'heel'].map(otherView))}</div>
+        ${shareSection(await writeCode(design))}
         <table>
           <thead>
             <tr>
@@ -96,14 +92,14 @@ export async function writeSpecSheet(design) {
               <th>Panel</th>
               <th>Colour</th>
               <th>Material</th>
-              <th class="tight">Pattern, scale, tint</th>
+              <th>Pattern</th>
             </tr>
           </thead>
           <tbody>
             ${panels.map((style, index) => panelRow(silhouetteId, style, index))}
           </tbody>
         </table>
-        ${brushColors(strokes)} ${shareSection(await writeCode(design))}
+        ${brushColors(strokes)}
       </body>
     </html>`;
   return page.text;

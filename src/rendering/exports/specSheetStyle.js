@@ -82,6 +82,8 @@ export const SPEC_SHEET_STYLE = html`<style>
   }
   .views {
     display: flex;
+    width: 84%;
+    margin: auto;
   }
   .views figure {
     flex: 1;
@@ -94,17 +96,19 @@ export const SPEC_SHEET_STYLE = html`<style>
   table {
     width: 100%;
     border-collapse: collapse;
-    margin-top: 8pt;
+    break-before: page;
+    page-break-before: always;
+    font-size: 8pt;
+    line-height: 1.25;
   }
   th {
     text-align: left;
-    font-size: 8pt;
   }
   th,
   td {
-    padding: 3.5pt 6pt 3.5pt 0;
+    padding: 3pt 6pt 3pt 0;
     border-bottom: 0.5pt solid ${colors.outline};
-    vertical-align: top;
+    vertical-align: middle;
   }
   .tight,
   .color {
@@ -133,8 +137,8 @@ export const SPEC_SHEET_STYLE = html`<style>
   }
   .share svg {
     flex: none;
-    width: 54mm;
-    height: 54mm;
+    width: 48mm;
+    height: 48mm;
     margin-right: 10pt;
   }
   .share .mono {

@@ -1,10 +1,10 @@
 import { Canvas, Picture } from '@shopify/react-native-skia';
 import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'react-redux';
 import { Chip } from '../../../components/Chip';
-import { space } from '../../../constants/theme';
+import { colors, space } from '../../../constants/theme';
 import { TOOL_GESTURES } from './toolGestures';
 import { createTouchTracker } from './touchTracker';
 import { useBrowserControls } from './useBrowserControls';
@@ -13,7 +13,7 @@ import { useViewport } from './useViewport';
 export function ShoeCanvas({ art, size, topInset, bottomInset, label, panels, strokes, selectedPanelId, gestureName }) {
   const store = useStore();
   const element = useRef(null);
-  const { viewport, picture, zoom } = useViewport(art, size);
+  const { viewport, pictures, zoom, isBusy } = useViewport(art, size);
   useBrowserControls(element, viewport);
 
   // Before the next frame, so that a committed stroke takes over from the live one with no flicker.
@@ -51,11 +51,20 @@ export function ShoeCanvas({ art, size, topInset, bottomInset, label, panels, st
           testID="editor-canvas"
           style={StyleSheet.absoluteFill}
         >
-          <Canvas colorSpace="srgb" style={styles.canvas}>
-            <Picture picture={picture} />
-          </Canvas>
+          {Object.entries(pictures).map(([name, picture]) => (
+            <Canvas key={name} colorSpace="srgb" style={styles.canvas}>
+              <Picture picture={picture} />
+            </Canvas>
+          ))}
         </View>
       </GestureDetector>
+      {isBusy && (
+        <ActivityIndicator
+          aria-label="Painting strokes"
+          color={colors.muted}
+          style={[styles.busy, { top: topInset }]}
+        />
+      )}
       {zoom > 1.01 && (
         <View style={[styles.fit, { top: topInset }]}>
           <Chip testID="fit" icon="fit-to-screen-outline" title={`${zoom.toFixed(1)}× · Fit`} onPress={viewport.fit} />
@@ -66,6 +75,7 @@ export function ShoeCanvas({ art, size, topInset, bottomInset, label, panels, st
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, pointerEvents: 'none' },
+  canvas: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  busy: { position: 'absolute', left: space.lg, marginTop: space.md },
   fit: { position: 'absolute', right: space.sm },
 });

@@ -3,8 +3,8 @@
 import { styleOf } from '../../../design/design';
 import { removeStrokes } from '../../../design/edits';
 import { widthInUnits } from '../../../design/strokeGeometry';
-import { createStroke, toStoredPoints } from '../../../design/strokes';
-import { createTrail } from '../../../design/trail';
+import { createStroke } from '../../../design/strokes';
+import { createTrail, toStoredPoints } from '../../../design/trail';
 import { marksPanel, panelAt, strokesAt } from '../../../rendering/hitTest';
 import { commitStroke, edit, takeColor, tapWithBucket } from '../../../store/editing';
 import { selectDesign } from '../../../store/editor';
@@ -48,10 +48,9 @@ function draw({ viewport, store }, start) {
   const trail = createTrail(viewport.toArtboard(start));
 
   const onlySelects = (isTap) => isTap && touched !== selected;
-  const cancel = () => viewport.show({ liveStroke: null });
+  const cancel = () => viewport.showLive(null);
   function showLive(isTap) {
-    if (pen.panelId && !onlySelects(isTap))
-      viewport.show({ liveStroke: { ...pen, points: toStoredPoints(trail.points()) } });
+    if (pen.panelId && !onlySelects(isTap)) viewport.showLive({ ...pen, points: toStoredPoints(trail.points()) });
   }
 
   showLive(true);
