@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { colors, radius, space } from '../constants/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -6,10 +7,26 @@ import { layout } from './layout';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
-/** Shown for as long as it is mounted. It has no animation, so that one dialog can lead straight to another on iOS. */
+// iOS won't present a dialog while the one that led to it is still leaving.
+const WAIT_TO_SHOW = Platform.OS === 'ios' ? 60 : 0;
+
+/** Shown for as long as it is mounted. */
 export function Dialog({ title, message, closeTitle = 'Cancel', onClose, closesOnScrim = true, children }) {
+  const [isShown, setIsShown] = useState(WAIT_TO_SHOW === 0);
+  useEffect(() => {
+    const timer = setTimeout(setIsShown, WAIT_TO_SHOW, true);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      visible={isShown}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         {closesOnScrim && <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />}
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.box} contentContainerStyle={styles.content}>

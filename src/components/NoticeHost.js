@@ -10,7 +10,6 @@ const HAS_NATIVE_DRIVER = Platform.OS !== 'web';
 const Notice = ({ message }) => (
   <Txt
     role="alert"
-    aria-live="polite"
     variant="label"
     tone="onAccent"
     style={[styles.notice, { backgroundColor: message.backgroundColor }]}

@@ -32,7 +32,8 @@ export function Slider({ label, value, min, max, gradient, thumbColor = colors.a
       <View
         accessible
         focusable
-        role="slider"
+        // iOS makes only this name adjustable; a browser reads it as a slider.
+        accessibilityRole="adjustable"
         testID={testID}
         aria-label={label}
         aria-valuemin={min}

@@ -11,7 +11,7 @@ export const isEntitled = ({ isPro, expiresAt }, now) =>
 
 export const findItem = (id) => findMaterial(id) ?? findPattern(id);
 
-export const exportsLeft = ({ quota }) => FREE_EXPORTS_PER_DAY - quota.freeExportsUsed;
+export const exportsLeft = ({ quota }) => Math.max(0, FREE_EXPORTS_PER_DAY - quota.freeExportsUsed);
 
 const allow = (terms) => ({ allowed: true, ...terms });
 const refuse = (reason, terms) => ({ allowed: false, reason, ...terms });

@@ -1,22 +1,17 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { findThumbnail } from '../store/library';
+import { useDrawnPicture } from './useDrawnPicture';
 
 /** Drawing stops when the screen loses focus, which leaves the Editor the whole thread. */
 export function useThumbnail({ id, revision, thumbnailPath }) {
   const dispatch = useDispatch();
-  const [uri, setUri] = useState(null);
-
-  useFocusEffect(
-    useCallback(() => {
-      const left = new AbortController();
-      dispatch(findThumbnail({ id, revision, thumbnailPath }, left.signal))
-        .then((found) => found && !left.signal.aborted && setUri(found))
-        .catch(console.error);
-      return () => left.abort();
-    }, [dispatch, id, revision, thumbnailPath]),
+  const isFocused = useIsFocused();
+  return useDrawnPicture(
+    useCallback(
+      (signal) => isFocused && dispatch(findThumbnail({ id, revision, thumbnailPath }, signal)),
+      [dispatch, isFocused, id, revision, thumbnailPath],
+    ),
   );
-
-  return uri;
 }

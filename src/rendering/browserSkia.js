@@ -1,6 +1,9 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
 import { premultiplySurfaces } from './premultiplySurfaces';
 
+// Ids rise, and only the Editor has canvases, so any older than its two have gone.
+const RECENT_CANVASES = 4;
+
 /** Skia tags its canvas display-p3 but draws sRGB numbers into it, which shifts every colour. */
 function pinCanvasesToSrgb() {
   Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', { get: () => 'srgb', set() {} });
@@ -14,6 +17,11 @@ function freeReplacedFrames(viewApi) {
     show(canvasId, name, picture);
     shown.get(canvasId)?.dispose();
     shown.set(canvasId, picture);
+    for (const [id, last] of shown) {
+      if (id > canvasId - RECENT_CANVASES) continue;
+      last.dispose();
+      shown.delete(id);
+    }
   };
 }
 

@@ -24,15 +24,22 @@ export async function withImage({ width, height }, paint, read) {
 
 const inTurn = createQueue();
 
-/** PNG bytes, or null if `signal` has aborted. Pictures are drawn one at a time, with a turn for the app between. */
-export const drawPng = ({ signal, ...size }, paint) =>
+/** Pictures are drawn one at a time, with a turn for the app between. Null if `signal` has aborted. */
+const drawAndEncode = ({ signal, ...size }, paint, encode) =>
   inTurn(async () => {
     if (!signal?.aborted) await delay(0);
     if (signal?.aborted) return null;
     return withImage(size, paint, (image) => {
       if (signal?.aborted) return null;
-      const bytes = image.encodeToBytes();
-      if (!bytes) throw new Error('The picture could not be encoded');
-      return bytes;
+      const encoded = encode(image);
+      if (!encoded) throw new Error('The picture could not be encoded');
+      return encoded;
     });
   });
+
+export const drawPng = (options, paint) => drawAndEncode(options, paint, (image) => image.encodeToBytes());
+
+export async function drawPngUri(options, paint) {
+  const base64 = await drawAndEncode(options, paint, (image) => image.encodeToBase64());
+  return base64 && `data:image/png;base64,${base64}`;
+}

@@ -1,7 +1,7 @@
 import { delay } from '../utils/async';
 import { fitInto } from '../utils/rects';
 import { loadArtwork } from './artwork';
-import { drawPng } from './offscreen';
+import { drawPngUri } from './offscreen';
 import { paintBase, paintFinish } from './paintShoe';
 import { paintStrokesInSteps } from './paintStrokes';
 
@@ -31,13 +31,13 @@ export async function paintDesign(canvas, { silhouetteId, panels, strokes = [] }
 }
 
 /** Where the shoe stands in a picture of this width, with room below for its shadow. */
-export function pictureLayout(width) {
-  const height = Math.round(width / PICTURE_ASPECT);
+export function pictureLayout(width, aspect = PICTURE_ASPECT) {
+  const height = Math.round(width / aspect);
   return { width, height, box: { x: width * 0.06, y: height * 0.05, width: width * 0.88, height: height * 0.84 } };
 }
 
-/** A transparent PNG of the shoe, or null if `signal` aborts. */
-export function drawShoePicture(design, { width, view, signal }) {
-  const { box, ...size } = pictureLayout(width);
-  return drawPng({ ...size, signal }, (canvas) => paintDesign(canvas, design, box, { view, signal }));
+/** A data URI of the shoe on a transparent ground, or null if `signal` aborts. */
+export function drawShoePicture(design, { width, aspect, view, signal }) {
+  const { box, ...size } = pictureLayout(width, aspect);
+  return drawPngUri({ ...size, signal }, (canvas) => paintDesign(canvas, design, box, { view, signal }));
 }

@@ -4,7 +4,7 @@ import { drawProductShot, SHOT_SIZES } from '../rendering/exports/productShot';
 import { writeSpecSheet } from '../rendering/exports/specSheet';
 import { drawStoryCard } from '../rendering/exports/storyCard';
 
-export const PNG = 'image/png';
+const PNG = 'image/png';
 
 const shot = (size) => (design, look) => drawProductShot(design, SHOT_SIZES[size], look);
 

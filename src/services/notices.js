@@ -1,9 +1,11 @@
+import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 import { colors } from '../constants/theme';
 import { haptics } from './haptics';
 
 const notice = (backgroundColor, duration, feel) => (message) => {
   feel?.();
+  AccessibilityInfo.announceForAccessibility(message);
   showMessage({ message, backgroundColor, duration });
 };
 

@@ -10,9 +10,9 @@ export const thumbnailFiles = {
     return file.exists ? file.uri : null;
   },
 
-  async write(path, bytes) {
+  async write(path, dataUri) {
     folder().create({ idempotent: true });
-    new File(folder(), path).write(bytes);
+    new File(folder(), path).write(dataUri.split(',')[1], { encoding: 'base64' });
   },
 
   async remove(path) {

@@ -1,8 +1,7 @@
 import { del, get, set } from 'idb-keyval';
-import { pngUri } from '../utils/pngUri';
 
 export const thumbnailFiles = {
   locate: async (path) => (await get(path)) ?? null,
-  write: (path, bytes) => set(path, pngUri(bytes)),
+  write: (path, dataUri) => set(path, dataUri),
   remove: (path) => del(path),
 };

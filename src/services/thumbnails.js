@@ -1,8 +1,7 @@
 import { drawShoePicture } from '../rendering/shoePicture';
 import { createQueue } from '../utils/async';
-import { pngUri } from '../utils/pngUri';
 
-export const THUMBNAIL_WIDTH = 480;
+const THUMBNAIL_WIDTH = 480;
 
 /** Thumbnails are drawn when a list asks for one, never as part of a save, so they can't hold up drawing. */
 export function createThumbnails(designs, files) {
@@ -14,16 +13,16 @@ export function createThumbnails(designs, files) {
 
   async function redraw(id, path, signal) {
     const design = signal.aborted ? null : await designs.load(id);
-    const bytes = design && (await drawShoePicture(design, { width: THUMBNAIL_WIDTH, signal }));
-    if (!bytes) return null;
+    const dataUri = design && (await drawShoePicture(design, { width: THUMBNAIL_WIDTH, signal }));
+    if (!dataUri) return null;
     try {
-      await files.write(path, bytes);
+      await files.write(path, dataUri);
       await remove(await designs.swapThumbnail(id, path));
       return await files.locate(path);
     } catch {
       // A full disk costs only the stored copy.
       await remove(path);
-      return pngUri(bytes);
+      return dataUri;
     }
   }
 

@@ -28,7 +28,7 @@ export const rememberColor =
     database.recentColors.add(hex, timestamp()).catch(() => {});
   };
 
-export const fillPanel =
+const fillPanel =
   (panelId) =>
   (dispatch, getState, { haptics }) => {
     const { colorHex } = getState().tools;

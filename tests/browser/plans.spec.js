@@ -38,6 +38,19 @@ test('Pro lasts across a restart, and shows the design from the top and the heel
   await expect(app.id('locked-view')).toHaveCount(0);
 });
 
+test('going Pro from the picker returns to it, unlocked, with the shoe and its history', async ({ app }) => {
+  await app.newDesign();
+  await app.fill('heelCounter', '#FF0000');
+  await app.tap('open-picker', 'material-carbon', 'go-pro', 'plan-annual', 'subscribe');
+  await app.text('You have Pro').waitFor();
+  await app.tap('back', 'material-carbon');
+  await expect(app.id('material-carbon')).toHaveAttribute('aria-pressed', 'true');
+  await app.tap('close-sheet');
+  await app.expectHue('heelCounter', 'red');
+  await app.tap('undo', 'undo');
+  await app.expectHue('heelCounter', 'neutral');
+});
+
 test('a store that refuses changes nothing', async ({ app, page }) => {
   await page.goto('/?billing=fail');
   await app.tap('tab-pro', 'plan-monthly', 'subscribe');

@@ -9,7 +9,6 @@ import { qrOf } from '../../design/formats/qr';
 import { standoutTint } from '../../utils/color';
 import { formatDay } from '../../utils/dates';
 import { html } from '../../utils/html';
-import { pngUri } from '../../utils/pngUri';
 import { loadArtwork } from '../artwork';
 import { drawShoePicture, pictureLayout } from '../shoePicture';
 import { calloutFigure } from './callouts';
@@ -61,7 +60,7 @@ function shareSection(code) {
 /** A page of HTML that needs nothing from outside. */
 export async function writeSpecSheet(design) {
   const { name, silhouetteId, panels, strokes, updatedAt } = design;
-  const picture = async (view, width) => pngUri(await drawShoePicture(design, { view, width }));
+  const picture = (view, width) => drawShoePicture(design, { view, width });
   const otherView = async (view) =>
     html`<figure>
       <img alt="" src="${await picture(view, OTHER_WIDTH)}" />

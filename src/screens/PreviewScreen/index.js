@@ -17,7 +17,14 @@ export function PreviewScreen({ route }) {
     <View style={styles.screen}>
       <ViewTabs view={view} testIDPrefix="preview" onChange={setView} />
       <View style={styles.stage}>
-        <ShoePicture key={view} testID="preview-shoe" design={design} view={view} label={`${VIEW_NAMES[view]} view`} />
+        <ShoePicture
+          key={view}
+          testID="preview-shoe"
+          design={design}
+          view={view}
+          aspect={view === 'heel' ? 1 : undefined}
+          label={`${VIEW_NAMES[view]} view`}
+        />
         <Txt variant="title" center>
           {design.name}
         </Txt>

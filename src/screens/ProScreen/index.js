@@ -46,6 +46,9 @@ export function ProScreen() {
         </Row>
       )}
       {!plans && !problem && <ActivityIndicator aria-label="Loading plans" color={colors.brand} />}
+      <Txt variant="small" tone="muted" center>
+        This is a test store. It charges nothing.
+      </Txt>
       <ErrorText>{problem}</ErrorText>
       {!isPro && <Button testID="subscribe" title="Subscribe" busy={running === 'subscribe'} onPress={subscribe} />}
       <Button
@@ -55,9 +58,6 @@ export function ProScreen() {
         busy={running === 'restore'}
         onPress={restore}
       />
-      <Txt variant="small" tone="muted" center>
-        This is a test store. It charges nothing.
-      </Txt>
     </Page>
   );
 }

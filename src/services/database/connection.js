@@ -5,7 +5,7 @@ import { MIGRATIONS } from './migrations';
 export const DATABASE_NAME = 'sneaker-design.db';
 
 /** `problem` is 'newer', 'damaged' or 'unavailable'. */
-export class DatabaseOpenError extends Error {
+class DatabaseOpenError extends Error {
   constructor(problem, cause) {
     super(`The database is ${problem}`, { cause });
     this.problem = problem;

@@ -27,11 +27,11 @@ export class File extends Entry {
     return this.uri.startsWith('content:') ? null : (storage.files.get(this.uri)?.length ?? 0);
   }
 
-  write(content) {
+  write(content, { encoding } = {}) {
     if (typeof content !== 'string' && !ArrayBuffer.isView(content)) throw new TypeError('Not a string or bytes');
     if (!folderExists(parentOf(this.uri))) throw new Error('The folder does not exist');
     if (storage.isFull) throw new Error('Unable to write');
-    storage.files.set(this.uri, Buffer.from(content));
+    storage.files.set(this.uri, Buffer.from(content, encoding));
   }
 
   async bytes() {

@@ -42,6 +42,8 @@ export function Sheet({ height, onClose, children }) {
       accessibilityLabel={null}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enablePanDownToClose
       keyboardBlurBehavior="restore"
       handleComponent={Grip}

@@ -1,33 +1,30 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { Txt } from '../../../components/Txt';
 import { BAR_FONT_SCALE, colors, radius, space } from '../../../constants/theme';
 import { NO_PATTERN } from '../../../design/design';
-import { drawPng } from '../../../rendering/offscreen';
+import { useDrawnPicture } from '../../../hooks/useDrawnPicture';
+import { drawPngUri } from '../../../rendering/offscreen';
 import { paintSample } from '../../../rendering/sample';
 import { loadSurfaces } from '../../../rendering/surfaces';
 import { clamp } from '../../../utils/numbers';
-import { pngUri } from '../../../utils/pngUri';
 
 const SAMPLE_SIZE = 168;
 // Room for the longest name.
 const NARROWEST_TILE = 76;
 
 function useSample({ colorHex, materialId = null, patternId = null, patternTintHex = null }, finish) {
-  const [uri, setUri] = useState(null);
-  useEffect(() => {
-    const stale = new AbortController();
-    const style = { ...NO_PATTERN, colorHex, materialId, patternId, patternTintHex };
-    drawPng({ width: SAMPLE_SIZE, height: SAMPLE_SIZE, signal: stale.signal }, async (canvas) =>
-      paintSample(canvas, await loadSurfaces(), style, finish, SAMPLE_SIZE),
-    )
-      .then((bytes) => bytes && setUri(pngUri(bytes)))
-      .catch(console.error);
-    return () => stale.abort();
-  }, [colorHex, materialId, patternId, patternTintHex, finish]);
-  return uri;
+  const draw = useCallback(
+    (signal) => {
+      const style = { ...NO_PATTERN, colorHex, materialId, patternId, patternTintHex };
+      const paint = async (canvas) => paintSample(canvas, await loadSurfaces(), style, finish, SAMPLE_SIZE);
+      return drawPngUri({ width: SAMPLE_SIZE, height: SAMPLE_SIZE, signal }, paint);
+    },
+    [colorHex, materialId, patternId, patternTintHex, finish],
+  );
+  return useDrawnPicture(draw);
 }
 
 /** A material or pattern, magnified, in the panel's colour. */
