@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { colors, radius, TOUCH_TARGET } from '../constants/theme';
+import { useWithoutFling } from '../hooks/useWithoutFling';
 import { clamp } from '../utils/numbers';
 
 const THUMB = 28;
@@ -11,6 +12,8 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Whole numbers. `onChange` follows the finger; `onCommit` comes once, when it lifts. */
 export function Slider({ label, value, min, max, gradient, thumbColor = colors.action, testID, onChange, onCommit }) {
+  const element = useRef(null);
+  useWithoutFling(element);
   const [travel, setTravel] = useState(1);
   const valueAt = ({ x }) => clamp(Math.round(min + ((x - THUMB / 2) / travel) * (max - min)), min, max);
   const settle = (next) => (onCommit ?? onChange)(next);
@@ -30,6 +33,7 @@ export function Slider({ label, value, min, max, gradient, thumbColor = colors.a
   return (
     <GestureDetector gesture={drag}>
       <View
+        ref={element}
         accessible
         focusable
         // iOS makes only this name adjustable; a browser reads it as a slider.

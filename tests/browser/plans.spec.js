@@ -75,7 +75,7 @@ test('the spec sheet prints as real text, with no row split on A4 or Letter', as
   for (const format of ['A4', 'Letter']) {
     const pages = (await extractText(new Uint8Array(await sheet.pdf({ format })))).text.map(squeeze);
     expect(pages.length).toBeLessThanOrEqual(2);
-    for (const text of [name, panels[0].colorHex, 'not affiliated', 'Brush colours', 'CW1-', ...rows]) {
+    for (const text of ['<b>Café</b>', panels[0].colorHex, 'not affiliated', 'Brush colours', 'CW1-', ...rows]) {
       expect(pages).toContainEqual(expect.stringContaining(squeeze(text)));
     }
   }

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'react-redux';
 import { Chip } from '../../../components/Chip';
 import { colors, space } from '../../../constants/theme';
+import { useWithoutFling } from '../../../hooks/useWithoutFling';
 import { TOOL_GESTURES } from './toolGestures';
 import { createTouchTracker } from './touchTracker';
 import { useBrowserControls } from './useBrowserControls';
@@ -15,6 +16,7 @@ export function ShoeCanvas({ art, size, topInset, bottomInset, label, panels, st
   const element = useRef(null);
   const { viewport, pictures, zoom, isBusy } = useViewport(art, size);
   useBrowserControls(element, viewport);
+  useWithoutFling(element);
 
   // Before the next frame, so that a committed stroke takes over from the live one with no flicker.
   useLayoutEffect(
