@@ -1,7 +1,9 @@
-import { FillType, FilterMode, loadData, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
+import { FillType, FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
 
 import { findPanel } from '../catalog/silhouettes';
 import { findView } from '../catalog/views';
+import { remembered } from '../utils/async';
+import { loadImage } from './assets';
 import { loadSurfaces } from './surfaces';
 
 const STITCH = { length: 4.8, gap: 4 };
@@ -21,10 +23,8 @@ function stitchingOf(svg) {
   return { seam, thread: Skia.Path.Dash(seam, STITCH.length, STITCH.gap, 0) };
 }
 
-/** Skia decodes a map when it is first drawn, so the gloss of a shoe with no shiny panel takes no memory. */
 async function loadMap(asset, frame) {
-  const image = await loadData(asset, (data) => Skia.Image.MakeImageFromEncoded(data));
-  if (!image) throw new Error('The shoe’s artwork could not be decoded.');
+  const image = await loadImage(asset);
   const placement = Skia.Matrix().translate(frame.x, frame.y);
   return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.Nearest, placement);
 }
@@ -65,17 +65,7 @@ async function buildArtwork(silhouetteId, viewId) {
   };
 }
 
-const loading = new Map();
+const loadByKey = remembered((key) => buildArtwork(...key.split('/')));
 
 /** Everything that the painter needs for one view. It is shared and kept, so never dispose any part of it. */
-export function loadArtwork(silhouetteId, view = 'side') {
-  const key = `${silhouetteId}/${view}`;
-  if (!loading.has(key)) {
-    const attempt = buildArtwork(silhouetteId, view).catch((error) => {
-      loading.delete(key);
-      throw error;
-    });
-    loading.set(key, attempt);
-  }
-  return loading.get(key);
-}
+export const loadArtwork = (silhouetteId, view = 'side') => loadByKey(`${silhouetteId}/${view}`);

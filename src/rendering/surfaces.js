@@ -1,30 +1,19 @@
 // What a panel is made of: its pattern and its grain. Both are anchored to the artboard, not to the panel or the
 // picture, so they have one size and place on screen, in thumbnails and in exports.
-import {
-  BlendMode,
-  ClipOp,
-  FilterMode,
-  loadData,
-  MipmapMode,
-  Skia,
-  StrokeCap,
-  TileMode,
-} from '@shopify/react-native-skia';
+import { BlendMode, ClipOp, FilterMode, MipmapMode, Skia, StrokeCap, TileMode } from '@shopify/react-native-skia';
 import { colord } from 'colord';
 
 import { FINISHES, MATERIALS } from '../catalog/materials';
 import { findPattern } from '../catalog/patterns';
+import { remembered } from '../utils/async';
 import { standoutTint } from '../utils/color';
+import { loadImage } from './assets';
 import { localBounds, repeatsOver } from './repeats';
 
 const TEXTURES = [...MATERIALS, ...FINISHES];
 const findTexture = (id) => TEXTURES.find((texture) => texture.id === id);
 
-async function loadTile({ id, textureAsset }) {
-  const tile = await loadData(textureAsset, (data) => Skia.Image.MakeImageFromEncoded(data));
-  if (!tile) throw new Error(`The ${id} tile could not be decoded.`);
-  return [id, tile];
-}
+const loadTile = async ({ id, textureAsset }) => [id, await loadImage(textureAsset)];
 
 function outlineOf({ d, lineWidth }) {
   const path = Skia.Path.MakeFromSVGString(d);
@@ -44,16 +33,8 @@ async function buildSurfaces() {
   return { tiles: Object.fromEntries(tiles), patternLayers: {} };
 }
 
-let loading = null;
-
-/** The tiles, loaded once and kept. A failed load is tried again on the next call. */
-export function loadSurfaces() {
-  loading ??= buildSurfaces().catch((error) => {
-    loading = null;
-    throw error;
-  });
-  return loading;
-}
+/** The tiles, loaded once and kept. */
+export const loadSurfaces = remembered(buildSurfaces);
 
 /** Runs `draw` clipped to `path` on a scaled and turned canvas, and hands it the box to cover there. */
 function within(canvas, path, scale, degrees, draw) {

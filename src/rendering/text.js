@@ -1,26 +1,23 @@
-import { loadData, Skia, TextAlign } from '@shopify/react-native-skia';
+import { Skia, TextAlign } from '@shopify/react-native-skia';
 import { FONT_FILES } from '../constants/fontFiles';
 import { fonts } from '../constants/theme';
+import { remembered } from '../utils/async';
+import { loadAsset } from './assets';
 
-let provider = null;
-
-async function registerFonts() {
+const loadFonts = remembered(async () => {
   const registry = Skia.TypefaceFontProvider.Make();
   for (const family of [fonts.bold, fonts.medium, fonts.mono]) {
-    registry.registerFont(
-      await loadData(FONT_FILES[family], (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data)),
-      family,
-    );
+    registry.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(await loadAsset(FONT_FILES[family])), family);
   }
   return registry;
-}
+});
 
 /**
  * Resolves to `typeset(text, style, width)`, which lays out a paragraph for the caller to paint and dispose.
  * Paragraphs, unlike plain text, fall back to a phone's own fonts for emoji and other scripts.
  */
 export async function loadTypesetter() {
-  provider ??= await registerFonts();
+  const provider = await loadFonts();
   return (text, { family, size, color, spacing = 0, leading = 1.2, align = 'Left' }, width) => {
     const builder = Skia.ParagraphBuilder.Make({ textAlign: TextAlign[align] }, provider);
     builder.pushStyle({

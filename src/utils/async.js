@@ -21,3 +21,18 @@ export function withDeadline(promise, milliseconds, error) {
   });
   return Promise.race([promise, late]).finally(() => clearTimeout(timer));
 }
+
+/** Calls the async `load` once for each key, and again only after a failure. */
+export function remembered(load) {
+  const results = new Map();
+  return (key) => {
+    if (!results.has(key)) {
+      const attempt = load(key).catch((error) => {
+        results.delete(key);
+        throw error;
+      });
+      results.set(key, attempt);
+    }
+    return results.get(key);
+  };
+}
