@@ -1,11 +1,8 @@
 // The library's drawing API on CanvasKit, without its React parts. Assets are file paths.
 import { readFile } from 'node:fs/promises';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
-import { premultiplySurfaces } from '../../src/rendering/premultiplySurfaces';
 
 export * from '@shopify/react-native-skia/lib/module/skia/types';
-
-premultiplySurfaces(globalThis.CanvasKit);
 
 export const Skia = JsiSkApi(globalThis.CanvasKit);
 

@@ -1,5 +1,4 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
-import { premultiplySurfaces } from './premultiplySurfaces';
 
 // Ids rise, and only the Editor has canvases, so any older than its two have gone.
 const RECENT_CANVASES = 4;
@@ -28,7 +27,6 @@ function freeReplacedFrames(viewApi) {
 export async function loadBrowserSkia() {
   pinCanvasesToSrgb();
   await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
-  premultiplySurfaces(globalThis.CanvasKit);
   require('@shopify/react-native-skia');
   freeReplacedFrames(globalThis.SkiaViewApi);
 }

@@ -3,7 +3,7 @@ import { HISTORY_LENGTH } from '../constants/limits';
 import { diffStrokes } from '../design/diff';
 import { strokeBounds } from '../design/strokeGeometry';
 import { enclosing, overlap, overlaps, roundOut, scaleRect } from '../utils/rects';
-import { makeSurface } from './offscreen';
+import { makeLayerSurface } from './layerSurface';
 import { paintPanelStrokes, paintStrokesInSteps } from './paintStrokes';
 
 const PATCH_PIXELS = 6_000_000;
@@ -17,7 +17,7 @@ const FRESH_STROKES = 8;
  */
 export function createStrokeLayer(art, region, scale) {
   const frame = roundOut(scaleRect(region, scale));
-  const surface = makeSurface(frame.width, frame.height);
+  const surface = makeLayerSurface(frame.width, frame.height);
   const canvas = surface.getCanvas();
   const patches = [];
   let painted = [];
