@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows } from '../../../constants/theme';
 import { useBackButton } from '../useBackButton';
@@ -51,7 +51,7 @@ export function Sheet({ height, onClose, children }) {
       onChange={() => setHasOpened(true)}
       onClose={onClose}
     >
-      <View style={[styles.content, { paddingBottom: bottom }]}>{children}</View>
+      <View style={[styles.content, !hasOpened && styles.sliding, { paddingBottom: bottom }]}>{children}</View>
     </BottomSheet>
   );
 }
@@ -66,4 +66,6 @@ const styles = StyleSheet.create({
   grip: { height: 20, alignItems: 'center', justifyContent: 'center' },
   gripBar: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: colors.outline },
   content: { flex: 1, width: '100%', maxWidth: 640, alignSelf: 'center' },
+  // In a browser the slide can stall and then jump, so that a tap would land on another control.
+  sliding: Platform.select({ web: { pointerEvents: 'none' }, default: {} }),
 });
