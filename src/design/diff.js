@@ -21,15 +21,15 @@ export function diffStrokes(before, after) {
   return { removed, added };
 }
 
+/** The styles in `after` that differ from those in `before`. */
+export const changedPanels = (before, after) => after.filter((style, index) => !sameStyle(before[index], style));
+
 /** What turns one version of a design's artwork into another. */
-export function diffDesigns(before, after) {
-  const changed = (_style, index) => !sameStyle(before.panels[index], after.panels[index]);
-  return {
-    oldPanels: before.panels.filter(changed),
-    newPanels: after.panels.filter(changed),
-    ...diffStrokes(before.strokes, after.strokes),
-  };
-}
+export const diffDesigns = (before, after) => ({
+  oldPanels: changedPanels(after.panels, before.panels),
+  newPanels: changedPanels(before.panels, after.panels),
+  ...diffStrokes(before.strokes, after.strokes),
+});
 
 export const isEmptyDiff = ({ newPanels, removed, added }) => newPanels.length + removed.length + added.length === 0;
 

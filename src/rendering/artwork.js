@@ -3,6 +3,7 @@ import { FillType, FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react
 import { findPanel } from '../catalog/silhouettes';
 import { findView } from '../catalog/views';
 import { remembered } from '../utils/async';
+import { roundOut } from '../utils/rects';
 import { loadImage } from './assets';
 import { loadSurfaces } from './surfaces';
 
@@ -48,6 +49,8 @@ async function buildArtwork(silhouetteId, viewId) {
       finish,
       fillLight,
       bounds: { x, y, width, height },
+      // Stitches may lie across the panel's edge.
+      reach: roundOut({ x, y, width, height }),
       stitching: stitches ? stitchingOf(stitches) : null,
     };
   });

@@ -1,6 +1,6 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
 
-// Ids rise, and only the Editor has canvases, so any older than its two have gone.
+// Ids rise, and only the Editor has a canvas, so any older than the last few have gone.
 const RECENT_CANVASES = 4;
 
 /** Skia tags its canvas display-p3 but draws sRGB numbers into it, which shifts every colour. */

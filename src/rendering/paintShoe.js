@@ -1,10 +1,12 @@
 // The one painter. It draws in artboard units; the caller sets the transform.
 import { BlendMode, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
 
+import { overlap, overlaps } from '../utils/rects';
 import { dyeOf, lightFor, threadOf } from './shoeLight';
 import { paintPattern, paintTexture } from './surfaces';
 
 const INK = [0.04, 0.04, 0.06];
+const UNDERCOAT = [0.26, 0.26, 0.27];
 
 function withPaint(draw) {
   const paint = Skia.Paint();
@@ -28,11 +30,15 @@ const trace = (canvas, path, color, opacity, width) =>
     canvas.drawPath(path, paint);
   });
 
-const dress = (art, panels) =>
-  art.panels.map((panel) => {
-    const style = panels.find(({ panelId }) => panelId === panel.panelId);
-    return { ...panel, style, dye: dyeOf(style.colorHex), textureId: style.materialId ?? panel.finish };
-  });
+/** The panels that reach `region`, each with its style and the `area` that it has there. */
+const dress = (art, panels, region) =>
+  art.panels
+    .filter(({ reach }) => overlaps(reach, region))
+    .map((panel) => {
+      const style = panels.find(({ panelId }) => panelId === panel.panelId);
+      const textureId = style.materialId ?? panel.finish;
+      return { ...panel, style, textureId, dye: dyeOf(style.colorHex), area: overlap(panel.reach, region) };
+    });
 
 function paintLight(canvas, maps, { path, textureId, dye, fillLight }) {
   const { map, matrix } = lightFor(textureId, dye, fillLight);
@@ -46,27 +52,25 @@ function paintLight(canvas, maps, { path, textureId, dye, fillLight }) {
   filter.dispose();
 }
 
-/** The ground shadow, colours and patterns. */
-export function paintBase(canvas, art, panels) {
+/** The ground shadow, colours and patterns. A caller that clips to a `region` can name it, to skip the rest. */
+export function paintBase(canvas, art, panels, region = art.bounds) {
   withPaint((paint) => {
     paint.setShader(art.maps.shadow);
     canvas.drawRect(art.shadowFrame, paint);
   });
-  const dressed = dress(art, panels);
   // Two smoothed edges that meet don't add up to full cover, and the backdrop would show between them.
-  const average = [0, 1, 2].map((channel) => dressed.reduce((sum, { dye }) => sum + dye[channel], 0) / dressed.length);
-  fill(canvas, art.outline, average);
-  for (const { path, dye, style } of dressed) {
+  fill(canvas, art.outline, UNDERCOAT);
+  for (const { path, dye, style, area } of dress(art, panels, region)) {
     fill(canvas, path, dye);
-    paintPattern(canvas, art.surfaces, path, style);
+    paintPattern(canvas, art.surfaces, path, style, area);
   }
 }
 
 /** Material, light, stitches and seams, over whatever has been painted on the panels. */
-export function paintFinish(canvas, art, panels, { isForGpu = false } = {}) {
-  for (const panel of dress(art, panels)) {
-    const { path, textureId, style, stitching, dye } = panel;
-    paintTexture(canvas, art.surfaces, path, textureId, style.colorHex, isForGpu);
+export function paintFinish(canvas, art, panels, region = art.bounds) {
+  for (const panel of dress(art, panels, region)) {
+    const { path, textureId, style, stitching, dye, area } = panel;
+    paintTexture(canvas, art.surfaces, path, textureId, style.colorHex, area);
     paintLight(canvas, art.maps, panel);
     if (stitching) {
       trace(canvas, stitching.seam, INK, 0.26, 2.3);

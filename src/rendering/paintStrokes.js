@@ -1,6 +1,8 @@
 import { ClipOp, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
 import { ARTBOARD } from '../constants/artboard';
-import { widthInUnits } from '../design/strokeGeometry';
+import { strokeBounds, widthInUnits } from '../design/strokeGeometry';
+import { overlaps } from '../utils/rects';
+import { uncoveredStrokes } from './uncoveredStrokes';
 
 const STROKES_PER_STEP = 60;
 
@@ -37,14 +39,16 @@ export function paintPanelStrokes(canvas, art, strokes, scale) {
 }
 
 /**
- * Paints any strokes a few at a time, yielding in between so that the caller can let the app breathe.
- * Panels don't overlap, so going panel by panel keeps the picture and saves a clip for each stroke.
+ * Paints the strokes that reach `region` a few at a time, yielding in between so that the caller can let the app
+ * breathe. Panels don't overlap, so going panel by panel keeps the picture and saves a clip for each stroke.
  */
-export function* paintStrokesInSteps(canvas, art, strokes, scale) {
-  for (const { panelId } of art.panels) {
-    const own = strokes.filter((stroke) => stroke.panelId === panelId);
-    for (let start = 0; start < own.length; start += STROKES_PER_STEP) {
-      paintPanelStrokes(canvas, art, own.slice(start, start + STROKES_PER_STEP), scale);
+export function* paintStrokesInSteps(canvas, art, strokes, scale, region = art.bounds) {
+  const near = strokes.filter((stroke) => overlaps(strokeBounds(stroke), region));
+  for (const panel of art.panels.filter(({ bounds }) => overlaps(bounds, region))) {
+    const own = near.filter((stroke) => stroke.panelId === panel.panelId);
+    const shown = own.length > STROKES_PER_STEP ? uncoveredStrokes(panel, own) : own;
+    for (let start = 0; start < shown.length; start += STROKES_PER_STEP) {
+      paintPanelStrokes(canvas, art, shown.slice(start, start + STROKES_PER_STEP), scale);
       yield;
     }
   }

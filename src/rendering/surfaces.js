@@ -1,6 +1,6 @@
 // What a panel is made of: its pattern and its grain. Both are anchored to the artboard, not to the panel or the
 // picture, so they have one size and place on screen, in thumbnails and in exports.
-import { BlendMode, ClipOp, FilterMode, MipmapMode, Skia, StrokeCap, TileMode } from '@shopify/react-native-skia';
+import { BlendMode, ClipOp, FilterMode, MipmapMode, Skia, StrokeCap } from '@shopify/react-native-skia';
 import { colord } from 'colord';
 
 import { FINISHES, MATERIALS } from '../catalog/materials';
@@ -36,18 +36,18 @@ async function buildSurfaces() {
 /** The tiles, loaded once and kept. */
 export const loadSurfaces = remembered(buildSurfaces);
 
-/** Runs `draw` clipped to `path` on a scaled and turned canvas, and hands it the box to cover there. */
-function within(canvas, path, scale, degrees, draw) {
+/** Runs `draw` clipped to `path` on a scaled and turned canvas, and hands it the box that covers `area` there. */
+function within(canvas, path, area, scale, degrees, draw) {
   canvas.save();
   canvas.clipPath(path, ClipOp.Intersect, true);
   canvas.rotate(degrees, 0, 0);
   canvas.scale(scale, scale);
-  draw(localBounds(path.getBounds(), scale, degrees));
+  draw(localBounds(area ?? path.getBounds(), scale, degrees));
   canvas.restore();
 }
 
-/** Paints the pattern of a PanelStyle, if it has one, inside `path`. */
-export function paintPattern(canvas, surfaces, path, { colorHex, patternId, patternTintHex, patternScale }) {
+/** Paints the pattern of a PanelStyle, if it has one, inside `path`. It may leave out what lies beyond `area`. */
+export function paintPattern(canvas, surfaces, path, { colorHex, patternId, patternTintHex, patternScale }, area) {
   if (!patternId) return;
   const { overlayAsset } = findPattern(patternId);
   // Built on first use, to keep twelve patterns out of the app's start.
@@ -56,7 +56,7 @@ export function paintPattern(canvas, surfaces, path, { colorHex, patternId, patt
   const tint = Skia.Color(patternTintHex ?? standoutTint(colorHex));
   const paint = Skia.Paint();
   const builder = Skia.PathBuilder.Make();
-  within(canvas, path, patternScale / 100, overlayAsset.angle ?? 0, (box) => {
+  within(canvas, path, area, patternScale / 100, overlayAsset.angle ?? 0, (box) => {
     for (const { outline, reach, strength } of surfaces.patternLayers[patternId]) {
       // One path for all repeats: drawn apart, they would show hairlines where they meet.
       for (const { x, y } of repeatsOver(box, reach, overlayAsset)) {
@@ -74,11 +74,8 @@ export function paintPattern(canvas, surfaces, path, { colorHex, patternId, patt
   paint.dispose();
 }
 
-/**
- * Lays the grain of a material or plain finish over whatever is already inside `path`. A GPU may copy the canvas for
- * each blended draw, so it gets one repeating shader; the CPU is three times as fast tile by tile.
- */
-export function paintTexture(canvas, surfaces, path, textureId, colorHex, isForGpu) {
+/** Lays the grain of a material or plain finish over whatever is already inside `path`. */
+export function paintTexture(canvas, surfaces, path, textureId, colorHex, area) {
   const tile = surfaces.tiles[textureId];
   if (!tile) return;
   const { span, angle, onWhite } = findTexture(textureId).grain;
@@ -88,14 +85,8 @@ export function paintTexture(canvas, surfaces, path, textureId, colorHex, isForG
   paint.setAlphaf(1 - (1 - onWhite) * colord(colorHex).brightness() ** 2);
   // Smoothed edges would blend twice where two tiles meet.
   paint.setAntiAlias(false);
-  within(canvas, path, span / square.width, angle, (box) => {
-    if (isForGpu) {
-      const grain = tile.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.Nearest);
-      paint.setShader(grain);
-      canvas.drawRect(box, paint);
-      grain.dispose();
-      return;
-    }
+  within(canvas, path, area, span / square.width, angle, (box) => {
+    // Tile by tile is three times as fast as a repeating shader.
     for (const { x, y } of repeatsOver(box, square, square)) {
       canvas.drawImageOptions(tile, x, y, FilterMode.Linear, MipmapMode.Nearest, paint);
     }

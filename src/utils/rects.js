@@ -7,13 +7,16 @@ export const rectBetween = (left, top, right, bottom) => ({
 
 export const centerOf = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 
+/** Either may be null, for nothing. */
 export const enclosing = (a, b) =>
-  rectBetween(
-    Math.min(a.x, b.x),
-    Math.min(a.y, b.y),
-    Math.max(a.x + a.width, b.x + b.width),
-    Math.max(a.y + a.height, b.y + b.height),
-  );
+  a && b
+    ? rectBetween(
+        Math.min(a.x, b.x),
+        Math.min(a.y, b.y),
+        Math.max(a.x + a.width, b.x + b.width),
+        Math.max(a.y + a.height, b.y + b.height),
+      )
+    : (a ?? b);
 
 export const overlaps = (a, b) =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
@@ -39,6 +42,14 @@ export const scaleRect = ({ x, y, width, height }, scale) => ({
 /** The whole pixels that a rectangle touches, and one more all round for smoothed edges. */
 export const roundOut = ({ x, y, width, height }) =>
   rectBetween(Math.floor(x) - 1, Math.floor(y) - 1, Math.ceil(x + width) + 1, Math.ceil(y + height) + 1);
+
+/** A rectangle of whole pixels, cut from top to bottom into parts of about this area. */
+export function bandsOf({ x, y, width, height }, area) {
+  const rows = Math.ceil(area / width);
+  return Array.from({ length: Math.ceil(height / rows) }, (_, index) =>
+    rectBetween(x, y + index * rows, x + width, y + Math.min(height, (index + 1) * rows)),
+  );
+}
 
 /** The scale and offset that centre `inner` in `box`, as large as fits. */
 export function fitInto(inner, box) {

@@ -1,7 +1,7 @@
 // Drives the built app as a person would: by touch, reading only the screen and the files that it hands over.
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { fittedCamera, transformOf } from '../../src/rendering/camera';
+import { fittedCamera, transformOf } from '../../src/rendering/editor/camera';
 import { STAGE_INSETS } from '../../src/screens/EditorScreen/constants';
 import { decodePng, hueAt } from '../support/pixels';
 

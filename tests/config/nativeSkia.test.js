@@ -4,11 +4,11 @@ import { MATERIALS } from '../../src/catalog/materials';
 import { createDesign } from '../../src/design/design';
 import { loadArtwork } from '../../src/rendering/artwork';
 import { drawStoryCard } from '../../src/rendering/exports/storyCard';
-import { panelAt } from '../../src/rendering/hitTest';
+import { panelAt } from '../../src/rendering/editor/hitTest';
 import { drawPng } from '../../src/rendering/offscreen';
 import { readQr } from '../../src/rendering/readQr';
 import { paintSample } from '../../src/rendering/sample';
-import { createScene } from '../../src/rendering/scene';
+import { createScene } from '../../src/rendering/editor/scene';
 import { busyPanels } from '../support/busyPanels';
 import { QUARTER, scribbles } from '../support/samples';
 
@@ -56,20 +56,16 @@ test('every Skia method that the app calls exists on phones', async () => {
     silhouetteId: 'runnerA',
     name: 'A',
     panels: busyPanels('runnerA'),
-    strokes: scribbles(QUARTER, 20, 5),
+    strokes: scribbles(QUARTER, 100, 5),
   });
   const art = await loadArtwork('runnerA');
   await readQr(await drawStoryCard(design, { backdrop: 'tint', watermark: true }));
   await drawPng({ width: 160, height: 100 }, (canvas) => {
-    const scene = createScene(art, 0.1, 1);
-    scene.focusOn(art.bounds, 0.2);
-    for (const count of [19, 20, 19]) scene.advance(design.strokes.slice(0, count), Infinity);
-    scene.paintAround(canvas, {
-      liveStroke: scribbles([art.panelsById.quarter], 1, 60)[0],
-      transform: { x: 0, y: 0, scale: 0.1 },
-      panels: design.panels,
-      selectedPanelId: panelAt(art, { x: 500, y: 500 }),
-    });
+    const scene = createScene(art, 1, () => {});
+    for (const scale of [0.1, 0.2]) scene.sharpen(art.bounds, scale);
+    scene.showLive(scribbles([art.panelsById.quarter], 1, 60)[0]);
+    for (const count of [99, 100, 99]) scene.advance({ ...design, strokes: design.strokes.slice(0, count) }, Infinity);
+    scene.paint(canvas, { x: 0, y: 0, scale: 0.2 }, panelAt(art, { x: 500, y: 500 }));
     scene.dispose();
     for (const { id } of MATERIALS)
       paintSample(canvas, art.surfaces, { ...design.panels[0], materialId: id }, 'smooth', 40);

@@ -3,7 +3,7 @@ jest.mock('@shopify/react-native-skia', () => ({
   Canvas: require('react-native').View,
   Picture: () => null,
 }));
-jest.mock('../../src/rendering/layerSurface', () => require('../../src/rendering/layerSurface.web'));
+jest.mock('../../src/rendering/editor/layerSurface', () => require('../../src/rendering/editor/layerSurface.web'));
 jest.mock('expo-crypto', () => require('../../scripts/headless/crypto'));
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('../../scripts/headless/sqlite'));
 jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () =>

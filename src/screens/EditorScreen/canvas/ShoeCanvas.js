@@ -1,5 +1,5 @@
 import { Canvas, Picture } from '@shopify/react-native-skia';
-import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'react-redux';
@@ -14,16 +14,14 @@ import { useViewport } from './useViewport';
 export function ShoeCanvas({ art, size, topInset, bottomInset, label, panels, strokes, selectedPanelId, gestureName }) {
   const store = useStore();
   const element = useRef(null);
-  const { viewport, pictures, zoom, isBusy } = useViewport(art, size);
+  const { viewport, picture, zoom, isBusy } = useViewport(art, size);
   useBrowserControls(element, viewport);
   useWithoutFling(element);
 
   // Before the next frame, so that a committed stroke takes over from the live one with no flicker.
-  useLayoutEffect(
-    () => viewport.show({ panels, strokes, selectedPanelId }),
-    [viewport, panels, strokes, selectedPanelId],
-  );
-  useEffect(() => viewport.setInsets(topInset, bottomInset), [viewport, topInset, bottomInset]);
+  useLayoutEffect(() => viewport.show({ panels, strokes }), [viewport, panels, strokes]);
+  useLayoutEffect(() => viewport.outline(selectedPanelId), [viewport, selectedPanelId]);
+  useLayoutEffect(() => viewport.setInsets(topInset, bottomInset), [viewport, topInset, bottomInset]);
 
   const gesture = useMemo(() => {
     const tracker = createTouchTracker({
@@ -41,6 +39,9 @@ export function ShoeCanvas({ art, size, topInset, bottomInset, label, panels, st
       .onFinalize((_event, succeeded) => tracker.reset(succeeded));
   }, [viewport, store, gestureName]);
 
+  // A canvas draws again whenever its children are new.
+  const frames = useMemo(() => <Picture picture={picture} />, [picture]);
+
   return (
     <>
       <GestureDetector gesture={gesture}>
@@ -53,19 +54,13 @@ export function ShoeCanvas({ art, size, topInset, bottomInset, label, panels, st
           testID="editor-canvas"
           style={StyleSheet.absoluteFill}
         >
-          {Object.entries(pictures).map(([name, picture]) => (
-            <Canvas key={name} colorSpace="srgb" style={styles.canvas}>
-              <Picture picture={picture} />
-            </Canvas>
-          ))}
+          <Canvas colorSpace="srgb" style={styles.canvas}>
+            {frames}
+          </Canvas>
         </View>
       </GestureDetector>
       {isBusy && (
-        <ActivityIndicator
-          aria-label="Painting strokes"
-          color={colors.muted}
-          style={[styles.busy, { top: topInset }]}
-        />
+        <ActivityIndicator aria-label="Painting" color={colors.muted} style={[styles.busy, { top: topInset }]} />
       )}
       {zoom > 1.01 && (
         <View style={[styles.fit, { top: topInset }]}>

@@ -5,7 +5,7 @@ import { removeStrokes } from '../../../design/edits';
 import { widthInUnits } from '../../../design/strokeGeometry';
 import { createStroke } from '../../../design/strokes';
 import { createTrail, toStoredPoints } from '../../../design/trail';
-import { marksPanel, panelAt, strokesAt } from '../../../rendering/hitTest';
+import { marksPanel, panelAt, strokesAt } from '../../../rendering/editor/hitTest';
 import { commitStroke, edit, takeColor, tapWithBucket } from '../../../store/editing';
 import { selectDesign } from '../../../store/editor';
 import { panelSelected } from '../../../store/tools';

@@ -1,22 +1,21 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { recordPicture } from '../../../rendering/scene';
+import { recordPicture } from '../../../rendering/editor/recordPicture';
 import { createViewport } from './viewport';
 
-/** A viewport on `art`, and the shared values through which its frames reach the canvases with no render. */
+/** A viewport on `art`, and the shared value through which its frames reach the canvas with no render. */
 export function useViewport(art, size) {
   const [blank] = useState(() => recordPicture(size, () => {}));
-  const shoe = useSharedValue(blank);
-  const live = useSharedValue(blank);
+  const picture = useSharedValue(blank);
   const [zoom, onZoom] = useState(1);
   const [isBusy, onBusy] = useState(false);
 
   const viewport = useMemo(
-    () => createViewport({ art, size, pixelRatio: PixelRatio.get(), pictures: { shoe, live }, onZoom, onBusy }),
-    [art, size, shoe, live],
+    () => createViewport({ art, size, pixelRatio: PixelRatio.get(), picture, onZoom, onBusy }),
+    [art, size, picture],
   );
-  useEffect(() => viewport.dispose, [viewport]);
+  useLayoutEffect(() => viewport.dispose, [viewport]);
 
-  return { viewport, pictures: { shoe, live }, zoom, isBusy };
+  return { viewport, picture, zoom, isBusy };
 }

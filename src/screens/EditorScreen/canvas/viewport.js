@@ -1,9 +1,11 @@
-import { fitScale, fittedCamera, moveCamera, toArtboard, transformOf } from '../../../rendering/camera';
-import { createScene, recordPicture } from '../../../rendering/scene';
+import { fittedCamera, moveCamera, toArtboard, transformOf } from '../../../rendering/editor/camera';
+import { recordPicture } from '../../../rendering/editor/recordPicture';
+import { createScene } from '../../../rendering/editor/scene';
 
-// Milliseconds: of stroke painting in one frame, and of stillness before the strokes in view are sharpened.
+// Milliseconds: of painting in one frame, of stillness before the view is sharpened, and of work before a spinner.
 const WORK_PER_FRAME = 24;
-const REST = 140;
+const REST = 100;
+const PATIENCE = 400;
 // The UI thread may still be showing a frame that has just been replaced.
 const FRAME_LIFETIME = 1000;
 
@@ -18,18 +20,16 @@ function frameSender(size, target) {
   };
 }
 
-/**
- * The canvas's state between React renders: the camera, the live stroke and what to show. Frames go to two shared
- * values: `shoe` when the design or the camera changes, and `live`, which lies over it, as a finger draws.
- */
-export function createViewport({ art, size, pixelRatio, pictures, onZoom, onBusy }) {
+/** The canvas's state between React renders: the camera and what to show. Frames go to the shared value `picture`. */
+export function createViewport({ art, size, pixelRatio, picture, onZoom, onBusy }) {
   const whole = { x: 0, y: 0, ...size };
-  const scene = createScene(art, fitScale(art, whole), pixelRatio);
-  const [sendShoe, sendLive] = [frameSender(size, pictures.shoe), frameSender(size, pictures.live)];
+  const sendFrame = frameSender(size, picture);
   const shown = { panels: null, strokes: [], selectedPanelId: null };
-  const stale = { shoe: true, live: false };
-  let liveStroke = null;
-  let isBusy = null;
+  let isFrameStale = true;
+  const scene = createScene(art, pixelRatio, () => (isFrameStale = true));
+  let busySince = null;
+  let isSlow = null;
+  let isOpen = false;
   let stage = whole;
   let camera = fittedCamera(art);
   let frameRequest = null;
@@ -39,40 +39,36 @@ export function createViewport({ art, size, pixelRatio, pictures, onZoom, onBusy
 
   function drawFrame() {
     frameRequest = null;
-    const view = { ...shown, transform: transform() };
-    const wasBusy = isBusy;
-    isBusy = !scene.advance(shown.strokes, performance.now() + WORK_PER_FRAME);
-    if (isBusy !== wasBusy) onBusy(isBusy);
+    const now = performance.now();
+    const isDone = scene.advance(shown, now + WORK_PER_FRAME);
+    if (isFrameStale) sendFrame((canvas) => scene.paint(canvas, transform(), shown.selectedPanelId));
+    isFrameStale = false;
 
-    const drawsShoe = stale.shoe || (wasBusy && !isBusy);
-    if (drawsShoe) sendShoe((canvas) => scene.paint(canvas, view));
-    stale.shoe = false;
-    // A finished stroke stays on top until the frame after the shoe has it, so that it never blinks.
-    if (stale.live && (liveStroke || !drawsShoe)) {
-      sendLive((canvas) => liveStroke && scene.paintAround(canvas, { ...view, liveStroke }));
-      stale.live = false;
-    }
-    if (isBusy || stale.live) requestFrame();
+    const wasSlow = isSlow;
+    busySince = isDone ? null : (busySince ?? now);
+    isSlow = !isDone && now - busySince > PATIENCE;
+    if (isSlow !== wasSlow) onBusy(isSlow);
+    if (!isDone) requestFrame();
   }
 
-  function requestFrame(layer) {
-    if (layer) stale[layer] = true;
-    frameRequest ??= requestAnimationFrame(drawFrame);
+  function requestFrame() {
+    if (isOpen) frameRequest ??= requestAnimationFrame(drawFrame);
   }
 
   function sharpen() {
     const { scale } = transform();
-    const region = { ...toArtboard(transform(), whole), width: size.width / scale, height: size.height / scale };
-    scene.focusOn(region, scale);
+    scene.sharpen({ ...toArtboard(transform(), whole), width: size.width / scale, height: size.height / scale }, scale);
     onZoom(camera.zoom);
-    if (shown.strokes.length > 0 && camera.zoom > 1) requestFrame('shoe');
+    requestFrame();
   }
 
   function aim(next) {
     camera = next;
+    scene.stopSharpening();
     clearTimeout(restTimer);
     restTimer = setTimeout(sharpen, REST);
-    requestFrame('shoe');
+    isFrameStale = true;
+    requestFrame();
   }
 
   return {
@@ -83,25 +79,35 @@ export function createViewport({ art, size, pixelRatio, pictures, onZoom, onBusy
     move: (motion) => aim(moveCamera(camera, art, stage, motion)),
     fit: () => aim(fittedCamera(art)),
 
-    /** Keeps the shoe in the part of the canvas that bars and sheets leave free. */
+    /** Keeps the shoe in the part of the canvas that bars and sheets leave free. Nothing is drawn until this is known. */
     setInsets(top, bottom) {
       stage = { ...whole, y: top, height: size.height - top - bottom };
-      aim(camera);
+      if (isOpen) return aim(camera);
+      isOpen = true;
+      camera = fittedCamera(art);
+      sharpen();
     },
 
-    show(changes) {
-      Object.assign(shown, changes);
-      requestFrame('shoe');
+    show(design) {
+      Object.assign(shown, design);
+      requestFrame();
+    },
+
+    outline(panelId) {
+      shown.selectedPanelId = panelId;
+      isFrameStale = true;
+      requestFrame();
     },
 
     showLive(stroke) {
-      liveStroke = stroke;
-      requestFrame('live');
+      scene.showLive(stroke);
+      requestFrame();
     },
 
     dispose() {
       cancelAnimationFrame(frameRequest);
       frameRequest = null;
+      isOpen = false;
       clearTimeout(restTimer);
       scene.dispose();
     },

@@ -1,5 +1,5 @@
-import { strokeReaches } from '../design/strokeGeometry';
-import { ringAround } from '../utils/points';
+import { strokeReaches } from '../../design/strokeGeometry';
+import { ringAround } from '../../utils/points';
 
 const RINGS = 6;
 

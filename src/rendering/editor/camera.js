@@ -1,7 +1,7 @@
-import { MAX_ZOOM } from '../constants/limits';
-import { clamp } from '../utils/numbers';
-import { between, distance } from '../utils/points';
-import { centerOf, fitInto } from '../utils/rects';
+import { MAX_ZOOM } from '../../constants/limits';
+import { clamp } from '../../utils/numbers';
+import { between, distance } from '../../utils/points';
+import { centerOf, fitInto } from '../../utils/rects';
 
 const MARGIN = 14;
 // How far the nearest part of the shoe may be from the middle, as a share of the stage's shorter side.
