@@ -25,7 +25,7 @@ test('a newcomer fills, dots, undoes, closes the app, finds the design and expor
   await app.tap('open-export');
   const file = await app.exportFile('1080p');
   const view = viewOf('runnerA');
-  const placement = fitInto(view.bounds, { x: 211, y: 119, width: 1498, height: 799 });
+  const placement = fitInto(view.bounds, { x: 262, y: 211, width: 1396, height: 614 });
   const hues = ['heelCounter', 'toe', 'mudguard'].map((id) =>
     hueAt(decodePng(file.buffer), placeAnchor(view, id, placement)),
   );

@@ -48,7 +48,7 @@ test.each([
     await drawProductShot(createDesign({ silhouetteId, panels, strokes: [dot] }), SHOT_SIZES[kind], CLEAN),
   );
 
-  const { x, y, scale } = fitInto(art.bounds, shotBox(png));
+  const { x, y, scale } = fitInto(art.bounds, shotBox(png, art.bounds));
   const hues = ['toe', 'heelCounter', 'midsole', 'mudguard'].map((id) =>
     hueAt(png, { x: x + anchor(id)[0] * scale, y: y + anchor(id)[1] * scale }),
   );

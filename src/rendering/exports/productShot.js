@@ -1,4 +1,6 @@
+import { findView } from '../../catalog/views';
 import { backdropFor } from '../../design/backdrops';
+import { scaleRect } from '../../utils/rects';
 import { drawPng } from '../offscreen';
 import { paintDesign } from '../shoePicture';
 import { loadTypesetter } from '../text';
@@ -7,19 +9,20 @@ import { paintWatermark } from './watermark';
 
 export const SHOT_SIZES = { '1080p': { width: 1920, height: 1080 }, '4k': { width: 3840, height: 2160 } };
 
-/** Where the shoe stands in a shot of this size. */
-export const shotBox = ({ width, height }) => ({
-  x: width * 0.11,
-  y: height * 0.11,
-  width: width * 0.78,
-  height: height * 0.74,
-});
+/**
+ * Where a shoe stands in a shot of this size. At 1080p its baked light falls on whole pixels, one to one, which is
+ * sharper and quicker than resampling it.
+ */
+export function shotBox({ width, height }, bounds) {
+  const shoe = scaleRect(bounds, width / SHOT_SIZES['1080p'].width);
+  return { ...shoe, x: Math.round((width - shoe.width) / 2), y: Math.round(height * 0.48 - shoe.height / 2) };
+}
 
 export const drawProductShot = (design, size, { backdrop, watermark }) =>
   drawPng(size, async (canvas) => {
     const { width, height } = size;
     paintBackdrop(canvas, size, backdropFor(backdrop, design), height * 0.62);
-    await paintDesign(canvas, design, shotBox(size));
+    await paintDesign(canvas, design, shotBox(size, findView(design.silhouetteId, 'side').bounds));
     const margin = width * 0.02;
     if (watermark) paintWatermark(canvas, await loadTypesetter(), width, { x: width - margin, y: height - margin });
   });
