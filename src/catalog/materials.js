@@ -106,10 +106,12 @@ export const MATERIALS = [
 
 /** How a panel looks with no material. */
 export const FINISHES = [
-  { id: 'smooth', textureAsset: null, sheen: 0.8 },
-  { id: 'foam', textureAsset: foam, grain: { span: 256, angle: 0, onWhite: 0.7 }, sheen: 0.7 },
-  { id: 'rubber', textureAsset: rubber, grain: { span: 256, angle: 0, onWhite: 0.7 }, sheen: 0.65 },
-  { id: 'lace', textureAsset: lace, grain: { span: 112, angle: 20, onWhite: 0.7 }, sheen: 0.5 },
+  { id: 'smooth', name: 'smooth synthetic', textureAsset: null, sheen: 0.8 },
+  { id: 'foam', name: 'foam', textureAsset: foam, grain: { span: 256, angle: 0, onWhite: 0.7 }, sheen: 0.7 },
+  { id: 'rubber', name: 'rubber', textureAsset: rubber, grain: { span: 256, angle: 0, onWhite: 0.7 }, sheen: 0.65 },
+  { id: 'lace', name: 'woven textile', textureAsset: lace, grain: { span: 112, angle: 20, onWhite: 0.7 }, sheen: 0.5 },
 ];
 
 export const findMaterial = (id) => MATERIALS.find((material) => material.id === id);
+
+export const findFinish = (id) => FINISHES.find((finish) => finish.id === id);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../constants/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { Card } from './layout';
 import { Txt } from './Txt';
 
 /** Covers a view that the plan doesn't allow. */
@@ -10,21 +11,18 @@ export function LockedView() {
   const navigation = useNavigation();
   return (
     <View testID="locked-view" style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Icon name="lock" size={28} />
-      <Txt variant="strong" center>
-        Top and Heel views come with Pro
-      </Txt>
-      <Button title="Upgrade to Pro" onPress={() => navigation.navigate('Upgrade')} />
+      <Card style={styles.offer}>
+        <Icon name="lock" />
+        <Txt variant="strong" center>
+          Top and Heel views come with Pro
+        </Txt>
+        <Button title="Upgrade to Pro" onPress={() => navigation.navigate('Upgrade')} />
+      </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    padding: space.lg,
-    backgroundColor: colors.veil,
-  },
+  overlay: { alignItems: 'center', justifyContent: 'flex-end', padding: space.md, backgroundColor: colors.veil },
+  offer: { alignItems: 'center', gap: space.sm },
 });

@@ -10,6 +10,9 @@ export const KICKS_BYTES = 5 * 1024 * 1024;
 /** What strokes may take of a .kicks file. The rest holds the longest name and panel list. */
 export const STROKE_BUDGET_BYTES = KICKS_BYTES - 4096;
 
+/** A picture is decoded whole, at four bytes a pixel, before it can be scaled down. */
+export const PICTURE_MEGAPIXELS = 65;
+
 export const FREE_EXPORTS_PER_DAY = 3;
 export const REWARDS_PER_DAY = 5;
 export const ENTITLEMENT_GRACE_DAYS = 7;

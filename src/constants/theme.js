@@ -17,7 +17,7 @@ export const colors = {
   danger: '#C62828',
   badge: '#FFD93D',
   scrim: 'rgba(0, 0, 0, 0.5)',
-  veil: 'rgba(236, 238, 241, 0.8)',
+  veil: 'rgba(236, 238, 241, 0.55)',
 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

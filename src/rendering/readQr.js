@@ -1,5 +1,6 @@
 import { AlphaType, ColorType, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
 import { decodeQR } from 'qr/decode.js';
+import { PICTURE_MEGAPIXELS } from '../constants/limits';
 import { ImportError } from '../design/formats/importRules';
 import { withImage } from './offscreen';
 
@@ -32,6 +33,9 @@ export async function readQr(bytes) {
   data.dispose();
   if (!picture) throw new ImportError("This picture can't be opened. Use a PNG or JPEG.");
   try {
+    if (picture.width() * picture.height() > PICTURE_MEGAPIXELS * 1e6) {
+      throw new ImportError(`This picture is over ${PICTURE_MEGAPIXELS} megapixels. Use a screenshot of it.`);
+    }
     for (const longestSide of SIZES) {
       const text = await decodeAt(picture, longestSide);
       if (text) return text;

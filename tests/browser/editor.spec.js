@@ -173,6 +173,19 @@ test('the mixer never drifts or cuts a colour, explains bad hex, and changes not
   await expect(app.id('recent-colors').getByRole('button')).toHaveAttribute('aria-label', '#006EB7');
 });
 
+test('the mixer starts from a coloured panel’s own colour', async ({ app }) => {
+  await app.fill('toe', '#006EB7');
+  await app.fill('vamp', '#FF0000');
+  await app.tap('panel-toe', 'open-mixer');
+  await expect(app.id('mixer-hex')).toHaveValue('#006EB7');
+});
+
+test('a pattern’s controls leave its tile in view', async ({ app }) => {
+  await app.tap('open-picker', 'material-leather', 'pattern-dots');
+  await expect(app.id('pattern-scale')).toBeVisible();
+  await expect(app.id('pattern-dots')).toBeInViewport({ ratio: 0.98 });
+});
+
 test('one drag of the pattern scale is one undo entry', async ({ app }) => {
   await app.tap('panel-quarter', 'open-picker', 'pattern-dots');
   const slider = app.id('pattern-scale');

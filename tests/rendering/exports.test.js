@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { crc32 } from 'node:zlib';
 import { FilterMode, ImageFormat, MipmapMode, Skia } from '@shopify/react-native-skia';
 import { MATERIALS } from '../../src/catalog/materials';
 import { MESSAGES } from '../../src/constants/messages';
@@ -101,6 +102,13 @@ describe.each([
 test('a picture with no code, or no picture, says so', async () => {
   await expect(readQr(new Uint8Array(readFileSync('assets/app/icon.png')))).rejects.toThrow('No QR code found');
   await expect(readQr(new Uint8Array(64))).rejects.toThrow("can't be opened");
+});
+
+test('a picture too large to decode is refused from its header', async () => {
+  const png = readFileSync('assets/app/icon.png');
+  for (const sizeAt of [16, 20]) png.writeUInt32BE(14_000, sizeAt);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  await expect(readQr(new Uint8Array(png))).rejects.toThrow('over 65 megapixels');
 });
 
 test('the spec sheet lists everything, and a name stays text', async () => {

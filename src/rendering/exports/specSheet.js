@@ -1,4 +1,4 @@
-import { findMaterial } from '../../catalog/materials';
+import { findFinish, findMaterial } from '../../catalog/materials';
 import { findPattern } from '../../catalog/patterns';
 import { findPanel, findSilhouette } from '../../catalog/silhouettes';
 import { MESSAGES } from '../../constants/messages';
@@ -28,7 +28,7 @@ function panelRow(silhouetteId, { panelId, colorHex, materialId, patternId, patt
     <td class="tight"><b>${name}</b></td>
     <td>${color(colorHex)}</td>
     <td>
-      ${material ? html`<b>${material.name}.</b> <span class="note">${material.specNote}</span>` : `Plain (${finish})`}
+      ${material ? html`<b>${material.name}.</b> <span class="note">${material.specNote}</span>` : `Plain ${findFinish(finish).name}`}
     </td>
     <td class="tight">
       ${pattern ? html`${pattern.name}, ${patternScale}%<br />${color(patternTintHex ?? standoutTint(colorHex))}` : '–'}

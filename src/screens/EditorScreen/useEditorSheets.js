@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useStore } from 'react-redux';
 import { findPanel } from '../../catalog/silhouettes';
+import { styleOf } from '../../design/design';
 import { replaceColor, restylePanel } from '../../design/edits';
 import { chooseColor, edit } from '../../store/editing';
 import { selectDesign } from '../../store/editor';
@@ -23,12 +24,15 @@ export function useEditorSheets() {
 
     mixActiveColor() {
       const { tool, panelId, colorHex } = store.getState().tools;
-      const { silhouetteId } = selectDesign(store.getState());
-      const fills = tool === 'fill' && panelId;
+      if (tool !== 'fill' || !panelId) return mix({ colorHex, apply: chooseColor });
+      const design = selectDesign(store.getState());
+      const blank = findPanel(design.silhouetteId, panelId);
+      const worn = styleOf(design, panelId).colorHex;
       mix({
-        colorHex,
-        label: fills ? `Apply to ${findPanel(silhouetteId, panelId).name}` : 'Apply',
-        editFor: fills ? (hex) => restylePanel(panelId, { colorHex: hex }) : null,
+        // A panel that already has a colour is most likely being adjusted.
+        colorHex: worn === blank.colorHex ? colorHex : worn,
+        label: `Apply to ${blank.name}`,
+        editFor: (hex) => restylePanel(panelId, { colorHex: hex }),
         apply: chooseColor,
       });
     },

@@ -17,7 +17,7 @@ export function Mixer({ job, onDone }) {
   const { hex } = color;
 
   useEffect(() => {
-    dispatch(preview(job.editFor && job.editFor(hex)));
+    dispatch(preview(job.editFor?.(hex) ?? null));
     return () => dispatch(preview(null));
   }, [dispatch, job, hex]);
 

@@ -20,6 +20,7 @@ import { selectPlan } from '../../../store/plan';
 import { tryItem } from '../../../store/rewards';
 import { ItemTile } from './ItemTile';
 import { PatternControls } from './PatternControls';
+import { useKeepInView } from './useKeepInView';
 
 const NONE = { id: null, name: 'None' };
 const GROUPS = [
@@ -36,6 +37,8 @@ export function Picker({ onMixTint, onDone }) {
   const [offer, setOffer] = useState(null);
   const list = useRef(null);
   const offsets = useRef({});
+  const tileFeet = useRef({});
+  const { follow, listProps } = useKeepInView(list);
   const style = styleOf(design, panelId);
   const { name, finish } = findPanel(design.silhouetteId, panelId);
 
@@ -44,6 +47,11 @@ export function Picker({ onMixTint, onDone }) {
     const { colorHex, materialId, patternId, patternTintHex } = styleOf(change(design), panelId);
     const selected = style[`${kind}Id`] === item.id;
     const isLocked = !decide(plan, { item: item.id, design }).allowed;
+    const apply = () => {
+      // A first pattern brings up its controls, which would cover the tile.
+      follow(kind === 'pattern' && item.id ? offsets.current.pattern + tileFeet.current[item.id] : 0);
+      dispatch(edit(change));
+    };
     return (
       <ItemTile
         key={item.name}
@@ -54,7 +62,8 @@ export function Picker({ onMixTint, onDone }) {
         finish={kind === 'material' ? finish : 'smooth'}
         isLocked={isLocked}
         selected={selected}
-        onPress={() => (isLocked ? setOffer({ item, change }) : dispatch(edit(change)))}
+        onLayout={({ nativeEvent }) => (tileFeet.current[item.id] = nativeEvent.layout.y + nativeEvent.layout.height)}
+        onPress={isLocked ? () => setOffer({ item, change }) : apply}
       />
     );
   }
@@ -77,7 +86,7 @@ export function Picker({ onMixTint, onDone }) {
         ))}
         <IconButton testID="close-sheet" icon="check" tone="action" label="Done" onPress={onDone} />
       </Row>
-      <ScrollView ref={list} contentContainerStyle={styles.body}>
+      <ScrollView ref={list} {...listProps} contentContainerStyle={styles.body}>
         {GROUPS.map(({ kind, title, items }) => (
           <View key={kind} onLayout={({ nativeEvent }) => (offsets.current[kind] = nativeEvent.layout.y)}>
             <Txt variant="caption" tone="muted" style={styles.groupTitle}>
