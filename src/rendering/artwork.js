@@ -3,6 +3,7 @@ import { FillType, FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react
 import { findPanel } from '../catalog/silhouettes';
 import { findView } from '../catalog/views';
 import { remembered } from '../utils/async';
+import { once } from '../utils/once';
 import { roundOut } from '../utils/rects';
 import { loadImage } from './assets';
 import { loadSurfaces } from './surfaces';
@@ -27,7 +28,9 @@ function stitchingOf(svg) {
 async function loadMap(asset, frame) {
   const image = await loadImage(asset);
   const placement = Skia.Matrix().translate(frame.x, frame.y);
-  return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.Nearest, placement);
+  return once(() =>
+    image().makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.Nearest, placement),
+  );
 }
 
 async function buildArtwork(silhouetteId, viewId) {

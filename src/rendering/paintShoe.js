@@ -44,7 +44,7 @@ function paintLight(canvas, maps, { path, textureId, dye, fillLight }) {
   const { map, matrix } = lightFor(textureId, dye, fillLight);
   const filter = Skia.ColorFilter.MakeMatrix(matrix);
   withPaint((paint) => {
-    paint.setShader(maps[map]);
+    paint.setShader(maps[map]());
     paint.setColorFilter(filter);
     paint.setBlendMode(BlendMode.HardLight);
     canvas.drawPath(path, paint);
@@ -55,7 +55,7 @@ function paintLight(canvas, maps, { path, textureId, dye, fillLight }) {
 /** The ground shadow, colours and patterns. A caller that clips to a `region` can name it, to skip the rest. */
 export function paintBase(canvas, art, panels, region = art.bounds) {
   withPaint((paint) => {
-    paint.setShader(art.maps.shadow);
+    paint.setShader(art.maps.shadow());
     canvas.drawRect(art.shadowFrame, paint);
   });
   // Two smoothed edges that meet don't add up to full cover, and the backdrop would show between them.

@@ -76,7 +76,7 @@ export function paintPattern(canvas, surfaces, path, { colorHex, patternId, patt
 
 /** Lays the grain of a material or plain finish over whatever is already inside `path`. */
 export function paintTexture(canvas, surfaces, path, textureId, colorHex, area) {
-  const tile = surfaces.tiles[textureId];
+  const tile = surfaces.tiles[textureId]?.();
   if (!tile) return;
   const { span, angle, onWhite } = findTexture(textureId).grain;
   const square = { x: 0, y: 0, width: tile.width(), height: tile.height() };

@@ -197,7 +197,7 @@ describe.each(GRAINED_IDS)('the %s grain', (id) => {
     );
 
   test('has opposite edges that meet as smoothly as its inside does', () => {
-    const tile = art.surfaces.tiles[id];
+    const tile = art.surfaces.tiles[id]();
     const size = tile.width();
     const greys = channel(
       render({ x: 0, y: 0, width: size, height: size }, 1, (canvas) => canvas.drawImage(tile, 0, 0)),

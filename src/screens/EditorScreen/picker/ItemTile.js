@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { Txt } from '../../../components/Txt';
@@ -11,7 +11,7 @@ import { paintSample } from '../../../rendering/sample';
 import { loadSurfaces } from '../../../rendering/surfaces';
 import { clamp } from '../../../utils/numbers';
 
-const SAMPLE_SIZE = 168;
+const SAMPLE_SIZE = Math.min(168, PixelRatio.getPixelSizeForLayoutSize(80));
 // Room for the longest name.
 const NARROWEST_TILE = 76;
 
