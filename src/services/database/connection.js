@@ -31,7 +31,8 @@ async function migrate(db, migrations) {
   if (version > migrations.length) throw new DatabaseOpenError('newer');
   await db.getFirstAsync('SELECT count(*) FROM sqlite_master');
 
-  await db.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  // A browser pays for each page that it reads, and heavy brushwork fills many. Only a new database takes the size.
+  await db.execAsync('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
   for (let from = version; from < migrations.length; from++) {
     await inTransaction(db, () => db.execAsync(`${migrations[from]}; PRAGMA user_version = ${from + 1}`));
   }
