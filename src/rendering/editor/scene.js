@@ -1,17 +1,19 @@
-import { PaintStyle, Skia, StrokeJoin } from '@shopify/react-native-skia';
+import { ClipOp, PaintStyle, Skia, StrokeJoin } from '@shopify/react-native-skia';
 import { colors } from '../../constants/theme';
 import { enclosing, overlap } from '../../utils/rects';
 import { createShoeRaster } from './shoeRaster';
 
-// White beneath blue shows on any colour. Widths are in screen points.
+// A white ring inside a blue one shows between any two colours. Widths are in screen points.
 const OUTLINE = [
-  [colors.card, 3.5],
-  [colors.action, 1.75],
+  [colors.action, 5.5],
+  [colors.card, 2],
 ];
 // Shrunk further than this, a close-up's grain would shimmer.
 const MOST_SHRINKAGE = 2;
 
+/** Only its outer half, or it would hide the colour of eyelets and laces. */
 function paintOutline(canvas, path, unitsPerPoint) {
+  canvas.clipPath(path, ClipOp.Difference, true);
   const paint = Skia.Paint();
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeJoin(StrokeJoin.Round);

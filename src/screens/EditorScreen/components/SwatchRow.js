@@ -29,5 +29,5 @@ export function SwatchRow({ title, swatches, current, onPick, children, ...props
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
-  title: { minWidth: 56 },
+  title: { minWidth: 56, flexShrink: 0 },
 });

@@ -30,7 +30,8 @@ function useSample({ colorHex, materialId = null, patternId = null, patternTintH
 /** A material or pattern, magnified, in the panel's colour. */
 export function ItemTile({ name, label = name, sample, finish, isLocked, selected, ...props }) {
   const uri = useSample(sample, finish);
-  const columns = clamp(Math.floor(useWindowDimensions().width / NARROWEST_TILE), 4, 7);
+  const { width, fontScale } = useWindowDimensions();
+  const columns = clamp(Math.floor(width / NARROWEST_TILE / clamp(fontScale, 1, BAR_FONT_SCALE)), 3, 7);
   return (
     <Touchable
       label={isLocked ? `${label}, Pro, locked` : label}

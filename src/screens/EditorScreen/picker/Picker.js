@@ -88,11 +88,15 @@ export function Picker({ onMixTint, onDone }) {
       </Row>
       <ScrollView ref={list} {...listProps} contentContainerStyle={styles.body}>
         {GROUPS.map(({ kind, title, items }) => (
-          <View key={kind} onLayout={({ nativeEvent }) => (offsets.current[kind] = nativeEvent.layout.y)}>
+          <View
+            key={kind}
+            style={styles.grid}
+            onLayout={({ nativeEvent }) => (offsets.current[kind] = nativeEvent.layout.y)}
+          >
             <Txt variant="caption" tone="muted" style={styles.groupTitle}>
               {title}
             </Txt>
-            <View style={styles.grid}>{items.map((item) => renderTile(kind, item))}</View>
+            {items.map((item) => renderTile(kind, item))}
           </View>
         ))}
       </ScrollView>
@@ -113,6 +117,6 @@ export function Picker({ onMixTint, onDone }) {
 const styles = StyleSheet.create({
   header: { gap: space.xs, paddingLeft: space.md },
   body: { paddingHorizontal: space.sm },
-  groupTitle: { padding: space.xs },
+  groupTitle: { width: '100%', padding: space.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
 });
