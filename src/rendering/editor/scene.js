@@ -67,7 +67,8 @@ export function createScene(art, pixelRatio, onShown) {
     sharpen(region, scale) {
       stopSharpening();
       whole ??= rasterOf(extent, scale);
-      if (scale * pixelRatio !== whole.scale) nextCloseUp = rasterOf(overlap(region, extent), scale);
+      const inView = overlap(region, extent);
+      if (inView && scale * pixelRatio !== whole.scale) nextCloseUp = rasterOf(inView, scale);
       else if (closeUp) showNextCloseUp();
     },
 
