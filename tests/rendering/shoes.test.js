@@ -5,6 +5,7 @@ import labPlugin from 'colord/plugins/lab';
 import { SILHOUETTES } from '../../src/catalog/silhouettes';
 import { findView } from '../../src/catalog/views';
 import { ARTBOARD } from '../../src/constants/artboard';
+import { completePanels } from '../../src/design/design';
 import { loadArtwork } from '../../src/rendering/artwork';
 import { paintBase, paintFinish, paintShoe } from '../../src/rendering/paintShoe';
 
@@ -166,15 +167,20 @@ describe.each(VIEWS)('%s, %s view', (id, view) => {
   });
 });
 
-test('a failed load is tried again, and a good one is kept', async () => {
+test('a failed load or decode is tried again, and a good one is kept', async () => {
   let load;
-  let decode;
   jest.isolateModules(() => {
     load = require('../../src/rendering/artwork').loadArtwork;
-    decode = jest.spyOn(require('@shopify/react-native-skia').Skia.Image, 'MakeImageFromEncoded');
   });
-  decode.mockReturnValue(null);
-  await expect(load('runnerA')).rejects.toThrow('could not be decoded');
-  decode.mockRestore();
-  expect(await load('runnerA')).toBe(await load('runnerA', 'side'));
+  jest.spyOn(Skia.Data, 'fromBytes').mockImplementationOnce(() => {
+    throw new Error('unreadable');
+  });
+  await expect(load('runnerA')).rejects.toThrow('unreadable');
+  const art = await load('runnerA');
+  expect(art).toBe(await load('runnerA', 'side'));
+
+  const paint = async () => renderShoe(art, completePanels('runnerA'));
+  jest.spyOn(Skia.Image, 'MakeImageFromEncoded').mockReturnValueOnce(null);
+  await expect(paint()).rejects.toThrow('could not be decoded');
+  await expect(paint()).resolves.toBeDefined();
 });
