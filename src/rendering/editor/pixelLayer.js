@@ -13,8 +13,8 @@ export function createPixelLayer(region, scale) {
     canvas,
     frame,
 
-    /** Null when `bounds` lie outside the layer. */
-    boxOver: (bounds) => overlap(roundOut(scaleRect(bounds, scale)), frame),
+    /** Null when there are no `bounds`, or they lie outside the layer. */
+    boxOver: (bounds) => (bounds ? overlap(roundOut(scaleRect(bounds, scale)), frame) : null),
 
     /** Whatever lies outside this part of the artboard can't mark `box`. */
     regionUnder: (box) => scaleRect(roundOut(box), 1 / scale),

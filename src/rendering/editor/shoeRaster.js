@@ -25,8 +25,6 @@ export function createShoeRaster(art, region, scale, onShown) {
   // Finished strokes stay in the picture until the stroke layer has them, so that they never blink.
   const lifted = [];
 
-  const boxOver = (bounds) => (bounds ? layer.boxOver(bounds) : null);
-
   function repaint(box) {
     const { canvas } = layer;
     const damaged = layer.regionUnder(box);
@@ -47,7 +45,7 @@ export function createShoeRaster(art, region, scale, onShown) {
   function boxesRestyledBy(panels) {
     if (!painted.panels) return [layer.frame];
     // Top and Heel don't show every panel.
-    return changedPanels(painted.panels, panels).map(({ panelId }) => boxOver(art.panelsById[panelId]?.reach));
+    return changedPanels(painted.panels, panels).map(({ panelId }) => layer.boxOver(art.panelsById[panelId]?.reach));
   }
 
   function* catchUp({ panels, strokes }) {
@@ -55,7 +53,7 @@ export function createShoeRaster(art, region, scale, onShown) {
     const boxes = boxesRestyledBy(panels);
     if (strokes.length > 0) strokeLayer ??= createStrokeLayer(art, region, scale);
     if (strokeLayer) boxes.push(yield* strokeLayer.catchUp(strokes));
-    for (const stroke of lifted.splice(0, settling)) boxes.push(boxOver(markedBy(art, stroke)));
+    boxes.push(layer.boxOver(markedBy(art, lifted.splice(0, settling))));
     painted = { panels, strokes };
 
     const box = boxes.reduce(enclosing, null);
@@ -80,7 +78,7 @@ export function createShoeRaster(art, region, scale, onShown) {
       if (stroke) {
         const tail = stroke.points.slice(Math.max(0, (liveStroke?.points.length ?? 0) - 2));
         const points = tail.concat(liveStroke?.points.slice(-1) ?? []);
-        liveBox = enclosing(liveBox, boxOver(markedBy(art, { ...stroke, points })));
+        liveBox = enclosing(liveBox, layer.boxOver(markedBy(art, [{ ...stroke, points }])));
       } else if (liveStroke) {
         lifted.push(liveStroke);
       }

@@ -10,8 +10,9 @@ const PATCH_PIXELS = 6_000_000;
 // More new strokes than this at once come from opening or zooming, not from a finger.
 const FRESH_STROKES = 8;
 
-/** What a stroke can mark of its panel, or null. */
-export const markedBy = (art, stroke) => overlap(strokeBounds(stroke), art.panelsById[stroke.panelId].bounds);
+/** The part of the artboard that these strokes can mark, within their panels, or null. */
+export const markedBy = (art, strokes) =>
+  strokes.map((stroke) => overlap(strokeBounds(stroke), art.panelsById[stroke.panelId].bounds)).reduce(enclosing, null);
 
 /**
  * The brushwork within `region` of the artboard, kept as pixels at `scale`, so that it costs one image however many
@@ -23,17 +24,12 @@ export function createStrokeLayer(art, region, scale) {
   const patches = [];
   let painted = [];
 
-  function boxMarkedBy(strokes) {
-    const marked = strokes.map((stroke) => markedBy(art, stroke)).reduce(enclosing, null);
-    return marked && boxOver(marked);
-  }
-
   function dropOldestPatches(isTooMany) {
     while (patches.length > 0 && isTooMany()) patches.shift().pixels?.dispose();
   }
 
   function paintWithPatch(stroke) {
-    const box = boxMarkedBy([stroke]);
+    const box = boxOver(markedBy(art, [stroke]));
     patches.push({ stroke, box, pixels: box && copy(box) });
     const area = () => patches.reduce((sum, patch) => sum + (patch.box ? patch.box.width * patch.box.height : 0), 0);
     dropOldestPatches(() => patches.length > HISTORY_LENGTH || area() > PATCH_PIXELS);
@@ -66,7 +62,7 @@ export function createStrokeLayer(art, region, scale) {
     /** Brings the pixels up to `strokes`, a step at a time. Returns the box that changed, or null. */
     *catchUp(strokes) {
       const { removed, added } = diffStrokes(painted, strokes);
-      const box = boxMarkedBy(removed.concat(added));
+      const box = boxOver(markedBy(art, removed.concat(added)));
       const firstPatch = patches.length - removed.length;
       const isUndoable = removed.every((stroke, index) => patches[firstPatch + index]?.stroke === stroke);
       const isOnTop = added.length === 0 || strokes[strokes.length - added.length] === added[0];
