@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { LockedView } from '../../components/LockedView';
 import { ShoePicture } from '../../components/ShoePicture';
@@ -11,10 +12,11 @@ import { useViewedDesign } from '../../hooks/useViewedDesign';
 import { selectDesign } from '../../store/editor';
 
 export function PreviewScreen({ route }) {
+  const { bottom } = useSafeAreaInsets();
   const [view, setView] = useState(route.params.view);
   const { design, isLocked } = useViewedDesign(useSelector(selectDesign), view);
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingBottom: bottom }]}>
       <ViewTabs view={view} testIDPrefix="preview" onChange={setView} />
       <View style={styles.stage}>
         <ShoePicture
