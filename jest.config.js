@@ -7,6 +7,7 @@ const ESM_PACKAGES = [
   '@gorhom',
   '@reduxjs',
   '@scure',
+  'image-dimensions',
   'immer',
   'qr/',
   'react-error-boundary',

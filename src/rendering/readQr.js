@@ -1,4 +1,5 @@
 import { AlphaType, ColorType, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { imageDimensionsFromData } from 'image-dimensions';
 import { decodeQR } from 'qr/decode.js';
 import { PICTURE_MEGAPIXELS } from '../constants/limits';
 import { ImportError } from '../design/formats/importRules';
@@ -26,16 +27,23 @@ function decodeAt(picture, longestSide) {
   });
 }
 
+function checkSize(size) {
+  if (size && size.width * size.height > PICTURE_MEGAPIXELS * 1e6) {
+    throw new ImportError(`This picture is over ${PICTURE_MEGAPIXELS} megapixels. Use a screenshot of it.`);
+  }
+}
+
 /** The text of the QR in an encoded picture. */
 export async function readQr(bytes) {
+  // In a browser, Skia decodes the whole picture before it tells its size.
+  checkSize(imageDimensionsFromData(bytes));
   const data = Skia.Data.fromBytes(bytes);
   const picture = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!picture) throw new ImportError("This picture can't be opened. Use a PNG or JPEG.");
   try {
-    if (picture.width() * picture.height() > PICTURE_MEGAPIXELS * 1e6) {
-      throw new ImportError(`This picture is over ${PICTURE_MEGAPIXELS} megapixels. Use a screenshot of it.`);
-    }
+    // For a format whose header wasn't understood.
+    checkSize({ width: picture.width(), height: picture.height() });
     for (const longestSide of SIZES) {
       const text = await decodeAt(picture, longestSide);
       if (text) return text;

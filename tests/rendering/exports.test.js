@@ -108,7 +108,10 @@ test('a picture too large to decode is refused from its header', async () => {
   const png = readFileSync('assets/app/icon.png');
   for (const sizeAt of [16, 20]) png.writeUInt32BE(14_000, sizeAt);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  const decode = jest.spyOn(Skia.Image, 'MakeImageFromEncoded');
   await expect(readQr(new Uint8Array(png))).rejects.toThrow('over 65 megapixels');
+  expect(decode).not.toHaveBeenCalled();
+  decode.mockRestore();
 });
 
 test('the spec sheet lists everything, and a name stays text', async () => {
