@@ -4,6 +4,9 @@ const APP_ID = 'app.sneakerdesign';
 const KICKS_TYPE = `${APP_ID}.kicks`;
 const KICKS_MIME_TYPE = 'application/x-kicks';
 const PAGE = '#F8F9FA';
+// The App Store wants a purpose for every API that is linked, even one that the app never asks to use.
+const photosPermission = 'Sneaker Design reads only the pictures that you choose, to make a design from them.';
+const cameraPermission = 'Sneaker Design uses the camera only when you take a photo to make a design from.';
 
 module.exports = {
   name: 'Sneaker Design',
@@ -41,9 +44,12 @@ module.exports = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/app/adaptive-icon.png', backgroundColor: '#C0392B' },
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'READ_MEDIA_VISUAL_USER_SELECTED', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'CAMERA',
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
     intentFilters: [
       {
         action: 'VIEW',
@@ -55,15 +61,18 @@ module.exports = {
   },
   web: { favicon: './assets/app/favicon.png', output: 'single' },
   plugins: [
+    // iOS 27 stops an app that has no scene.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withFreshIntents',
     ['expo-splash-screen', { image: './assets/app/splash.png', imageWidth: 220, backgroundColor: PAGE }],
     [
       'expo-media-library',
       {
-        photosPermission: false,
+        photosPermission,
         savePhotosPermission: 'Sneaker Design adds the pictures that you export to your photos.',
         granularPermissions: [],
       },
     ],
-    ['expo-image-picker', { photosPermission: false, cameraPermission: false, microphonePermission: false }],
+    ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission: false }],
   ],
 };
