@@ -1,5 +1,6 @@
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
+const textPointerEvents = require('./scripts/lint/textPointerEvents');
 
 // Top to bottom. A folder may import only from itself and those after it.
 const LAYERS = [
@@ -41,6 +42,11 @@ const iteratorHelper =
   'CallExpression[callee.property.name=/^(map|filter|reduce|forEach|find|some|every|flatMap|take|drop|toArray)$/]' +
   '[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.callee.object.name!="Object"]';
 
+const browserOnlyProps = Object.entries({
+  'aria-live|accessibilityLiveRegion': 'iOS has no live regions, and Android none on text. Call useAnnouncement.',
+  autoFocus: 'In a dialog, Android raises no keyboard for this. Give the Dialog an inputRef.',
+}).map(([names, why]) => ({ selector: `JSXAttribute[name.name=/^(${names})$/]`, message: why }));
+
 module.exports = [
   { ignores: ['dist/', 'build/', '.expo/', 'test-results/'] },
   ...expo,
@@ -54,17 +60,22 @@ module.exports = [
   },
   {
     files: ['src/**', 'App.js', 'index*.js'],
+    plugins: { phone: { rules: { 'text-pointer-events': textPointerEvents } } },
     rules: {
+      'phone/text-pointer-events': 'error',
       'no-console': ['error', { allow: ['error'] }],
       'no-restricted-globals': ['error', { name: 'crypto', message }, { name: 'Iterator', message }],
       'no-restricted-properties': ['error', ...missingOnPhones],
-      'no-restricted-syntax': ['error', { selector: iteratorHelper, message }],
+      'no-restricted-syntax': ['error', { selector: iteratorHelper, message }, ...browserOnlyProps],
     },
   },
   {
     files: ['src/design/**', 'src/catalog/**', 'src/utils/**'],
     rules: { 'no-restricted-imports': ['error', 'react', 'react-native', 'react-redux'] },
   },
-  { files: ['*.config.js', 'scripts/**', 'bench/**', 'tests/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.config.js', 'plugins/**', 'scripts/**', 'bench/**', 'tests/**'],
+    languageOptions: { globals: globals.node },
+  },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
 ];

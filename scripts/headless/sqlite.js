@@ -6,6 +6,17 @@ export const disk = new Map();
 /** `beforeStatement(sql)` sees every statement first, and fails it by throwing. */
 export const faults = { beforeStatement: null };
 
+const handles = new Set();
+
+/** On Android, opening a file again shares one native connection, and collecting the older wrapper closes it. */
+export function collectOlderHandles() {
+  for (const handle of handles)
+    handle.isClosed = [...handles].some((other) => other !== handle && other.file === handle.file);
+}
+
+/** A process that ends takes its connections with it. */
+export const dropHandles = () => handles.clear();
+
 class NativeStatement {
   async runAsync(database, params) {
     faults.beforeStatement?.(this.source);
@@ -36,12 +47,20 @@ class NativeStatement {
 class NativeDatabase {
   constructor(path) {
     if (!disk.has(path)) disk.set(path, new globalThis.SQL.Database());
-    this.engine = disk.get(path);
+    this.file = disk.get(path);
+    handles.add(this);
+  }
+
+  get engine() {
+    if (this.isClosed) throw new Error('Access to closed resource');
+    return this.file;
   }
 
   async initAsync() {}
 
-  async closeAsync() {}
+  async closeAsync() {
+    handles.delete(this);
+  }
 
   async execAsync(source) {
     faults.beforeStatement?.(source);

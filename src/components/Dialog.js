@@ -10,8 +10,11 @@ import { Txt } from './Txt';
 // iOS won't present a dialog while the one that led to it is still leaving.
 const WAIT_TO_SHOW = Platform.OS === 'ios' ? 60 : 0;
 
-/** Shown for as long as it is mounted. */
-export function Dialog({ title, message, closeTitle = 'Cancel', onClose, closesOnScrim = true, children }) {
+// Android raises no keyboard for a field that is focused before the dialog's window is.
+const WAIT_TO_FOCUS = Platform.OS === 'android' ? 150 : 0;
+
+/** Shown for as long as it is mounted. `inputRef` is a field to focus. */
+export function Dialog({ title, message, closeTitle = 'Cancel', onClose, closesOnScrim = true, inputRef, children }) {
   const [isShown, setIsShown] = useState(WAIT_TO_SHOW === 0);
   useEffect(() => {
     const timer = setTimeout(setIsShown, WAIT_TO_SHOW, true);
@@ -25,6 +28,7 @@ export function Dialog({ title, message, closeTitle = 'Cancel', onClose, closesO
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={() => inputRef && setTimeout(() => inputRef.current?.focus(), WAIT_TO_FOCUS)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, space, TOUCH_TARGET, type } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Txt } from './Txt';
 
 /** A bare text input. `as` swaps in another input component, such as a bottom sheet's. */
@@ -18,12 +19,14 @@ export function Input({ as: Component = TextInput, label, invalid, style, ...pro
   );
 }
 
-export const ErrorText = ({ children }) =>
-  children ? (
-    <Txt role="alert" aria-live="polite" variant="small" tone="danger">
+export function ErrorText({ children }) {
+  useAnnouncement(children);
+  return children ? (
+    <Txt role="alert" variant="small" tone="danger">
       {children}
     </Txt>
   ) : null;
+}
 
 /** An input with its label above and its error below. */
 export function Field({ label, error, ...props }) {

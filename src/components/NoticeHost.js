@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, radius, space } from '../constants/theme';
@@ -8,14 +8,11 @@ import { Txt } from './Txt';
 const HAS_NATIVE_DRIVER = Platform.OS !== 'web';
 
 const Notice = ({ message }) => (
-  <Txt
-    role="alert"
-    variant="label"
-    tone="onAccent"
-    style={[styles.notice, { backgroundColor: message.backgroundColor }]}
-  >
-    {message.message}
-  </Txt>
+  <View style={[styles.notice, { backgroundColor: message.backgroundColor }]}>
+    <Txt role="alert" variant="label" tone="onAccent">
+      {message.message}
+    </Txt>
+  </View>
 );
 
 /** Notices hang below the header, and let touches through. */
@@ -37,7 +34,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.tile,
-    overflow: 'hidden',
     pointerEvents: 'none',
   },
 });

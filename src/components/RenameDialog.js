@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { MESSAGES } from '../constants/messages';
 import { cleanName, isValidName } from '../design/names';
 import { Button } from './Button';
@@ -6,6 +6,7 @@ import { Dialog } from './Dialog';
 import { Field } from './Field';
 
 export function RenameDialog({ name, onRename, onClose }) {
+  const input = useRef(null);
   const [text, setText] = useState(name);
   const [wasRefused, setWasRefused] = useState(false);
   const cleaned = cleanName(text);
@@ -17,13 +18,13 @@ export function RenameDialog({ name, onRename, onClose }) {
   }
 
   return (
-    <Dialog title="Rename design" onClose={onClose} closesOnScrim={text === name}>
+    <Dialog title="Rename design" inputRef={input} onClose={onClose} closesOnScrim={text === name}>
       <Field
+        ref={input}
         testID="rename-text"
         label="Name"
         value={text}
         error={wasRefused && !isValidName(cleaned) ? MESSAGES.badName : null}
-        autoFocus
         selectTextOnFocus
         onChangeText={setText}
         onSubmitEditing={submit}

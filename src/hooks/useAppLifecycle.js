@@ -35,6 +35,8 @@ export function useAppLifecycle() {
     return () => {
       clearTimeout(timer);
       subscription.remove();
+      // Android stops timers while it has no window.
+      dispatch(saveNow());
     };
   }, [dispatch]);
 }

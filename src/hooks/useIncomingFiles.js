@@ -1,16 +1,13 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { watchOpenedFiles } from '../services/openedFiles';
-import { importOpenedFile } from '../store/importing';
+import { watchOpenedFiles } from '../store/importing';
 
-/** Imports a file that another app opens in this one, and then calls `onImported`. */
+/** Mount this once for each window: mounting it again would import the file that started the window again. */
 export function useIncomingFiles(onImported) {
   const dispatch = useDispatch();
-  useEffect(
-    () =>
-      watchOpenedFiles(async (uri) => {
-        if (await dispatch(importOpenedFile(uri))) onImported();
-      }),
-    [dispatch, onImported],
-  );
+  useEffect(() => {
+    const stop = new AbortController();
+    dispatch(watchOpenedFiles(onImported, stop.signal));
+    return () => stop.abort();
+  }, [dispatch, onImported]);
 }

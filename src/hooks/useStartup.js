@@ -1,17 +1,14 @@
 import { loadAsync } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { createServices } from '../services';
 import { claimStorage } from '../services/claimStorage';
 import { loadAssetsAhead } from '../services/loadAssetsAhead';
-import { startStore } from '../store';
 
-async function start(fontFiles, report) {
+async function start(loadStore, fontFiles, report) {
   const fontsLoaded = loadAsync(fontFiles).catch(console.error);
   loadAssetsAhead();
   const outcome = await claimStorage(() => report({ problem: 'otherTab' }))
-    .then(createServices)
-    .then(startStore)
+    .then(loadStore)
     .then(
       (store) => ({ store }),
       (error) => ({ problem: error.problem ?? 'unavailable' }),
@@ -21,13 +18,13 @@ async function start(fontFiles, report) {
   await hideAsync();
 }
 
-/** Opens the database and loads `fontFiles`. Gives `{ store }`, or `{ problem, retry }`, or neither yet. */
-export function useStartup(fontFiles) {
+/** Waits for `loadStore()` and `fontFiles`. Gives `{ store }`, or `{ problem, retry }`, or neither yet. */
+export function useStartup(loadStore, fontFiles) {
   const [state, setState] = useState({});
 
   useEffect(() => {
-    start(fontFiles, setState);
-  }, [fontFiles]);
+    start(loadStore, fontFiles, setState);
+  }, [loadStore, fontFiles]);
 
-  return { ...state, retry: () => start(fontFiles, setState) };
+  return { ...state, retry: () => start(loadStore, fontFiles, setState) };
 }

@@ -1,56 +1,49 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, useCallback } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
+import { CrashBoundary } from '../components/CrashBoundary';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useIncomingFiles } from '../hooks/useIncomingFiles';
-import { AboutScreen } from '../screens/AboutScreen';
-import { EditorScreen } from '../screens/EditorScreen';
-import { ExportScreen } from '../screens/ExportScreen';
-import { ImportScreen } from '../screens/ImportScreen';
-import { PreviewScreen } from '../screens/PreviewScreen';
-import { ProScreen } from '../screens/ProScreen';
-import { ShareScreen } from '../screens/ShareScreen';
-import { saveNow } from '../store/autosave';
-import { selectDesign } from '../store/editor';
 import { closeDesign } from '../store/library';
-import { navigationTheme, screenOptions } from './options';
-import { Tabs } from './Tabs';
+import { navigationTheme } from './options';
+import { Screens } from './Screens';
 
-const Stack = createNativeStackNavigator();
+/** A navigator that returns to the same screen when it is mounted again, and to Home after a crash. */
+export function createRootNavigator() {
+  let place;
+  const remember = (state) => {
+    place = state;
+  };
 
-/** These screens start afresh for each design, and show nothing once it has closed. */
-function OpenDesign({ children }) {
-  const id = useSelector((state) => selectDesign(state)?.id);
-  return id ? <Fragment key={id}>{children}</Fragment> : null;
-}
-
-export function RootNavigator() {
-  const dispatch = useDispatch();
-  const navigation = useNavigationContainerRef();
-  useAppLifecycle();
-  useIncomingFiles(useCallback(() => navigation.navigate('Editor', undefined, { pop: true }), [navigation]));
-
-  return (
-    <NavigationContainer ref={navigation} theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={screenOptions}>
-        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
-        <Stack.Group screenLayout={({ children }) => <OpenDesign>{children}</OpenDesign>}>
-          <Stack.Screen
-            name="Editor"
-            component={EditorScreen}
-            // iOS would take a brush stroke for a swipe back.
-            options={{ headerShown: false, gestureEnabled: false }}
-            listeners={{ beforeRemove: () => dispatch(closeDesign()), blur: () => dispatch(saveNow()) }}
-          />
-          <Stack.Screen name="Preview" component={PreviewScreen} />
-          <Stack.Screen name="Share" component={ShareScreen} />
-          <Stack.Screen name="Export" component={ExportScreen} />
-        </Stack.Group>
-        <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="Upgrade" component={ProScreen} options={{ title: 'Pro' }} />
-        <Stack.Screen name="About" component={AboutScreen} />
-      </Stack.Navigator>
+  const Container = ({ ref }) => (
+    <NavigationContainer
+      ref={ref}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      initialState={place}
+      onStateChange={remember}
+    >
+      <Screens />
     </NavigationContainer>
   );
+
+  return function RootNavigator() {
+    const dispatch = useDispatch();
+    const navigation = useNavigationContainerRef();
+    useAppLifecycle();
+    useIncomingFiles(
+      useCallback(() => navigation.isReady() && navigation.navigate('Editor', undefined, { pop: true }), [navigation]),
+    );
+
+    function startAfresh() {
+      remember(undefined);
+      dispatch(closeDesign());
+    }
+
+    return (
+      <CrashBoundary onError={startAfresh}>
+        <Container ref={navigation} />
+      </CrashBoundary>
+    );
+  };
 }

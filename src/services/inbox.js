@@ -14,7 +14,8 @@ export const inbox = {
   pickPicture: () =>
     launchImageLibraryAsync({
       mediaTypes: 'images',
-      // Skia may not decode HEIC.
+      // Skia can't decode HEIC. Android converts it for any quality below 1, and iOS for this mode.
+      quality: 0.95,
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     }).then(firstOf),
 };

@@ -6,6 +6,7 @@ import { openDatabase } from './database';
 import { haptics } from './haptics';
 import { inbox } from './inbox';
 import { notices } from './notices';
+import { createOpenedFiles } from './openedFiles';
 import { outbox } from './outbox';
 import { readTestScripts } from './testScripts';
 import { thumbnailFiles } from './thumbnailFiles';
@@ -23,6 +24,7 @@ export async function createServices() {
     notices,
     inbox,
     outbox,
+    openedFiles: createOpenedFiles(),
     clipboard: { read: getStringAsync, write: setStringAsync },
     thumbnails: createThumbnails(database.designs, thumbnailFiles),
     billing: createLocalBilling({ settings: database.settings, connectivity }, scripts.billing),

@@ -1,25 +1,31 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
-// A launch can report its file both ways, moments apart.
-const ECHO = 3000;
-
-let launchUrl = null;
-
-/** Calls `onFile(uri)` once for each file that is opened in the app, cold or running. Returns a function that stops. */
-export function watchOpenedFiles(onFile) {
-  let last = {};
+/** Files that other apps open in this one. It listens for as long as the process lives, with or without a window. */
+export function createOpenedFiles() {
+  // A file that starts a window can be reported both as an event and as that window's launch.
+  const waiting = new Set();
+  let deliver = null;
+  let hasLaunched = false;
 
   function receive(url) {
-    if (!/^(file|content):/.test(url) || (url === last.url && Date.now() - last.at < ECHO)) return;
-    last = { url, at: Date.now() };
-    onFile(url);
+    if (!/^(file|content):/.test(url)) return;
+    if (deliver) deliver(url);
+    else waiting.add(url);
   }
 
-  Linking.getInitialURL().then((url) => {
-    // Android keeps giving the same answer for as long as the app runs.
-    if (url !== launchUrl) receive(url);
-    launchUrl = url;
-  });
-  const subscription = Linking.addEventListener('url', ({ url }) => receive(url));
-  return () => subscription.remove();
+  Linking.addEventListener('url', ({ url }) => receive(url));
+
+  return {
+    /** Call once for each window. `onFile(uri)` is called for each file, until `signal` aborts. */
+    async watch(onFile, signal) {
+      // Android tells what started this window, and iOS what started the process.
+      if (Platform.OS === 'android' || !hasLaunched) receive(await Linking.getInitialURL());
+      hasLaunched = true;
+      if (signal.aborted) return;
+      deliver = onFile;
+      signal.addEventListener('abort', () => deliver === onFile && (deliver = null));
+      for (const url of waiting) onFile(url);
+      waiting.clear();
+    },
+  };
 }

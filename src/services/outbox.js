@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 
 // Another app may read a shared file well after the share sheet has closed.
 const KEEP_FOR = 60 * 60 * 1000;
@@ -19,6 +19,9 @@ function freshFile(name) {
   folder.create({ idempotent: true });
   return new File(folder, name);
 }
+
+// From Android 11 on, any app may add a picture, though the library would still ask.
+const needsPermission = () => Platform.OS === 'ios' || Platform.Version < 30;
 
 export const outbox = {
   async write(name, bytes) {
@@ -38,8 +41,10 @@ export const outbox = {
 
   /** Resolves to 'saved', or to what would get the permission: 'retry' or 'settings'. */
   async saveToPhotos({ uri }) {
-    const { granted, canAskAgain } = await requestPermissionsAsync(true);
-    if (!granted) return canAskAgain ? 'retry' : 'settings';
+    if (needsPermission()) {
+      const { granted, canAskAgain } = await requestPermissionsAsync(true);
+      if (!granted) return canAskAgain ? 'retry' : 'settings';
+    }
     await Asset.create(uri);
     return 'saved';
   },

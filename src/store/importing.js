@@ -47,3 +47,9 @@ export const importOpenedFile =
     if (error) notices.error(error);
     return design;
   };
+
+/** Imports each file that another app opens in this one, and then calls `onImported`, until `signal` aborts. */
+export const watchOpenedFiles =
+  (onImported, signal) =>
+  (dispatch, _getState, { openedFiles }) =>
+    openedFiles.watch(async (uri) => (await dispatch(importOpenedFile(uri))) && onImported(), signal);

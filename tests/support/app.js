@@ -1,4 +1,4 @@
-import { disk, faults } from '../../scripts/headless/sqlite';
+import { disk, dropHandles, faults } from '../../scripts/headless/sqlite';
 import { restylePanel } from '../../src/design/edits';
 import { createServices } from '../../src/services';
 import { DATABASE_NAME } from '../../src/services/database/connection';
@@ -11,6 +11,7 @@ export const DATABASE_PATH = `/databases/${DATABASE_NAME}`;
 export function freshInstall() {
   disk.forEach((database) => database.close());
   disk.clear();
+  dropHandles();
   faults.beforeStatement = null;
   resetPhone();
 }

@@ -18,3 +18,5 @@ jest.mock('expo-print', () => require('./phone/modules').print);
 jest.mock('expo-document-picker', () => require('./phone/modules').documentPicker);
 jest.mock('expo-image-picker', () => require('./phone/modules').imagePicker);
 jest.mock('expo-clipboard', () => require('./phone/modules').clipboard);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));

@@ -13,8 +13,9 @@ export function AboutScreen() {
         <Txt tone="muted">Version {version}</Txt>
         <Txt>{MESSAGES.noAffiliation} Its shoes, materials and patterns are original.</Txt>
         <Txt>
-          Your designs stay on this device unless you share or export them. There is no account and no server, so export
-          a .kicks file to back one up.
+          There is no account and no server, and the app sends your designs nowhere unless you share them. They are kept
+          on this device, and in its own backup, such as iCloud or Google, if that is on. To be sure of keeping one,
+          export its .kicks file.
         </Txt>
         <Txt variant="small" tone="muted">
           Set in Inter and IBM Plex Mono, under the SIL Open Font License.

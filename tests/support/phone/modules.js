@@ -1,16 +1,23 @@
 // The phone's sharing, photo, print and picker modules, refusing what the real ones refuse.
+import { Platform } from 'react-native';
 import { storage } from './fileSystem';
+
+const isAndroid = Platform.OS === 'android';
 
 export const phone = {};
 
 export function resetPhone() {
   Object.assign(phone, {
     permission: { granted: true, canAskAgain: true },
+    androidApi: 29,
+    prompts: 0,
     shared: [],
     photos: [],
     picked: null,
+    isPickedHeic: false,
     clipboard: '',
   });
+  if (isAndroid) Object.defineProperty(Platform, 'Version', { get: () => phone.androidApi, configurable: true });
   Object.assign(storage, { files: new Map(), folders: new Set(), isFull: false });
 }
 
@@ -34,11 +41,14 @@ export const sharing = {
 export const mediaLibrary = {
   async requestPermissionsAsync(writeOnly, granular) {
     if (writeOnly !== true || granular) throw new Error('The app declares no permission to read photos');
+    if (isAndroid && phone.androidApi >= 33) return { granted: true, canAskAgain: true };
+    phone.prompts++;
     return phone.permission;
   },
   Asset: {
     async create(uri, album) {
-      if (!phone.permission.granted || album) throw new Error('Missing permission');
+      const mayAdd = phone.permission.granted || (isAndroid && phone.androidApi >= 30);
+      if (!mayAdd || album) throw new Error('Missing permission');
       if (!uri.endsWith('.png')) throw new Error('Unsupported file extension');
       phone.photos.push(readLocal(uri));
     },
@@ -54,10 +64,10 @@ export const print = {
   },
 };
 
-function pick() {
-  if (!phone.picked) return { canceled: true, assets: null };
+function pick(bytes = phone.picked) {
+  if (!bytes) return { canceled: true, assets: null };
   const uri = 'file:///cache/picked';
-  storage.files.set(uri, Buffer.from(phone.picked));
+  storage.files.set(uri, Buffer.from(bytes));
   return { canceled: false, assets: [{ uri }] };
 }
 
@@ -65,11 +75,13 @@ export const documentPicker = {
   getDocumentAsync: async ({ type }) => (type === '*/*' ? pick() : { canceled: true, assets: null }),
 };
 
+const HEIC = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
+
 export const imagePicker = {
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
-  async launchImageLibraryAsync({ preferredAssetRepresentationMode }) {
-    if (preferredAssetRepresentationMode !== 'compatible') throw new Error('The picture would be HEIC');
-    return pick();
+  async launchImageLibraryAsync({ preferredAssetRepresentationMode, quality = 1 }) {
+    const isConverted = isAndroid ? quality < 1 : preferredAssetRepresentationMode === 'compatible';
+    return phone.isPickedHeic && !isConverted ? pick(HEIC) : pick();
   },
 };
 

@@ -8,6 +8,7 @@ import { Txt } from '../../../components/Txt';
 import { ViewTabs } from '../../../components/ViewTabs';
 import { BAR_FONT_SCALE, colors, radius, space } from '../../../constants/theme';
 import { VIEW_NAMES } from '../../../constants/views';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useResolved } from '../../../hooks/useResolved';
 import { useViewedDesign } from '../../../hooks/useViewedDesign';
 import { loadArtwork } from '../../../rendering/artwork';
@@ -26,6 +27,17 @@ function History() {
     <View style={styles.history}>
       <IconButton testID="undo" icon="undo" label="Undo" disabled={!canUndo} onPress={() => dispatch(undone())} />
       <IconButton testID="redo" icon="redo" label="Redo" disabled={!canRedo} onPress={() => dispatch(redone())} />
+    </View>
+  );
+}
+
+function Hint({ text }) {
+  useAnnouncement(text);
+  return (
+    <View style={styles.hint}>
+      <Txt testID="hint" role="status" variant="caption" tone="muted" maxFontSizeMultiplier={BAR_FONT_SCALE}>
+        {text}
+      </Txt>
     </View>
   );
 }
@@ -70,16 +82,7 @@ export function Stage({ view, onViewChange, sheetName, covered }) {
         <ViewTabs view={view} testIDPrefix="view" onChange={onViewChange} />
       </View>
       {!sheetName && !isLocked && (
-        <Txt
-          testID="hint"
-          aria-live="polite"
-          variant="caption"
-          tone="muted"
-          maxFontSizeMultiplier={BAR_FONT_SCALE}
-          style={styles.hint}
-        >
-          {hintFor({ tool, isBucketLoaded, panelName, view, hasStrokes: strokes.length > 0 })}
-        </Txt>
+        <Hint text={hintFor({ tool, isBucketLoaded, panelName, view, hasStrokes: strokes.length > 0 })} />
       )}
     </View>
   );
@@ -102,7 +105,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 2,
     borderRadius: radius.button,
-    overflow: 'hidden',
     backgroundColor: colors.stage,
     pointerEvents: 'none',
   },
