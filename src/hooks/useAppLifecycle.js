@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { saveNow } from '../store/autosave';
-import { syncEntitlement } from '../store/billing';
-import { refreshPlan } from '../store/plan';
+import { saveNow } from '../store/library/autosave';
+import { syncEntitlement } from '../store/plan/billingThunks';
+import { refreshPlan } from '../store/plan/planSlice';
 
 const MINUTE = 60_000;
 

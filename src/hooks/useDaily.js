@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { dailyInspiration, dailyPanels } from '../design/daily';
-import { selectToday } from '../store/plan';
+import { selectToday } from '../store/plan/planSlice';
 import { useResolved } from './useResolved';
 
 export function useDaily() {

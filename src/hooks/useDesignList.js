@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { listDesigns } from '../store/library';
+import { listDesigns } from '../store/library/libraryThunks';
 
 /** `{ designs, isFiltered, hasFailed }`, kept current while the screen is in view. `designs` starts as null. */
 export function useDesignList({ sort, search, limit }) {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { watchOpenedFiles } from '../store/importing';
+import { watchOpenedFiles } from '../store/library/importThunks';
 
 /** Mount this once for each window: mounting it again would import the file that started the window again. */
 export function useIncomingFiles(onImported) {

@@ -1,8 +1,8 @@
 import { loadAsync } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { claimStorage } from '../services/claimStorage';
-import { loadAssetsAhead } from '../services/loadAssetsAhead';
+import { claimStorage } from '../services/startup/claimStorage';
+import { loadAssetsAhead } from '../services/startup/loadAssetsAhead';
 
 async function start(loadStore, fontFiles, report) {
   const fontsLoaded = loadAsync(fontFiles).catch(console.error);

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
-import { findThumbnail } from '../store/library';
+import { findThumbnail } from '../store/library/libraryThunks';
 import { useDrawnPicture } from './useDrawnPicture';
 
 /** Drawing stops when the screen loses focus, which leaves the Editor the whole thread. */

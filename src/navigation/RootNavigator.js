@@ -1,10 +1,10 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
-import { CrashBoundary } from '../components/CrashBoundary';
+import { CrashBoundary } from '../components/shell/CrashBoundary';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useIncomingFiles } from '../hooks/useIncomingFiles';
-import { closeDesign } from '../store/library';
+import { closeDesign } from '../store/library/libraryThunks';
 import { navigationTheme } from './options';
 import { Screens } from './Screens';
 

@@ -1,5 +1,5 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { HeaderBar } from '../components/HeaderBar';
+import { HeaderBar } from '../components/shell/HeaderBar';
 import { colors } from '../constants/theme';
 
 export const navigationTheme = {

@@ -1,15 +1,15 @@
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
-import { createLocalAds } from './AdService';
-import { createLocalBilling } from './BillingService';
-import { createConnectivity } from './connectivity';
+import { createLocalAds } from './commerce/AdService';
+import { createLocalBilling } from './commerce/BillingService';
+import { createConnectivity } from './commerce/connectivity';
 import { openDatabase } from './database';
-import { haptics } from './haptics';
-import { inbox } from './inbox';
-import { notices } from './notices';
-import { createOpenedFiles } from './openedFiles';
-import { outbox } from './outbox';
-import { readTestScripts } from './testScripts';
-import { thumbnailFiles } from './thumbnailFiles';
+import { haptics } from './feedback/haptics';
+import { inbox } from './incoming/picker';
+import { notices } from './feedback/notices';
+import { createOpenedFiles } from './incoming/openedFiles';
+import { outbox } from './outgoing/sender';
+import { readTestScripts } from './commerce/testScripts';
+import { thumbnailFiles } from './thumbnails/thumbnailFiles';
 import { createThumbnails } from './thumbnails';
 
 /** What thunks receive as their third argument. */

@@ -1,9 +1,9 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { createAutosave } from './autosave';
-import { draftsReducer, libraryVersionReducer } from './drafts';
-import { editorReducer } from './editor';
-import { planReducer, refreshPlan } from './plan';
-import { recentColorsLoaded, toolsReducer } from './tools';
+import { createAutosave } from './library/autosave';
+import { draftsReducer, libraryVersionReducer } from './library/draftsSlice';
+import { editorReducer } from './openDesign/designSlice';
+import { planReducer, refreshPlan } from './plan/planSlice';
+import { recentColorsLoaded, toolsReducer } from './openDesign/toolsSlice';
 
 /** A store that has read what every screen needs from the database. */
 export async function startStore(services) {

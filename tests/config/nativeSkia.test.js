@@ -6,7 +6,7 @@ import { loadArtwork } from '../../src/rendering/artwork';
 import { drawStoryCard } from '../../src/rendering/exports/storyCard';
 import { panelAt } from '../../src/rendering/editor/hitTest';
 import { drawPng } from '../../src/rendering/offscreen';
-import { readQr } from '../../src/rendering/readQr';
+import { readQr } from '../../src/services/incoming/readQr';
 import { paintSample } from '../../src/rendering/sample';
 import { createScene } from '../../src/rendering/editor/scene';
 import { busyPanels } from '../support/busyPanels';

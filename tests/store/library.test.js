@@ -9,7 +9,7 @@ import {
   openDesign,
   renameDesign,
   startDesign,
-} from '../../src/store/library';
+} from '../../src/store/library/libraryThunks';
 import { freshInstall, launch, sql } from '../support/app';
 import { storage } from '../support/phone/fileSystem';
 import { decodePng } from '../support/pixels';

@@ -1,9 +1,9 @@
 import { MESSAGES } from '../../src/constants/messages';
 import { setItem } from '../../src/design/edits';
-import { loadPlans, restorePurchase, subscribe, syncEntitlement } from '../../src/store/billing';
-import { duplicateDesign, startDesign } from '../../src/store/library';
-import { checkPlan, payForExport, refreshPlan } from '../../src/store/plan';
-import { earnReward, tryItem } from '../../src/store/rewards';
+import { loadPlans, restorePurchase, subscribe, syncEntitlement } from '../../src/store/plan/billingThunks';
+import { duplicateDesign, startDesign } from '../../src/store/library/libraryThunks';
+import { checkPlan, payForExport, refreshPlan } from '../../src/store/plan/planSlice';
+import { earnReward, tryItem } from '../../src/store/plan/rewardThunks';
 import { freshInstall, grantPro, launch, sql, whileTimePasses } from '../support/app';
 
 const DAY = 24 * 60 * 60 * 1000;

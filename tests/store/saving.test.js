@@ -1,11 +1,11 @@
 import { faults } from '../../scripts/headless/sqlite';
 import { MESSAGES } from '../../src/constants/messages';
 import { removeStrokes } from '../../src/design/edits';
-import { saveNow } from '../../src/store/autosave';
-import { selectSaveStatus } from '../../src/store/drafts';
-import { commitStroke, edit } from '../../src/store/editing';
-import { undone } from '../../src/store/editor';
-import { closeDesign, deleteDesign, listDesigns, openDesign, startDesign } from '../../src/store/library';
+import { saveNow } from '../../src/store/library/autosave';
+import { selectSaveStatus } from '../../src/store/library/draftsSlice';
+import { commitStroke, edit } from '../../src/store/openDesign/editThunks';
+import { undone } from '../../src/store/openDesign/designSlice';
+import { closeDesign, deleteDesign, listDesigns, openDesign, startDesign } from '../../src/store/library/libraryThunks';
 import { failWrites, freshInstall, launch, mendDisk, sql } from '../support/app';
 import { QUARTER, scribbles } from '../support/samples';
 

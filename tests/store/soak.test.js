@@ -3,11 +3,11 @@ import { SILHOUETTES } from '../../src/catalog/silhouettes';
 import { STAPLES } from '../../src/catalog/swatches';
 import { removeStrokes, replaceColor, setItem } from '../../src/design/edits';
 import { writeCode } from '../../src/design/formats/colorwayCode';
-import { saveNow } from '../../src/store/autosave';
-import { commitStroke, edit } from '../../src/store/editing';
-import { redone, undone } from '../../src/store/editor';
-import { deliverExport } from '../../src/store/exporting';
-import { importCode } from '../../src/store/importing';
+import { saveNow } from '../../src/store/library/autosave';
+import { commitStroke, edit } from '../../src/store/openDesign/editThunks';
+import { redone, undone } from '../../src/store/openDesign/designSlice';
+import { deliverExport } from '../../src/store/sharing/exportThunks';
+import { importCode } from '../../src/store/library/importThunks';
 import {
   closeDesign,
   deleteDesign,
@@ -16,9 +16,9 @@ import {
   openDesign,
   renameDesign,
   startDesign,
-} from '../../src/store/library';
-import { checkPlan } from '../../src/store/plan';
-import { earnReward, tryItem } from '../../src/store/rewards';
+} from '../../src/store/library/libraryThunks';
+import { checkPlan } from '../../src/store/plan/planSlice';
+import { earnReward, tryItem } from '../../src/store/plan/rewardThunks';
 import { freshInstall, launch, mendDisk, sql, whileTimePasses } from '../support/app';
 import { QUARTER, scribbles, seededRandom } from '../support/samples';
 

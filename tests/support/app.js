@@ -3,7 +3,7 @@ import { restylePanel } from '../../src/design/edits';
 import { createServices } from '../../src/services';
 import { DATABASE_NAME } from '../../src/services/database/connection';
 import { startStore } from '../../src/store';
-import { edit } from '../../src/store/editing';
+import { edit } from '../../src/store/openDesign/editThunks';
 import { resetPhone } from './phone/modules';
 
 export const DATABASE_PATH = `/databases/${DATABASE_NAME}`;

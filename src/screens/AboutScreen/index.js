@@ -1,6 +1,6 @@
 import { version } from '../../../package.json';
-import { Card, Page } from '../../components/layout';
-import { Txt } from '../../components/Txt';
+import { Card, Page } from '../../components/controls/layout';
+import { Txt } from '../../components/controls/Txt';
 import { MESSAGES } from '../../constants/messages';
 
 export function AboutScreen() {

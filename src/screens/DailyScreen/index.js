@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Button } from '../../components/Button';
-import { DailyHero } from '../../components/DailyHero';
-import { Card, layout, Page, Row } from '../../components/layout';
+import { Button } from '../../components/controls/Button';
+import { DailyHero } from '../../components/designs/DailyHero';
+import { Card, layout, Page, Row } from '../../components/controls/layout';
 import { useDaily, useDailyShoe } from '../../hooks/useDaily';
 import { useEditorLauncher } from '../../hooks/useEditorLauncher';
-import { startDesign } from '../../store/library';
-import { copyText } from '../../store/sharing';
+import { startDesign } from '../../store/library/libraryThunks';
+import { copyText } from '../../store/sharing/textThunks';
 import { PaletteColor } from './components/PaletteColor';
 
 function Inspiration({ daily }) {

@@ -3,9 +3,9 @@ import { useStore } from 'react-redux';
 import { findPanel } from '../../catalog/silhouettes';
 import { styleOf } from '../../design/design';
 import { replaceColor, restylePanel } from '../../design/edits';
-import { chooseColor, edit } from '../../store/editing';
-import { selectDesign } from '../../store/editor';
-import { panelSelected } from '../../store/tools';
+import { chooseColor, edit } from '../../store/openDesign/editThunks';
+import { selectDesign } from '../../store/openDesign/designSlice';
+import { panelSelected } from '../../store/openDesign/toolsSlice';
 
 /**
  * Which sheet is open. The mixer has a `job`: the colour it starts from, its button's title, the edit that it

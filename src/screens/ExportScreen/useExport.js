@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useSingleTask } from '../../hooks/useSingleTask';
-import { selectDesign } from '../../store/editor';
-import { deliverExport, prepareExport } from '../../store/exporting';
-import { refreshPlan } from '../../store/plan';
-import { earnReward } from '../../store/rewards';
+import { selectDesign } from '../../store/openDesign/designSlice';
+import { deliverExport, prepareExport } from '../../store/sharing/exportThunks';
+import { refreshPlan } from '../../store/plan/planSlice';
+import { earnReward } from '../../store/plan/rewardThunks';
 import { delay } from '../../utils/async';
 
 // Lets the spinner reach the screen before drawing takes the thread.

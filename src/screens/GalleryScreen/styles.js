@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { CELL_MARGIN } from '../../components/DesignCard';
+import { CELL_MARGIN } from '../../components/designs/DesignCard';
 import { space } from '../../constants/theme';
 
 export const styles = StyleSheet.create({

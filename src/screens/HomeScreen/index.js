@@ -1,16 +1,16 @@
 import { useCallback } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { DailyHero } from '../../components/DailyHero';
-import { DesignCard } from '../../components/DesignCard';
-import { layout, Page, Row, Section } from '../../components/layout';
-import { ShoeTiles } from '../../components/ShoeTiles';
-import { Txt } from '../../components/Txt';
+import { Button } from '../../components/controls/Button';
+import { DailyHero } from '../../components/designs/DailyHero';
+import { DesignCard } from '../../components/designs/DesignCard';
+import { layout, Page, Row, Section } from '../../components/controls/layout';
+import { ShoeTiles } from '../../components/designs/ShoeTiles';
+import { Txt } from '../../components/controls/Txt';
 import { MESSAGES } from '../../constants/messages';
 import { useDaily, useDailyShoe } from '../../hooks/useDaily';
 import { useDesignList } from '../../hooks/useDesignList';
 import { useEditorLauncher } from '../../hooks/useEditorLauncher';
-import { openDesign, startDesign } from '../../store/library';
+import { openDesign, startDesign } from '../../store/library/libraryThunks';
 import { PaletteBand } from './components/PaletteBand';
 import { styles } from './styles';
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { ErrorText, Field } from '../../components/Field';
-import { Card, layout, Page, Row } from '../../components/layout';
-import { Txt } from '../../components/Txt';
+import { Button } from '../../components/controls/Button';
+import { ErrorText, Field } from '../../components/controls/Field';
+import { Card, layout, Page, Row } from '../../components/controls/layout';
+import { Txt } from '../../components/controls/Txt';
 import { fonts } from '../../constants/theme';
 import { useImport } from './useImport';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useSingleTask } from '../../hooks/useSingleTask';
-import { importCode, importPickedFile, importPickedPicture } from '../../store/importing';
-import { pasteText } from '../../store/sharing';
+import { importCode, importPickedFile, importPickedPicture } from '../../store/library/importThunks';
+import { pasteText } from '../../store/sharing/textThunks';
 
 export function useImport(navigation) {
   const dispatch = useDispatch();

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { LockedView } from '../../components/LockedView';
-import { ShoePicture } from '../../components/ShoePicture';
-import { Txt } from '../../components/Txt';
-import { ViewTabs } from '../../components/ViewTabs';
+import { LockedView } from '../../components/paywall/LockedView';
+import { ShoePicture } from '../../components/designs/ShoePicture';
+import { Txt } from '../../components/controls/Txt';
+import { ViewTabs } from '../../components/designs/ViewTabs';
 import { colors, space } from '../../constants/theme';
 import { SIDE_ONLY_BRUSHWORK, VIEW_NAMES } from '../../constants/views';
 import { useViewedDesign } from '../../hooks/useViewedDesign';
-import { selectDesign } from '../../store/editor';
+import { selectDesign } from '../../store/openDesign/designSlice';
 
 export function PreviewScreen({ route }) {
   const { bottom } = useSafeAreaInsets();

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useSingleTask } from '../../hooks/useSingleTask';
-import { loadPlans, restorePurchase, subscribe, watchConnection } from '../../store/billing';
+import { loadPlans, restorePurchase, subscribe, watchConnection } from '../../store/plan/billingThunks';
 import { FAILURES } from './constants';
 
 const describe = (error) => FAILURES[error.code] ?? FAILURES.failed;

@@ -1,18 +1,18 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
-import { ExportRefusal } from '../../components/ExportRefusal';
-import { Card, layout, Page, Row } from '../../components/layout';
-import { ShoePicture } from '../../components/ShoePicture';
-import { Txt } from '../../components/Txt';
+import { Button } from '../../components/controls/Button';
+import { ExportRefusal } from '../../components/paywall/ExportRefusal';
+import { Card, layout, Page, Row } from '../../components/controls/layout';
+import { ShoePicture } from '../../components/designs/ShoePicture';
+import { Txt } from '../../components/controls/Txt';
 import { colors, space } from '../../constants/theme';
 import { writeCode } from '../../design/formats/colorwayCode';
 import { useResolved } from '../../hooks/useResolved';
 import { useSingleTask } from '../../hooks/useSingleTask';
-import { selectDesign } from '../../store/editor';
-import { replaceItems, sendKicks } from '../../store/exporting';
-import { copyText, shareCode } from '../../store/sharing';
+import { selectDesign } from '../../store/openDesign/designSlice';
+import { replaceItems, sendKicks } from '../../store/sharing/exportThunks';
+import { copyText, shareCode } from '../../store/sharing/textThunks';
 import { CodeQr } from './components/CodeQr';
 
 export function ShareScreen({ navigation }) {

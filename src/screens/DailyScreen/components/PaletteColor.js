@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { layout } from '../../../components/layout';
-import { Touchable } from '../../../components/Touchable';
-import { Txt } from '../../../components/Txt';
+import { Icon } from '../../../components/controls/Icon';
+import { layout } from '../../../components/controls/layout';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Txt } from '../../../components/controls/Txt';
 import { radius, space } from '../../../constants/theme';
 
 export function PaletteColor({ hex, role, onCopy }) {

@@ -3,7 +3,7 @@ import { useLayoutEffect, useMemo, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'react-redux';
-import { Chip } from '../../../components/Chip';
+import { Chip } from '../../../components/controls/Chip';
 import { colors, space } from '../../../constants/theme';
 import { useWithoutFling } from '../../../hooks/useWithoutFling';
 import { TOOL_GESTURES } from './toolGestures';

@@ -6,9 +6,9 @@ import { widthInUnits } from '../../../design/strokeGeometry';
 import { createStroke } from '../../../design/strokes';
 import { createTrail, toStoredPoints } from '../../../design/trail';
 import { marksPanel, panelAt, strokesAt } from '../../../rendering/editor/hitTest';
-import { commitStroke, edit, takeColor, tapWithBucket } from '../../../store/editing';
-import { selectDesign } from '../../../store/editor';
-import { panelSelected } from '../../../store/tools';
+import { commitStroke, edit, takeColor, tapWithBucket } from '../../../store/openDesign/editThunks';
+import { selectDesign } from '../../../store/openDesign/designSlice';
+import { panelSelected } from '../../../store/openDesign/toolsSlice';
 import { between, distance } from '../../../utils/points';
 
 const NEAR_MISS = 24;

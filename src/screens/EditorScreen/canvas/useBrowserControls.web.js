@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
-import { redone, undone } from '../../../store/editor';
+import { redone, undone } from '../../../store/openDesign/designSlice';
 
 const ZOOM_PER_WHEEL_PIXEL = 0.002;
 

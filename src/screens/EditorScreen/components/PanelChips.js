@@ -2,11 +2,11 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { findPanel } from '../../../catalog/silhouettes';
-import { Chip } from '../../../components/Chip';
-import { Strip } from '../../../components/layout';
+import { Chip } from '../../../components/controls/Chip';
+import { Strip } from '../../../components/controls/layout';
 import { space } from '../../../constants/theme';
-import { selectDesign } from '../../../store/editor';
-import { panelSelected } from '../../../store/tools';
+import { selectDesign } from '../../../store/openDesign/designSlice';
+import { panelSelected } from '../../../store/openDesign/toolsSlice';
 
 // Leaves part of the chip before it in view.
 const LEAD = 96;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Strip } from '../../../components/layout';
-import { Swatch } from '../../../components/Swatch';
-import { Txt } from '../../../components/Txt';
+import { Strip } from '../../../components/controls/layout';
+import { Swatch } from '../../../components/controls/Swatch';
+import { Txt } from '../../../components/controls/Txt';
 import { BAR_FONT_SCALE, TOUCH_TARGET } from '../../../constants/theme';
 
 export const asSwatches = (hexes) => hexes.map((hex) => ({ hex }));

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { Txt } from '../../../components/Txt';
+import { Icon } from '../../../components/controls/Icon';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Txt } from '../../../components/controls/Txt';
 import { colors, radius, space } from '../../../constants/theme';
 import { TOOLS } from '../constants';
 

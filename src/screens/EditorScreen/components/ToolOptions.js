@@ -1,18 +1,18 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, IconButton } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
-import { layout, Row } from '../../../components/layout';
-import { Slider } from '../../../components/Slider';
-import { Swatch } from '../../../components/Swatch';
+import { Button, IconButton } from '../../../components/controls/Button';
+import { Dialog } from '../../../components/controls/Dialog';
+import { layout, Row } from '../../../components/controls/layout';
+import { Slider } from '../../../components/controls/Slider';
+import { Swatch } from '../../../components/controls/Swatch';
 import { STROKE_WIDTHS } from '../../../constants/limits';
 import { colors, radius, TOUCH_TARGET } from '../../../constants/theme';
 import { colorsIn } from '../../../design/design';
 import { clearPanel } from '../../../design/edits';
-import { edit } from '../../../store/editing';
-import { selectDesign } from '../../../store/editor';
-import { widthChosen } from '../../../store/tools';
+import { edit } from '../../../store/openDesign/editThunks';
+import { selectDesign } from '../../../store/openDesign/designSlice';
+import { widthChosen } from '../../../store/openDesign/toolsSlice';
 import { COLORS_LISTED } from '../constants';
 import { asSwatches, RowTitle, SwatchRow } from './SwatchRow';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Input } from '../../../components/Field';
-import { Row } from '../../../components/layout';
-import { Slider } from '../../../components/Slider';
-import { Txt } from '../../../components/Txt';
+import { Input } from '../../../components/controls/Field';
+import { Row } from '../../../components/controls/layout';
+import { Slider } from '../../../components/controls/Slider';
+import { Txt } from '../../../components/controls/Txt';
 import { BAR_FONT_SCALE, space } from '../../../constants/theme';
 import { hexOf } from '../../../utils/color';
 import { clamp } from '../../../utils/numbers';

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Button, IconButton } from '../../../components/Button';
-import { ErrorText, Input } from '../../../components/Field';
-import { Row } from '../../../components/layout';
+import { Button, IconButton } from '../../../components/controls/Button';
+import { ErrorText, Input } from '../../../components/controls/Field';
+import { Row } from '../../../components/controls/layout';
 import { BAR_FONT_SCALE, colors, fonts, radius, space, TOUCH_TARGET } from '../../../constants/theme';
-import { preview, rememberColor } from '../../../store/editing';
+import { preview, rememberColor } from '../../../store/openDesign/editThunks';
 import { ChannelRow, CHANNELS } from './ChannelRow';
 import { SheetInput } from './SheetInput';
 import { Suggestions } from './Suggestions';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Chip } from '../../../components/Chip';
-import { Strip } from '../../../components/layout';
+import { Chip } from '../../../components/controls/Chip';
+import { Strip } from '../../../components/controls/layout';
 import { space } from '../../../constants/theme';
 import { HARMONIES, harmonize } from '../../../design/harmony';
 import { useDaily } from '../../../hooks/useDaily';
-import { wearDailyPalette } from '../../../store/editing';
+import { wearDailyPalette } from '../../../store/openDesign/editThunks';
 import { asSwatches, SwatchRow } from '../components/SwatchRow';
 
 export function Suggestions({ hex, onPick, onDone }) {

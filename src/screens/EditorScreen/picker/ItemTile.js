@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { Image, PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { Txt } from '../../../components/Txt';
+import { Icon } from '../../../components/controls/Icon';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Txt } from '../../../components/controls/Txt';
 import { BAR_FONT_SCALE, colors, radius, space } from '../../../constants/theme';
 import { NO_PATTERN } from '../../../design/design';
 import { useDrawnPicture } from '../../../hooks/useDrawnPicture';

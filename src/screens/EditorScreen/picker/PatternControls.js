@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { NEUTRALS, STAPLES } from '../../../catalog/swatches';
-import { IconButton } from '../../../components/Button';
-import { Row } from '../../../components/layout';
-import { Slider } from '../../../components/Slider';
+import { IconButton } from '../../../components/controls/Button';
+import { Row } from '../../../components/controls/layout';
+import { Slider } from '../../../components/controls/Slider';
 import { PATTERN_SCALE } from '../../../constants/limits';
 import { colors, space } from '../../../constants/theme';
 import { restylePanel } from '../../../design/edits';
-import { edit, preview } from '../../../store/editing';
+import { edit, preview } from '../../../store/openDesign/editThunks';
 import { standoutTint } from '../../../utils/color';
 import { RowTitle, SwatchRow } from '../components/SwatchRow';
 

@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { layout, Row } from '../../../components/layout';
-import { ShoePicture } from '../../../components/ShoePicture';
+import { Chip } from '../../../components/controls/Chip';
+import { layout, Row } from '../../../components/controls/layout';
+import { ShoePicture } from '../../../components/designs/ShoePicture';
 import { space } from '../../../constants/theme';
 import { BACKDROP_NAMES, backdropFor } from '../../../design/backdrops';
 

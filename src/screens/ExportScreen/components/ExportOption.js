@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { layout, Row } from '../../../components/layout';
-import { Touchable } from '../../../components/Touchable';
-import { Txt } from '../../../components/Txt';
+import { Icon } from '../../../components/controls/Icon';
+import { layout, Row } from '../../../components/controls/layout';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Txt } from '../../../components/controls/Txt';
 import { colors, radius, space } from '../../../constants/theme';
 
 export function ExportOption({ option: { kind, icon, title, detail }, note, isLocked, isRunning, onStart }) {

@@ -1,12 +1,12 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Button } from '../../../components/Button';
-import { ErrorText } from '../../../components/Field';
-import { Card, layout, Row } from '../../../components/layout';
-import { ShoePicture } from '../../../components/ShoePicture';
-import { Txt } from '../../../components/Txt';
+import { Button } from '../../../components/controls/Button';
+import { ErrorText } from '../../../components/controls/Field';
+import { Card, layout, Row } from '../../../components/controls/layout';
+import { ShoePicture } from '../../../components/designs/ShoePicture';
+import { Txt } from '../../../components/controls/Txt';
 import { colors } from '../../../constants/theme';
-import { openPhoneSettings } from '../../../store/exporting';
+import { openPhoneSettings } from '../../../store/sharing/exportThunks';
 import { PERMISSION_HELP } from '../constants';
 
 export function ExportResult({ design, option: { title, aspect }, file, status, note, running, onDeliver, onDone }) {

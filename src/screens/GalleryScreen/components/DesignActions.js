@@ -1,12 +1,18 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Button } from '../../../components/Button';
-import { ActionMenu, Dialog } from '../../../components/Dialog';
-import { ExportRefusal } from '../../../components/ExportRefusal';
-import { RenameDialog } from '../../../components/RenameDialog';
+import { Button } from '../../../components/controls/Button';
+import { ActionMenu, Dialog } from '../../../components/controls/Dialog';
+import { ExportRefusal } from '../../../components/paywall/ExportRefusal';
+import { RenameDialog } from '../../../components/designs/RenameDialog';
 import { useSingleTask } from '../../../hooks/useSingleTask';
-import { openWithoutItems, sendKicks } from '../../../store/exporting';
-import { deleteDesign, duplicateDesign, loadDesign, openDesign, renameDesign } from '../../../store/library';
+import { openWithoutItems, sendKicks } from '../../../store/sharing/exportThunks';
+import {
+  deleteDesign,
+  duplicateDesign,
+  loadDesign,
+  openDesign,
+  renameDesign,
+} from '../../../store/library/libraryThunks';
 
 /** The menu for `target`, a design's summary, and the dialogs that it leads to. */
 export function DesignActions({ target, launch, onClose }) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
-import { EmptyState } from '../../../components/EmptyState';
-import { ShoeTiles } from '../../../components/ShoeTiles';
-import { startDesign } from '../../../store/library';
+import { Button } from '../../../components/controls/Button';
+import { Dialog } from '../../../components/controls/Dialog';
+import { EmptyState } from '../../../components/controls/EmptyState';
+import { ShoeTiles } from '../../../components/designs/ShoeTiles';
+import { startDesign } from '../../../store/library/libraryThunks';
 
 export function NoDesigns({ launch }) {
   const [isChoosing, setIsChoosing] = useState(false);

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../../components/layout';
-import { Touchable } from '../../../components/Touchable';
+import { layout } from '../../../components/controls/layout';
+import { Touchable } from '../../../components/controls/Touchable';
 import { radius } from '../../../constants/theme';
 
 export function PaletteBand({ palette, onPress }) {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Chip } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/layout';
-import { Txt } from '../../../components/Txt';
+import { Chip } from '../../../components/controls/Chip';
+import { Icon } from '../../../components/controls/Icon';
+import { Row } from '../../../components/controls/layout';
+import { Txt } from '../../../components/controls/Txt';
 import { BAR_FONT_SCALE, colors, radius, space } from '../../../constants/theme';
-import { selectPlan } from '../../../store/plan';
+import { selectPlan } from '../../../store/plan/planSlice';
 
 export function PlanBadge() {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Touchable } from '../../../components/Touchable';
-import { Txt } from '../../../components/Txt';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Txt } from '../../../components/controls/Txt';
 import { colors, radius, space } from '../../../constants/theme';
 import { PLAN_TITLES } from '../constants';
 

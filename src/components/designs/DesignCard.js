@@ -1,0 +1,60 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { colors, space, TOUCH_TARGET } from '../../constants/theme';
+import { useThumbnail } from '../../hooks/useThumbnail';
+import { selectToday } from '../../store/plan/planSlice';
+import { formatMoment } from '../../utils/dates';
+import { IconButton } from '../controls/Button';
+import { layout } from '../controls/layout';
+import { PictureFrame, ShoePicture } from './ShoePicture';
+import { Touchable } from '../controls/Touchable';
+import { Txt } from '../controls/Txt';
+
+const Thumbnail = ({ summary }) => <PictureFrame uri={useThumbnail(summary)} />;
+
+/** One cell of a grid of designs. With `onMenu`, it has a button for the design's actions. */
+export const DesignCard = memo(function DesignCard({ summary, columns = 2, testID, onOpen, onMenu }) {
+  const { id, name, updatedAt, unsaved } = summary;
+  const today = useSelector(selectToday);
+  const status = unsaved ? 'Not saved' : formatMoment(updatedAt, today);
+  return (
+    <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+      <View style={[layout.card, layout.grow]}>
+        <Touchable testID={testID} label={`${name}, ${status}`} onPress={() => onOpen(id)} style={layout.grow}>
+          <View style={styles.stage}>
+            {unsaved ? <ShoePicture design={unsaved} /> : <Thumbnail summary={summary} />}
+          </View>
+          <View style={[styles.caption, onMenu && styles.besideMenu]}>
+            <Txt variant="label" numberOfLines={2}>
+              {name}
+            </Txt>
+            <Txt variant="caption" tone={unsaved ? 'danger' : 'muted'}>
+              {status}
+            </Txt>
+          </View>
+        </Touchable>
+        {onMenu && (
+          <IconButton
+            icon="dots-vertical"
+            tone="muted"
+            label={`Actions for ${name}`}
+            onPress={() => onMenu(summary)}
+            style={styles.menu}
+          />
+        )}
+      </View>
+    </View>
+  );
+});
+
+/** Cells carry half the gap on each side, so a grid pulls its edges out by this much. */
+export const CELL_MARGIN = 6;
+
+const styles = StyleSheet.create({
+  cell: { padding: CELL_MARGIN },
+  stage: { backgroundColor: colors.stage, paddingTop: space.sm },
+  caption: { padding: space.md, paddingTop: space.sm },
+  besideMenu: { paddingRight: TOUCH_TARGET - space.md },
+  menu: { position: 'absolute', right: -space.xs, bottom: space.xs },
+});

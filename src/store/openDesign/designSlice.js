@@ -1,0 +1,47 @@
+import { createAction } from '@reduxjs/toolkit';
+import { HISTORY_LENGTH } from '../../constants/limits';
+import { applyDiff, reverseDiff } from '../../design/diff';
+import { strokeBytes } from '../../design/strokes';
+import { timestamp } from '../../utils/dates';
+
+const stamped = (payload) => ({ payload, meta: { at: timestamp() } });
+
+export const opened = createAction('editor/opened');
+export const closed = createAction('editor/closed');
+export const changed = createAction('editor/changed', stamped);
+export const undone = createAction('editor/undone', () => stamped());
+export const redone = createAction('editor/redone', () => stamped());
+export const renamed = createAction('editor/renamed', stamped);
+
+const initialState = { design: null, past: [], future: [], strokeBytes: 0 };
+
+const step = (state, diff, { at }, history) => ({
+  design: { ...applyDiff(state.design, diff), updatedAt: at },
+  strokeBytes: state.strokeBytes + strokeBytes(diff.added) - strokeBytes(diff.removed),
+  ...history,
+});
+
+/** The open design and its history of diffs. Written without Immer, which would walk every stroke on every edit. */
+export function editorReducer(state = initialState, { type, payload, meta }) {
+  const { design, past, future } = state;
+  switch (type) {
+    case opened.type:
+      return { ...initialState, design: payload, strokeBytes: strokeBytes(payload.strokes) };
+    case closed.type:
+      return initialState;
+    case changed.type:
+      return step(state, payload, meta, { past: [payload, ...past].slice(0, HISTORY_LENGTH), future: [] });
+    case undone.type:
+      if (past.length === 0) return state;
+      return step(state, reverseDiff(past[0]), meta, { past: past.slice(1), future: [past[0], ...future] });
+    case redone.type:
+      if (future.length === 0) return state;
+      return step(state, future[0], meta, { past: [future[0], ...past], future: future.slice(1) });
+    case renamed.type:
+      return payload === design.name ? state : { ...state, design: { ...design, name: payload, updatedAt: meta.at } };
+    default:
+      return state;
+  }
+}
+
+export const selectDesign = (state) => state.editor.design;

@@ -1,0 +1,64 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { STAPLES } from '../../catalog/swatches';
+import { RECENT_COLORS } from '../../constants/limits';
+import { opened } from './designSlice';
+
+const forNewDesign = {
+  tool: 'fill',
+  toolBeforeEyedropper: 'fill',
+  panelId: null,
+  lastPanelId: null,
+  // With no panel selected, a loaded bucket fills whatever is tapped.
+  isBucketLoaded: false,
+  // Panel styles that the canvas shows in place of the design's, while a slider or the mixer is in use.
+  previewPanels: null,
+};
+
+const slice = createSlice({
+  name: 'tools',
+  initialState: { ...forNewDesign, colorHex: STAPLES[0].hex, widths: { brush: 14, pencil: 2 }, recentColors: [] },
+  reducers: {
+    toolChosen(state, { payload: tool }) {
+      if (state.tool !== 'eyedropper') state.toolBeforeEyedropper = state.tool;
+      state.tool = tool;
+      if (tool === 'fill') state.isBucketLoaded = true;
+    },
+    panelSelected(state, { payload: panelId }) {
+      state.panelId = panelId;
+      state.lastPanelId = panelId ?? state.lastPanelId;
+      state.isBucketLoaded = false;
+    },
+    panelFilled(state, { payload: panelId }) {
+      state.lastPanelId = panelId;
+    },
+    colorChosen(state, { payload: colorHex }) {
+      state.colorHex = colorHex;
+      state.isBucketLoaded = true;
+    },
+    colorRemembered(state, { payload: hex }) {
+      state.recentColors = [hex, ...state.recentColors.filter((other) => other !== hex)].slice(0, RECENT_COLORS);
+    },
+    recentColorsLoaded(state, { payload }) {
+      state.recentColors = payload;
+    },
+    widthChosen(state, { payload: width }) {
+      state.widths[state.tool] = width;
+    },
+    previewed(state, { payload: panels }) {
+      state.previewPanels = panels;
+    },
+  },
+  extraReducers: (builder) => builder.addCase(opened, (state) => ({ ...state, ...forNewDesign })),
+});
+
+export const toolsReducer = slice.reducer;
+export const {
+  toolChosen,
+  panelSelected,
+  panelFilled,
+  colorChosen,
+  colorRemembered,
+  recentColorsLoaded,
+  widthChosen,
+  previewed,
+} = slice.actions;

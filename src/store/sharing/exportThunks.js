@@ -1,0 +1,69 @@
+import { removeItems } from '../../design/edits';
+import { makeExportFile } from '../../services/outgoing/exportFiles';
+import { edit } from '../openDesign/editThunks';
+import { openDesign } from '../library/libraryThunks';
+import { checkPlan, payForExport } from '../plan/planSlice';
+
+/** Resolves to `{ file, cost }`, or `{ refusal }` from the plan, or `{}` after a notice of failure. It costs nothing yet. */
+export const prepareExport =
+  (exportKind, design, backdrop) =>
+  async (dispatch, _getState, { outbox, notices }) => {
+    try {
+      const { allowed, watermark, cost, ...refusal } = await dispatch(checkPlan({ exportKind, design }));
+      if (!allowed) return { refusal: { ...refusal, exportKind } };
+      return { cost, file: await makeExportFile(outbox, exportKind, design, { backdrop, watermark }) };
+    } catch {
+      notices.error("Couldn't export — free up space and try again");
+      return {};
+    }
+  };
+
+/**
+ * Hands a prepared file to 'share' or 'photos', and takes its `cost` if that worked.
+ * Resolves to 'delivered' or 'failed', or for a denied permission to 'retry' or 'settings'.
+ */
+export const deliverExport =
+  ({ file, cost }, destination) =>
+  async (dispatch, _getState, { outbox, notices }) => {
+    try {
+      if (destination === 'share') {
+        await outbox.share(file);
+      } else {
+        const outcome = await outbox.saveToPhotos(file);
+        if (outcome !== 'saved') return outcome;
+        notices.success('Picture saved');
+      }
+    } catch {
+      notices.error("Couldn't send the file. Try again.");
+      return 'failed';
+    }
+    // The user has the file, so a count that can't be stored is our loss.
+    if (cost) await dispatch(payForExport(cost)).catch(() => {});
+    return 'delivered';
+  };
+
+/** Straight to the share sheet. Resolves to the plan's refusal, if there is one. */
+export const sendKicks = (design) => async (dispatch) => {
+  const { refusal, ...prepared } = await dispatch(prepareExport('kicks', design));
+  if (prepared.file) await dispatch(deliverExport(prepared, 'share'));
+  return refusal;
+};
+
+export const replaceItems =
+  (itemIds) =>
+  (dispatch, _getState, { notices }) => {
+    dispatch(edit(removeItems(itemIds)));
+    notices.info('Replaced. Undo in the Editor brings them back.');
+  };
+
+/** The replacement is made in the Editor, where it can be undone. */
+export const openWithoutItems = (id, itemIds) => async (dispatch) => {
+  const design = await dispatch(openDesign(id));
+  if (design) dispatch(replaceItems(itemIds));
+  return design;
+};
+
+export const openPhoneSettings =
+  () =>
+  (_dispatch, _getState, { outbox }) =>
+    outbox.openSettings();
