@@ -4,10 +4,10 @@ import { createLocalBilling } from './commerce/BillingService';
 import { createConnectivity } from './commerce/connectivity';
 import { openDatabase } from './database';
 import { haptics } from './feedback/haptics';
-import { inbox } from './incoming/picker';
+import { picker } from './incoming/picker';
 import { notices } from './feedback/notices';
 import { createOpenedFiles } from './incoming/openedFiles';
-import { outbox } from './outgoing/sender';
+import { sender } from './outgoing/sender';
 import { readTestScripts } from './commerce/testScripts';
 import { thumbnailFiles } from './thumbnails/thumbnailFiles';
 import { createThumbnails } from './thumbnails';
@@ -22,8 +22,8 @@ export async function createServices() {
     connectivity,
     haptics,
     notices,
-    inbox,
-    outbox,
+    picker,
+    sender,
     openedFiles: createOpenedFiles(),
     clipboard: { read: getStringAsync, write: setStringAsync },
     thumbnails: createThumbnails(database.designs, thumbnailFiles),

@@ -1,7 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { createAutosave } from './library/autosave';
 import { draftsReducer, libraryVersionReducer } from './library/draftsSlice';
-import { editorReducer } from './openDesign/designSlice';
+import { designReducer } from './openDesign/designSlice';
 import { planReducer, refreshPlan } from './plan/planSlice';
 import { recentColorsLoaded, toolsReducer } from './openDesign/toolsSlice';
 
@@ -9,7 +9,7 @@ import { recentColorsLoaded, toolsReducer } from './openDesign/toolsSlice';
 export async function startStore(services) {
   const store = configureStore({
     reducer: {
-      editor: editorReducer,
+      openDesign: designReducer,
       tools: toolsReducer,
       drafts: draftsReducer,
       libraryVersion: libraryVersionReducer,

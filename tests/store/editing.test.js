@@ -75,7 +75,7 @@ test('closing the Editor clears both histories', async () => {
   app.dispatch(undone());
   await app.dispatch(closeDesign());
   await app.dispatch(openDesign(id));
-  expect(app.getState().editor).toMatchObject({ past: [], future: [] });
+  expect(app.getState().openDesign).toMatchObject({ past: [], future: [] });
   expect(colorOf('toe')).toBe('#FF0000');
 });
 
@@ -85,7 +85,7 @@ test.each([
 ])('two taps colour a panel, %s, and leave the last one alone', (_order, taps) => {
   taps.forEach(app.dispatch);
   expect([colorOf('toe'), colorOf('vamp')]).toEqual(['#FF0000', '#0000FF']);
-  expect(app.getState().editor.past).toHaveLength(2);
+  expect(app.getState().openDesign.past).toHaveLength(2);
 });
 
 test('the last 16 colours are stored, newest first, each once', async () => {

@@ -78,7 +78,7 @@ test('2,000 random actions, with restarts, failed saves and date changes, lose n
       ),
     async () => {
       const { allowed, cost } = await app.dispatch(checkPlan({ exportKind: '1080p', design: app.design() }));
-      const file = { uri: await app.outbox.write('a.png', 'picture') };
+      const file = { uri: await app.sender.write('a.png', 'picture') };
       if (allowed) await app.dispatch(deliverExport({ file, cost }, 'share'));
     },
   ];

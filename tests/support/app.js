@@ -27,7 +27,7 @@ export async function launch() {
     dispatch,
     getState,
     told,
-    design: () => getState().editor.design,
+    design: () => getState().openDesign.design,
     restyle: (panelId, change) => dispatch(edit(restylePanel(panelId, change))),
   };
 }

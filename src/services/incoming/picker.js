@@ -5,7 +5,7 @@ import { openAsset } from './openAsset';
 
 const firstOf = ({ canceled, assets }) => (canceled ? null : openAsset(assets[0]));
 
-export const inbox = {
+export const picker = {
   open: (uri) => openAsset({ uri }),
 
   // Any type, since phones know none for .kicks and would grey the file out.

@@ -17,10 +17,10 @@ const KINDS = {
 };
 
 /** Resolves to `{ uri, name, mimeType }`. `look` is `{ backdrop, watermark }`. */
-export async function makeExportFile(outbox, kind, design, look) {
+export async function makeExportFile(sender, kind, design, look) {
   const { ending, mimeType, make } = KINDS[kind];
   const name = fileNameFor(design.name, ending);
   const content = await make(design, look);
-  const uri = await (kind === 'pdf' ? outbox.print(name, content) : outbox.write(name, content, mimeType));
+  const uri = await (kind === 'pdf' ? sender.print(name, content) : sender.write(name, content, mimeType));
   return { uri, name, mimeType };
 }

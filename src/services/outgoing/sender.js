@@ -23,7 +23,7 @@ function freshFile(name) {
 // From Android 11 on, any app may add a picture, though the library would still ask.
 const needsPermission = () => Platform.OS === 'ios' || Platform.Version < 30;
 
-export const outbox = {
+export const sender = {
   async write(name, bytes) {
     const file = freshFile(name);
     file.write(bytes);

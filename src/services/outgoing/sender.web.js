@@ -21,7 +21,7 @@ async function download({ uri, name, mimeType }) {
   return 'saved';
 }
 
-export const outbox = {
+export const sender = {
   write: async (_name, bytes, mimeType) => hold(bytes, mimeType),
   print: async (_name, html) => hold(html, 'text/html'),
   share: download,

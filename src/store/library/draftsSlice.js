@@ -37,8 +37,8 @@ export const libraryVersionReducer = (version = 0, { type }) =>
   [saveSucceeded.type, saveFailed.type, designDeleted.type].includes(type) ? version + 1 : version;
 
 /** 'saved', 'saving' or 'failed', for the open design. */
-export function selectSaveStatus({ drafts, editor }) {
-  const draft = drafts[editor.design?.id];
+export function selectSaveStatus({ drafts, openDesign }) {
+  const draft = drafts[openDesign.design?.id];
   if (!draft) return 'saved';
   return draft.hasFailed ? 'failed' : 'saving';
 }

@@ -8,7 +8,7 @@ import { startDesign } from './libraryThunks';
 const importWith = (read) => async (dispatch, _getState, services) => {
   let result;
   try {
-    result = await read(services.inbox);
+    result = await read(services.picker);
   } catch (error) {
     return { error: error instanceof ImportError ? error.message : "This file couldn't be read" };
   }
@@ -35,15 +35,15 @@ const readPicture = async (file) => readCode(await readQr(await file.read()));
 
 export const importCode = (text) => importWith(() => readCode(text));
 
-export const importPickedFile = () => importWith(async (inbox) => consume(await inbox.pickFile(), readKicksFile));
+export const importPickedFile = () => importWith(async (picker) => consume(await picker.pickFile(), readKicksFile));
 
-export const importPickedPicture = () => importWith(async (inbox) => consume(await inbox.pickPicture(), readPicture));
+export const importPickedPicture = () => importWith(async (picker) => consume(await picker.pickPicture(), readPicture));
 
 /** No screen is waiting to show an error, so it becomes a notice. Resolves to the design, if any. */
 export const importOpenedFile =
   (uri) =>
   async (dispatch, _getState, { notices }) => {
-    const { design, error } = await dispatch(importWith((inbox) => consume(inbox.open(uri), readKicksFile)));
+    const { design, error } = await dispatch(importWith((picker) => consume(picker.open(uri), readKicksFile)));
     if (error) notices.error(error);
     return design;
   };

@@ -6,12 +6,12 @@ import { timestamp } from '../../utils/dates';
 
 const stamped = (payload) => ({ payload, meta: { at: timestamp() } });
 
-export const opened = createAction('editor/opened');
-export const closed = createAction('editor/closed');
-export const changed = createAction('editor/changed', stamped);
-export const undone = createAction('editor/undone', () => stamped());
-export const redone = createAction('editor/redone', () => stamped());
-export const renamed = createAction('editor/renamed', stamped);
+export const opened = createAction('openDesign/opened');
+export const closed = createAction('openDesign/closed');
+export const changed = createAction('openDesign/changed', stamped);
+export const undone = createAction('openDesign/undone', () => stamped());
+export const redone = createAction('openDesign/redone', () => stamped());
+export const renamed = createAction('openDesign/renamed', stamped);
 
 const initialState = { design: null, past: [], future: [], strokeBytes: 0 };
 
@@ -22,7 +22,7 @@ const step = (state, diff, { at }, history) => ({
 });
 
 /** The open design and its history of diffs. Written without Immer, which would walk every stroke on every edit. */
-export function editorReducer(state = initialState, { type, payload, meta }) {
+export function designReducer(state = initialState, { type, payload, meta }) {
   const { design, past, future } = state;
   switch (type) {
     case opened.type:
@@ -44,4 +44,4 @@ export function editorReducer(state = initialState, { type, payload, meta }) {
   }
 }
 
-export const selectDesign = (state) => state.editor.design;
+export const selectDesign = (state) => state.openDesign.design;

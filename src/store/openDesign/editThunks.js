@@ -66,7 +66,7 @@ export const takeColor =
 export const commitStroke =
   (stroke) =>
   (dispatch, getState, { notices }) => {
-    if (getState().editor.strokeBytes + strokeBytes([stroke]) > STROKE_BUDGET_BYTES) {
+    if (getState().openDesign.strokeBytes + strokeBytes([stroke]) > STROKE_BUDGET_BYTES) {
       notices.error(MESSAGES.designFull);
       return;
     }

@@ -7,11 +7,11 @@ import { checkPlan, payForExport } from '../plan/planSlice';
 /** Resolves to `{ file, cost }`, or `{ refusal }` from the plan, or `{}` after a notice of failure. It costs nothing yet. */
 export const prepareExport =
   (exportKind, design, backdrop) =>
-  async (dispatch, _getState, { outbox, notices }) => {
+  async (dispatch, _getState, { sender, notices }) => {
     try {
       const { allowed, watermark, cost, ...refusal } = await dispatch(checkPlan({ exportKind, design }));
       if (!allowed) return { refusal: { ...refusal, exportKind } };
-      return { cost, file: await makeExportFile(outbox, exportKind, design, { backdrop, watermark }) };
+      return { cost, file: await makeExportFile(sender, exportKind, design, { backdrop, watermark }) };
     } catch {
       notices.error("Couldn't export — free up space and try again");
       return {};
@@ -24,12 +24,12 @@ export const prepareExport =
  */
 export const deliverExport =
   ({ file, cost }, destination) =>
-  async (dispatch, _getState, { outbox, notices }) => {
+  async (dispatch, _getState, { sender, notices }) => {
     try {
       if (destination === 'share') {
-        await outbox.share(file);
+        await sender.share(file);
       } else {
-        const outcome = await outbox.saveToPhotos(file);
+        const outcome = await sender.saveToPhotos(file);
         if (outcome !== 'saved') return outcome;
         notices.success('Picture saved');
       }
@@ -65,5 +65,5 @@ export const openWithoutItems = (id, itemIds) => async (dispatch) => {
 
 export const openPhoneSettings =
   () =>
-  (_dispatch, _getState, { outbox }) =>
-    outbox.openSettings();
+  (_dispatch, _getState, { sender }) =>
+    sender.openSettings();

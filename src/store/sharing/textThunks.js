@@ -13,7 +13,7 @@ export const pasteText =
 
 export const shareCode =
   (code) =>
-  (dispatch, _getState, { outbox }) =>
-    outbox.shareText(code).catch((error) => {
+  (dispatch, _getState, { sender }) =>
+    sender.shareText(code).catch((error) => {
       if (error.name !== 'AbortError') dispatch(copyText(code, 'No share sheet here, so the code was copied'));
     });

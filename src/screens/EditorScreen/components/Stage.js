@@ -21,8 +21,8 @@ const NO_STROKES = [];
 
 function History() {
   const dispatch = useDispatch();
-  const canUndo = useSelector((state) => state.editor.past.length > 0);
-  const canRedo = useSelector((state) => state.editor.future.length > 0);
+  const canUndo = useSelector((state) => state.openDesign.past.length > 0);
+  const canRedo = useSelector((state) => state.openDesign.future.length > 0);
   return (
     <View style={styles.history}>
       <IconButton testID="undo" icon="undo" label="Undo" disabled={!canUndo} onPress={() => dispatch(undone())} />
