@@ -1,20 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { findSilhouette } from '../catalog/silhouettes';
-import { PATTERN_SCALE } from '../constants/limits';
 import { timestamp } from '../utils/dates';
+import { colorsOfStyle, initialStyle } from './panelStyle';
 
 export const FORMAT_VERSION = 1;
 
-export const NO_PATTERN = { patternId: null, patternTintHex: null, patternScale: PATTERN_SCALE.initial };
-
 /** Every panel of the shoe in catalogue order: its defaults, overlaid with any matching entry of `styles`. */
 export const completePanels = (silhouetteId, styles = []) =>
-  findSilhouette(silhouetteId).panels.map(({ panelId, colorHex, materialId }) => ({
-    panelId,
-    colorHex,
-    materialId,
-    ...NO_PATTERN,
-    ...styles.find((style) => style.panelId === panelId),
+  findSilhouette(silhouetteId).panels.map((panel) => ({
+    ...initialStyle(panel),
+    ...styles.find((style) => style.panelId === panel.panelId),
   }));
 
 /**
@@ -37,10 +32,10 @@ export function createDesign({ silhouetteId, name, panels, strokes = [], created
 
 export const styleOf = (design, panelId) => design.panels.find((style) => style.panelId === panelId);
 
-/** Each colour once: panels, then pattern tints, then brushwork. */
+/** Each colour once: the panels' own, then those laid over them, then brushwork. */
 export function colorsIn({ panels, strokes }) {
   const found = new Set(panels.map((style) => style.colorHex));
-  for (const style of panels) if (style.patternId && style.patternTintHex) found.add(style.patternTintHex);
+  for (const hex of panels.flatMap(colorsOfStyle)) found.add(hex);
   for (const stroke of strokes) found.add(stroke.colorHex);
   return [...found];
 }

@@ -1,6 +1,4 @@
-const STYLE_FIELDS = ['colorHex', 'materialId', 'patternId', 'patternTintHex', 'patternScale'];
-
-const sameStyle = (a, b) => STYLE_FIELDS.every((field) => a[field] === b[field]);
+import { isSameStyle } from './panelStyle';
 
 /** Both lists are in `position` order, and strokes never change in place, so one walk finds the difference. */
 export function diffStrokes(before, after) {
@@ -22,7 +20,7 @@ export function diffStrokes(before, after) {
 }
 
 /** The styles in `after` that differ from those in `before`. */
-export const changedPanels = (before, after) => after.filter((style, index) => !sameStyle(before[index], style));
+export const changedPanels = (before, after) => after.filter((style, index) => !isSameStyle(before[index], style));
 
 /** What turns one version of a design's artwork into another. */
 export const diffDesigns = (before, after) => ({

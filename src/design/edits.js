@@ -1,6 +1,7 @@
 // Each edit is a function from a design to the design that it leaves.
 import { standoutTint } from '../utils/color';
-import { NO_PATTERN, styleOf } from './design';
+import { styleOf } from './design';
+import { recolorStyle, takenOff, withoutItems } from './panelStyle';
 
 const mapPanels = (design, change) => ({ ...design, panels: design.panels.map(change) });
 
@@ -14,7 +15,7 @@ const setPattern = (panelId, patternId) => (design) => {
   const { colorHex, patternTintHex } = styleOf(design, panelId);
   const keepsTint = patternTintHex && patternTintHex !== colorHex;
   const tint = keepsTint ? patternTintHex : standoutTint(colorHex);
-  return restylePanel(panelId, patternId ? { patternId, patternTintHex: tint } : NO_PATTERN)(design);
+  return restylePanel(panelId, patternId ? { patternId, patternTintHex: tint } : takenOff('patternId'))(design);
 };
 
 /** `kind` is 'material' or 'pattern', and a null `id` takes it off. */
@@ -38,19 +39,11 @@ export const replaceColor = (from, to) => (design) => {
   if (from === to) return design;
   const swap = (hex) => (hex === from ? to : hex);
   return {
-    ...mapPanels(design, (style) => ({
-      ...style,
-      colorHex: swap(style.colorHex),
-      patternTintHex: swap(style.patternTintHex),
-    })),
+    ...mapPanels(design, (style) => recolorStyle(style, swap)),
     strokes: design.strokes.map((stroke) => (stroke.colorHex === from ? { ...stroke, colorHex: to } : stroke)),
   };
 };
 
 /** Takes these materials and patterns off every panel, leaving its colour and plain finish. */
 export const removeItems = (itemIds) => (design) =>
-  mapPanels(design, (style) => ({
-    ...style,
-    ...(itemIds.includes(style.materialId) && { materialId: null }),
-    ...(itemIds.includes(style.patternId) && NO_PATTERN),
-  }));
+  mapPanels(design, (style) => withoutItems(style, (id) => itemIds.includes(id)));

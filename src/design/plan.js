@@ -1,6 +1,5 @@
-import { findMaterial } from '../catalog/materials';
-import { findPattern } from '../catalog/patterns';
 import { ENTITLEMENT_GRACE_DAYS, FREE_EXPORTS_PER_DAY, REWARDS_PER_DAY } from '../constants/limits';
+import { ITEM_PROPERTIES } from './panelStyle';
 
 const DAY = 24 * 60 * 60 * 1000;
 
@@ -9,7 +8,7 @@ export const FREE_ENTITLEMENT = { isPro: false, plan: 'none', expiresAt: null };
 export const isEntitled = ({ isPro, expiresAt }, now) =>
   isPro && (expiresAt === null || now <= Date.parse(expiresAt) + ENTITLEMENT_GRACE_DAYS * DAY);
 
-export const findItem = (id) => findMaterial(id) ?? findPattern(id);
+export const findItem = (id) => ITEM_PROPERTIES.map(({ find }) => find(id)).find(Boolean);
 
 export const exportsLeft = ({ quota }) => Math.max(0, FREE_EXPORTS_PER_DAY - quota.freeExportsUsed);
 
@@ -20,7 +19,7 @@ const isOnTrial = ({ trials }, design, itemId) =>
   trials.some((trial) => trial.designId === design.id && trial.itemId === itemId);
 
 function proItemsIn({ panels }) {
-  const used = new Set(panels.flatMap(({ materialId, patternId }) => [materialId, patternId]));
+  const used = new Set(panels.flatMap((style) => ITEM_PROPERTIES.map(({ key }) => style[key])));
   return [...used].filter((id) => findItem(id)?.isPro);
 }
 

@@ -4,10 +4,10 @@ import { deflate, Inflate } from 'pako';
 import * as v from 'valibot';
 import { CODE_LIMITS } from '../../constants/limits';
 import { MESSAGES } from '../../constants/messages';
-import { ImportError, keepKnown, PANEL_FIELDS, panelListOf, silhouetteSchema } from './importRules';
+import { STYLE_KEYS, STYLE_SCHEMAS } from '../panelStyle';
+import { ImportError, keepKnown, panelListOf, silhouetteSchema } from './importRules';
 
 const PREFIX = 'CW1-';
-const FIELD_NAMES = Object.keys(PANEL_FIELDS);
 // A real paste has one or two places where a code could end. Each one costs a digest.
 const MOST_CANDIDATES = 32;
 
@@ -15,15 +15,15 @@ const MOST_CANDIDATES = 32;
 const NOISE = /^[ >]+|[\s\p{Cf}]/gmu;
 
 const rowSchema = v.pipe(
-  v.tuple(Object.values(PANEL_FIELDS)),
-  v.transform((row) => Object.fromEntries(FIELD_NAMES.map((name, index) => [name, row[index]]))),
+  v.tuple(Object.values(STYLE_SCHEMAS)),
+  v.transform((row) => Object.fromEntries(STYLE_KEYS.map((name, index) => [name, row[index]]))),
 );
 const payloadSchema = v.object({ s: silhouetteSchema, p: panelListOf(rowSchema) });
 
 const checksumOf = async (payload) => (await digestStringAsync(CryptoDigestAlgorithm.SHA256, payload)).slice(0, 6);
 
 export async function writeCode({ silhouetteId, panels }) {
-  const rows = panels.map((style) => FIELD_NAMES.map((name) => style[name]));
+  const rows = panels.map((style) => STYLE_KEYS.map((name) => style[name]));
   const payload = base64urlnopad.encode(deflate(JSON.stringify({ s: silhouetteId, p: rows })));
   return `${PREFIX}${payload}-${await checksumOf(payload)}`;
 }

@@ -3,8 +3,9 @@ import { KICKS_BYTES, STROKE_BUDGET_BYTES, STROKE_WIDTHS } from '../../constants
 import { MESSAGES } from '../../constants/messages';
 import { FORMAT_VERSION } from '../design';
 import { fitName } from '../names';
+import { hexSchema, PANEL_PROPERTIES, STYLE_SCHEMAS } from '../panelStyle';
 import { portableStroke, strokeBytes } from '../strokes';
-import { hexSchema, ImportError, keepKnown, PANEL_FIELDS, panelListOf, silhouetteSchema } from './importRules';
+import { ImportError, keepKnown, panelListOf, silhouetteSchema } from './importRules';
 
 export const KICKS_MIME_TYPE = 'application/x-kicks';
 
@@ -33,7 +34,7 @@ const strokeSchema = v.pipe(
 const designSchema = v.object({
   name: v.pipe(v.string(), v.transform(fitName)),
   silhouetteId: silhouetteSchema,
-  panels: panelListOf(v.object(PANEL_FIELDS)),
+  panels: panelListOf(v.object(STYLE_SCHEMAS)),
   strokes: v.array(strokeSchema),
   createdAt: v.pipe(
     v.string(),
@@ -47,11 +48,7 @@ const FIELD_WORDS = {
   silhouetteId: 'shoe',
   createdAt: 'date',
   panelId: 'panel id',
-  colorHex: 'colour',
-  materialId: 'material',
-  patternId: 'pattern',
-  patternTintHex: 'pattern tint',
-  patternScale: 'pattern scale',
+  ...Object.fromEntries(PANEL_PROPERTIES.map(({ key, word }) => [key, word])),
 };
 
 function describe({ path = [] }) {

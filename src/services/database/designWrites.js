@@ -1,5 +1,6 @@
 import { diffDesigns, isEmptyDiff } from '../../design/diff';
 import { searchKey, sortKey } from '../../design/names';
+import { PANEL_COLUMNS, rowOfStyle } from './panelRows';
 
 // Far below SQLite's limit on bound values, and few enough statements for a large import.
 const ROWS_PER_STATEMENT = 250;
@@ -36,8 +37,8 @@ export async function writeDesign(db, design, stored) {
 
   await replaceRows(
     db,
-    'panels (design_id, panel_id, color_hex, material_id, pattern_id, pattern_tint_hex, pattern_scale)',
-    diff.newPanels.map((p) => [id, p.panelId, p.colorHex, p.materialId, p.patternId, p.patternTintHex, p.patternScale]),
+    `panels (design_id, ${PANEL_COLUMNS})`,
+    diff.newPanels.map((style) => [id, ...rowOfStyle(style)]),
   );
   await inBatches(
     diff.removed.map((stroke) => stroke.position),

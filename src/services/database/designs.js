@@ -1,6 +1,7 @@
 import { completePanels } from '../../design/design';
 import { searchKey } from '../../design/names';
 import { writeDesign } from './designWrites';
+import { PANEL_COLUMNS, styleOfRow } from './panelRows';
 
 const ORDERS = { date: 'updated_at DESC, rowid DESC', name: 'sort_key, rowid' };
 
@@ -11,18 +12,14 @@ async function readDesign(db, id) {
     [id],
   );
   if (!design) return null;
-  const panels = await db.getAllAsync(
-    `SELECT panel_id AS panelId, color_hex AS colorHex, material_id AS materialId, pattern_id AS patternId,
-       pattern_tint_hex AS patternTintHex, pattern_scale AS patternScale FROM panels WHERE design_id = ?`,
-    [id],
-  );
+  const panels = await db.getAllAsync(`SELECT ${PANEL_COLUMNS} FROM panels WHERE design_id = ?`, [id]);
   const strokes = await db.getAllAsync(
     `SELECT id, panel_id AS panelId, tool, color_hex AS colorHex, width, points, position
      FROM strokes WHERE design_id = ? ORDER BY position`,
     [id],
   );
   for (const stroke of strokes) stroke.points = JSON.parse(stroke.points);
-  return { ...design, panels: completePanels(design.silhouetteId, panels), strokes };
+  return { ...design, panels: completePanels(design.silhouetteId, panels.map(styleOfRow)), strokes };
 }
 
 export const designRecords = ({ read, write }) => ({

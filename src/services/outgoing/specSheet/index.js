@@ -6,7 +6,7 @@ import { SIDE_ONLY_BRUSHWORK, VIEW_NAMES } from '../../../constants/views';
 import { colorsIn } from '../../../design/design';
 import { writeCode } from '../../../design/formats/colorwayCode';
 import { qrOf } from '../../../design/formats/qr';
-import { standoutTint } from '../../../utils/color';
+import { tintOf } from '../../../design/panelStyle';
 import { formatDay } from '../../../utils/dates';
 import { html } from '../../../utils/html';
 import { loadArtwork } from '../../../rendering/artwork';
@@ -19,7 +19,8 @@ const OTHER_WIDTH = 900;
 
 const color = (hex) => html`<span class="color mono"><i style="background: ${hex}"></i>${hex}</span>`;
 
-function panelRow(silhouetteId, { panelId, colorHex, materialId, patternId, patternTintHex, patternScale }, index) {
+function panelRow(silhouetteId, style, index) {
+  const { panelId, colorHex, materialId, patternId, patternScale } = style;
   const { name, finish } = findPanel(silhouetteId, panelId);
   const material = findMaterial(materialId);
   const pattern = findPattern(patternId);
@@ -30,9 +31,7 @@ function panelRow(silhouetteId, { panelId, colorHex, materialId, patternId, patt
     <td>
       ${material ? html`<b>${material.name}.</b> <span class="note">${material.specNote}</span>` : `Plain ${findFinish(finish).name}`}
     </td>
-    <td class="tight">
-      ${pattern ? html`${pattern.name}, ${patternScale}%<br />${color(patternTintHex ?? standoutTint(colorHex))}` : '–'}
-    </td>
+    <td class="tight">${pattern ? html`${pattern.name}, ${patternScale}%<br />${color(tintOf(style))}` : '–'}</td>
   </tr>`;
 }
 
