@@ -2,7 +2,6 @@ export const NAME_LENGTH = 40;
 export const HISTORY_LENGTH = 50;
 export const RECENT_COLORS = 16;
 
-export const STROKE_WIDTHS = { brush: { min: 4, max: 40 }, pencil: { min: 1, max: 3 } };
 export const PATTERN_SCALE = { min: 50, max: 200, initial: 100 };
 export const MAX_ZOOM = 6;
 

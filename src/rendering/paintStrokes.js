@@ -1,4 +1,5 @@
 import { ClipOp, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
+import { findTool } from '../catalog/tools';
 import { ARTBOARD } from '../constants/artboard';
 import { strokeBounds, widthInUnits } from '../design/strokeGeometry';
 import { overlaps } from '../utils/rects';
@@ -25,7 +26,7 @@ export function paintPanelStrokes(canvas, art, strokes, scale) {
   canvas.save();
   canvas.clipPath(art.panelsById[strokes[0].panelId].path, ClipOp.Intersect, true);
   for (const stroke of strokes) {
-    const isHard = stroke.tool === 'pencil';
+    const isHard = Boolean(findTool(stroke.tool).isHardEdged);
     const path = pathThrough(stroke.points);
     paint.setAntiAlias(!isHard);
     // A hard line that is thinner than a pixel breaks into dots.

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { MATERIALS } from '../../src/catalog/materials';
 import { PATTERNS } from '../../src/catalog/patterns';
 import { SILHOUETTES } from '../../src/catalog/silhouettes';
-import { STROKE_WIDTHS } from '../../src/constants/limits';
+import { PENS } from '../../src/catalog/tools';
 import { createDesign } from '../../src/design/design';
 import { fitName } from '../../src/design/names';
 
@@ -25,13 +25,13 @@ const anyStyle = (panelId) =>
 const fraction = fc.nat(10_000).map((value) => value / 10_000);
 
 export const anyStroke = (panelIds) =>
-  fc.constantFrom('brush', 'pencil').chain((tool) =>
+  fc.constantFrom(...PENS).chain(({ id, widths }) =>
     fc.record({
       id: fc.uuid(),
       panelId: fc.constantFrom(...panelIds),
-      tool: fc.constant(tool),
+      tool: fc.constant(id),
       colorHex: anyHex,
-      width: fc.integer(STROKE_WIDTHS[tool]),
+      width: fc.integer(widths),
       points: fc.array(fc.tuple(fraction, fraction), { minLength: 1, maxLength: 6 }),
     }),
   );

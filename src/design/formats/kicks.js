@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { KICKS_BYTES, STROKE_BUDGET_BYTES, STROKE_WIDTHS } from '../../constants/limits';
+import { findTool, PENS } from '../../catalog/tools';
+import { KICKS_BYTES, STROKE_BUDGET_BYTES } from '../../constants/limits';
 import { MESSAGES } from '../../constants/messages';
 import { FORMAT_VERSION } from '../design';
 import { fitName } from '../names';
@@ -19,14 +20,14 @@ const strokeSchema = v.pipe(
   v.object({
     id: v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/)),
     panelId: v.string(),
-    tool: v.picklist(Object.keys(STROKE_WIDTHS)),
+    tool: v.picklist(PENS.map(({ id }) => id)),
     colorHex: hexSchema,
     width: v.number(),
     // One check for the list, since a schema for each of 300,000 points is several times slower.
     points: v.custom((points) => Array.isArray(points) && points.length > 0 && points.every(isPoint)),
   }),
   v.forward(
-    v.check(({ tool, width }) => width >= STROKE_WIDTHS[tool].min && width <= STROKE_WIDTHS[tool].max),
+    v.check(({ tool, width }) => width >= findTool(tool).widths.min && width <= findTool(tool).widths.max),
     ['width'],
   ),
 );

@@ -1,14 +1,3 @@
-export const TOOLS = [
-  { id: 'fill', title: 'Fill', icon: 'format-color-fill' },
-  { id: 'brush', title: 'Brush', icon: 'brush' },
-  { id: 'pencil', title: 'Pencil', icon: 'pencil' },
-  { id: 'eraser', title: 'Eraser', icon: 'eraser' },
-  { id: 'eyedropper', title: 'Pick', label: 'Eyedropper', icon: 'eyedropper' },
-];
-
-/** These work on strokes, which only the side view has. */
-export const STROKE_TOOLS = ['brush', 'pencil', 'eraser'];
-
 export const SAVE_STATES = {
   saved: { text: 'Saved', icon: 'content-save-check-outline', tone: 'muted' },
   saving: { text: 'Saving…', icon: 'content-save-outline', tone: 'muted' },

@@ -1,11 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { STAPLES } from '../../catalog/swatches';
+import { findTool, PENS, TOOLS } from '../../catalog/tools';
 import { RECENT_COLORS } from '../../constants/limits';
 import { opened } from './designSlice';
 
 const forNewDesign = {
-  tool: 'fill',
-  toolBeforeEyedropper: 'fill',
+  tool: TOOLS[0].id,
+  toolBeforeEyedropper: TOOLS[0].id,
   panelId: null,
   lastPanelId: null,
   // With no panel selected, a loaded bucket fills whatever is tapped.
@@ -16,7 +17,12 @@ const forNewDesign = {
 
 const slice = createSlice({
   name: 'tools',
-  initialState: { ...forNewDesign, colorHex: STAPLES[0].hex, widths: { brush: 14, pencil: 2 }, recentColors: [] },
+  initialState: {
+    ...forNewDesign,
+    colorHex: STAPLES[0].hex,
+    widths: Object.fromEntries(PENS.map(({ id, widths }) => [id, widths.initial])),
+    recentColors: [],
+  },
   reducers: {
     toolChosen(state, { payload: tool }) {
       if (state.tool !== 'eyedropper') state.toolBeforeEyedropper = state.tool;
@@ -62,3 +68,5 @@ export const {
   widthChosen,
   previewed,
 } = slice.actions;
+
+export const selectTool = (state) => findTool(state.tools.tool);

@@ -33,7 +33,7 @@ function tapOrPan(viewport, start, onTap) {
 const fill = ({ viewport, store }, start) =>
   tapOrPan(viewport, start, () => store.dispatch(tapWithBucket(panelNear(viewport, start))));
 
-const eyedropper = ({ viewport, store }, start) =>
+const pick = ({ viewport, store }, start) =>
   tapOrPan(viewport, start, () => {
     const panelId = panelNear(viewport, start);
     if (!panelId) return;
@@ -74,13 +74,13 @@ function draw({ viewport, store }, start) {
 }
 
 /** A tap takes the top stroke, and a drag every stroke that it crosses. */
-function eraser({ viewport, store }, start) {
+function erase({ viewport, store }, start) {
   const reach = viewport.toUnits(ERASER_RADIUS);
   const erased = new Set();
   let left = viewport.strokes();
   let last = viewport.toArtboard(start);
 
-  function erase(found) {
+  function take(found) {
     if (found.length === 0) return;
     for (const stroke of found) erased.add(stroke);
     left = left.filter((stroke) => !erased.has(stroke));
@@ -94,11 +94,11 @@ function eraser({ viewport, store }, start) {
       const next = viewport.toArtboard(point);
       const steps = Math.max(1, Math.ceil(distance(last, next) / reach));
       for (let step = 0; step <= steps; step++)
-        erase(strokesAt(viewport.art, left, between(last, next, step / steps), reach));
+        take(strokesAt(viewport.art, left, between(last, next, step / steps), reach));
       last = next;
     },
     finish(isTap) {
-      if (isTap) erase(strokesAt(viewport.art, left, last, reach).slice(-1));
+      if (isTap) take(strokesAt(viewport.art, left, last, reach).slice(-1));
       if (erased.size > 0) store.dispatch(edit(removeStrokes((stroke) => erased.has(stroke))));
       else if (isTap) store.dispatch(panelSelected(panelNear(viewport, start)));
     },
@@ -113,5 +113,5 @@ const select = ({ viewport, store }, start) =>
 
 const look = ({ viewport }, start) => tapOrPan(viewport, start, () => {});
 
-/** The five tools, and two stand-ins for when a sheet is open or a tool doesn't apply to the view. */
-export const TOOL_GESTURES = { fill, brush: draw, pencil: draw, eraser, eyedropper, select, look };
+/** By a tool's `gesture`. The last two stand in when a sheet is open or a tool doesn't apply to the view. */
+export const TOOL_GESTURES = { fill, draw, erase, pick, select, look };

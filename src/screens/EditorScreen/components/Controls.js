@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { Txt } from '../../../components/controls/Txt';
 import { colors, radius, space, TOUCH_TARGET } from '../../../constants/theme';
 import { chooseColor } from '../../../store/openDesign/editThunks';
-import { toolChosen } from '../../../store/openDesign/toolsSlice';
+import { selectTool, toolChosen } from '../../../store/openDesign/toolsSlice';
 import { inkOn } from '../../../utils/color';
 import { PanelChips } from './PanelChips';
 import { SwatchRow } from './SwatchRow';
@@ -21,7 +21,7 @@ const ALL_NEUTRALS = [...NEUTRALS, ...MORE_NEUTRALS];
 export function Controls({ sheets, isCovered, onLayout }) {
   const dispatch = useDispatch();
   const { bottom } = useSafeAreaInsets();
-  const tool = useSelector((state) => state.tools.tool);
+  const tool = useSelector(selectTool);
   const colorHex = useSelector((state) => state.tools.colorHex);
   const pick = useCallback((hex) => dispatch(chooseColor(hex)), [dispatch]);
   const ink = inkOn(colorHex);
@@ -55,7 +55,7 @@ export function Controls({ sheets, isCovered, onLayout }) {
         <View style={styles.options}>
           <ToolOptions tool={tool} colorHex={colorHex} onPick={pick} onReplace={sheets.mixReplacement} />
         </View>
-        <ToolBar tool={tool} onChoose={(id) => dispatch(toolChosen(id))} onOpenPicker={sheets.openPicker} />
+        <ToolBar tool={tool.id} onChoose={(id) => dispatch(toolChosen(id))} onOpenPicker={sheets.openPicker} />
       </View>
     </View>
   );

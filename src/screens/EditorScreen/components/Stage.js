@@ -13,8 +13,9 @@ import { useResolved } from '../../../hooks/useResolved';
 import { useViewedDesign } from '../../../hooks/useViewedDesign';
 import { loadArtwork } from '../../../rendering/artwork';
 import { redone, selectDesign, undone } from '../../../store/openDesign/designSlice';
+import { selectTool } from '../../../store/openDesign/toolsSlice';
 import { ShoeCanvas } from '../canvas/ShoeCanvas';
-import { STAGE_BAR_HEIGHT, STAGE_INSETS, STROKE_TOOLS } from '../constants';
+import { STAGE_BAR_HEIGHT, STAGE_INSETS } from '../constants';
 import { hintFor } from '../hint';
 
 const NO_STROKES = [];
@@ -44,13 +45,14 @@ function Hint({ text }) {
 
 function gestureFor(tool, view, sheetName) {
   if (sheetName) return sheetName === 'picker' ? 'select' : 'look';
-  return view !== 'side' && STROKE_TOOLS.includes(tool) ? 'select' : tool;
+  return view !== 'side' && tool.isForStrokes ? 'select' : tool.gesture;
 }
 
 /** The shoe, and what floats over it. `covered` is how much of it an open sheet hides. */
 export function Stage({ view, onViewChange, sheetName, covered }) {
   const { design, isLocked } = useViewedDesign(useSelector(selectDesign), view);
-  const { tool, panelId, isBucketLoaded, previewPanels } = useSelector((state) => state.tools);
+  const tool = useSelector(selectTool);
+  const { panelId, isBucketLoaded, previewPanels } = useSelector((state) => state.tools);
   const { silhouetteId, strokes } = design;
   const art = useResolved(useCallback(() => loadArtwork(silhouetteId, view), [silhouetteId, view]));
   const [size, setSize] = useState(null);

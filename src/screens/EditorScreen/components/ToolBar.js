@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { TOOLS } from '../../../catalog/tools';
 import { Icon } from '../../../components/controls/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Txt } from '../../../components/controls/Txt';
 import { colors, radius, space } from '../../../constants/theme';
-import { TOOLS } from '../constants';
 
 function ToolButton({ title, icon, selected, ...props }) {
   const tone = selected ? 'selected' : 'muted';
@@ -20,8 +20,14 @@ function ToolButton({ title, icon, selected, ...props }) {
 export function ToolBar({ tool, onChoose, onOpenPicker }) {
   return (
     <View style={styles.bar}>
-      {TOOLS.map(({ id, ...look }) => (
-        <ToolButton key={id} testID={`tool-${id}`} {...look} selected={id === tool} onPress={() => onChoose(id)} />
+      {TOOLS.map(({ id, title, label, icon }) => (
+        <ToolButton
+          key={id}
+          testID={`tool-${id}`}
+          {...{ title, label, icon }}
+          selected={id === tool}
+          onPress={() => onChoose(id)}
+        />
       ))}
       <ToolButton
         testID="open-picker"

@@ -6,7 +6,6 @@ import { Dialog } from '../../../components/controls/Dialog';
 import { layout, Row } from '../../../components/controls/layout';
 import { Slider } from '../../../components/controls/Slider';
 import { Swatch } from '../../../components/controls/Swatch';
-import { STROKE_WIDTHS } from '../../../constants/limits';
 import { colors, radius, TOUCH_TARGET } from '../../../constants/theme';
 import { colorsIn } from '../../../design/design';
 import { clearPanel } from '../../../design/edits';
@@ -18,7 +17,7 @@ import { asSwatches, RowTitle, SwatchRow } from './SwatchRow';
 
 function StrokeSize({ tool, colorHex }) {
   const dispatch = useDispatch();
-  const width = useSelector((state) => state.tools.widths[tool]);
+  const width = useSelector((state) => state.tools.widths[tool.id]);
   return (
     <Row>
       <RowTitle>{width} px</RowTitle>
@@ -26,7 +25,7 @@ function StrokeSize({ tool, colorHex }) {
         testID="stroke-size"
         label="Size"
         value={width}
-        {...STROKE_WIDTHS[tool]}
+        {...tool.widths}
         onChange={(next) => dispatch(widthChosen(next))}
       />
       <View style={styles.sizeWell}>
@@ -87,10 +86,12 @@ function ShoeColors({ colorHex, onPick, onReplace }) {
   );
 }
 
+const ROWS = { colors: ShoeColors, width: StrokeSize, clear: ClearPanel };
+
 /** The one row that changes with the tool. */
-export function ToolOptions({ tool, ...colorProps }) {
-  if (tool in STROKE_WIDTHS) return <StrokeSize tool={tool} colorHex={colorProps.colorHex} />;
-  return tool === 'eraser' ? <ClearPanel /> : <ShoeColors {...colorProps} />;
+export function ToolOptions(props) {
+  const Options = ROWS[props.tool.options];
+  return <Options {...props} />;
 }
 
 const styles = StyleSheet.create({
