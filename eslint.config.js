@@ -23,6 +23,12 @@ const importsPointDown = LAYERS.slice(1).map((layer, index) => ({
   message: 'Imports point down the layers: see docs/architecture.md.',
 }));
 
+const servicesComeByArgument = {
+  target: './src/store',
+  from: './src/services',
+  message: 'A thunk gets services as its third argument.',
+};
+
 const message = 'Hermes or React Native lacks this on phones.';
 const SET_ALGEBRA = [
   'union',
@@ -53,7 +59,7 @@ module.exports = [
   {
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': ['error', { zones: importsPointDown }],
+      'import/no-restricted-paths': ['error', { zones: [...importsPointDown, servicesComeByArgument] }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
     },

@@ -1,4 +1,5 @@
 import { ENTITLEMENT_GRACE_DAYS, FREE_EXPORTS_PER_DAY, REWARDS_PER_DAY } from '../constants/limits';
+import { findExportKind } from './exportKinds';
 import { ITEM_PROPERTIES } from './panelStyle';
 
 const DAY = 24 * 60 * 60 * 1000;
@@ -23,29 +24,29 @@ function proItemsIn({ panels }) {
   return [...used].filter((id) => findItem(id)?.isPro);
 }
 
-function decideFreeExport(plan, kind, design) {
-  if (kind === '4k' && plan.quota.hasRewardExport) return allow({ watermark: false, cost: 'reward' });
-  if (kind === '4k' || kind === 'pdf') return refuse('needsPro');
+function decideFreeExport(plan, { free }, design) {
+  if (!free) return refuse('needsPro');
+  const { watermark = false, cost = null, isBackup } = free;
+  if (cost === 'reward') return plan.quota.hasRewardExport ? allow({ watermark, cost }) : refuse('needsPro');
 
-  // A backup may hold Pro items that arrived some other way than by trial.
-  const itemIds = proItemsIn(design).filter((id) => kind !== 'kicks' || isOnTrial(plan, design, id));
+  const itemIds = proItemsIn(design).filter((id) => !isBackup || isOnTrial(plan, design, id));
   if (itemIds.length > 0) return refuse('proItems', { itemIds });
-
-  if (kind === '1080p' && exportsLeft(plan) <= 0) return refuse('exportCap');
-  return allow({ watermark: kind !== 'kicks', cost: kind === '1080p' ? 'freeExport' : null });
+  return cost === 'freeExport' && exportsLeft(plan) === 0 ? refuse('exportCap') : allow({ watermark, cost });
 }
 
 /**
  * The one judge of what a plan allows.
  *
  * `plan` is `{ isPro, quota, trials }`. `request` is one of `{ item, design }`, `{ view }`, `{ reward: true }` and
- * `{ exportKind, design }`, where the kind is '1080p', '4k', 'story', 'pdf' or 'kicks'. An allowed export says whether
- * it has a `watermark`, and its `cost`: 'freeExport', 'reward' or null. A refusal has a `reason`.
+ * `{ exportKind, design }`. An allowed export says whether it has a `watermark`, and its `cost`: 'freeExport',
+ * 'reward' or null. A refusal has a `reason`.
  */
 export function decide(plan, { item, view, reward, exportKind, design }) {
+  const kind = findExportKind(exportKind);
+  if (exportKind !== undefined && !kind) return refuse('unknownKind');
   if (plan.isPro) return reward ? refuse('noAdsForPro') : allow({ watermark: false, cost: null });
   if (reward) return plan.quota.rewardsUsed < REWARDS_PER_DAY ? allow() : refuse('rewardCap');
-  if (exportKind) return decideFreeExport(plan, exportKind, design);
+  if (kind) return decideFreeExport(plan, kind, design);
   const isLocked = view ? view !== 'side' : findItem(item)?.isPro && !isOnTrial(plan, design, item);
   return isLocked ? refuse('needsPro') : allow();
 }

@@ -7,6 +7,8 @@ import { haptics } from './feedback/haptics';
 import { picker } from './incoming/picker';
 import { notices } from './feedback/notices';
 import { createOpenedFiles } from './incoming/openedFiles';
+import { readQr } from './incoming/readQr';
+import { makeExportFile } from './outgoing/exportFiles';
 import { sender } from './outgoing/sender';
 import { readTestScripts } from './commerce/testScripts';
 import { thumbnailFiles } from './thumbnails/thumbnailFiles';
@@ -24,6 +26,8 @@ export async function createServices() {
     notices,
     picker,
     sender,
+    readQr,
+    makeExportFile,
     openedFiles: createOpenedFiles(),
     clipboard: { read: getStringAsync, write: setStringAsync },
     thumbnails: createThumbnails(database.designs, thumbnailFiles),

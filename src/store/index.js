@@ -4,6 +4,7 @@ import { draftsReducer, libraryVersionReducer } from './library/draftsSlice';
 import { designReducer } from './openDesign/designSlice';
 import { planReducer, refreshPlan } from './plan/planSlice';
 import { recentColorsLoaded, toolsReducer } from './openDesign/toolsSlice';
+import { unpaidExportsReducer } from './sharing/exportsSlice';
 
 /** A store that has read what every screen needs from the database. */
 export async function startStore(services) {
@@ -14,6 +15,7 @@ export async function startStore(services) {
       drafts: draftsReducer,
       libraryVersion: libraryVersionReducer,
       plan: planReducer,
+      unpaidExports: unpaidExportsReducer,
     },
     // The development checks would walk every point of every stroke on each action.
     middleware: (defaults) =>

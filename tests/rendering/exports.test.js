@@ -4,11 +4,12 @@ import { FilterMode, ImageFormat, MipmapMode, Skia } from '@shopify/react-native
 import { MATERIALS } from '../../src/catalog/materials';
 import { MESSAGES } from '../../src/constants/messages';
 import { createDesign } from '../../src/design/design';
+import { findExportKind } from '../../src/design/exportKinds';
 import { writeCode } from '../../src/design/formats/colorwayCode';
 import { readKicks } from '../../src/design/formats/kicks';
 import { createStroke } from '../../src/design/strokes';
 import { loadArtwork } from '../../src/rendering/artwork';
-import { drawProductShot, SHOT_SIZES, shotBox } from '../../src/rendering/exports/productShot';
+import { drawProductShot, shotBox } from '../../src/rendering/exports/productShot';
 import { writeSpecSheet } from '../../src/services/outgoing/specSheet';
 import { drawStoryCard } from '../../src/rendering/exports/storyCard';
 import { withImage } from '../../src/rendering/offscreen';
@@ -46,7 +47,10 @@ test.each([
     { panelId: 'heelCounter', colorHex: '#00AA00' },
   ];
   const png = decodePng(
-    await drawProductShot(createDesign({ silhouetteId, panels, strokes: [dot] }), SHOT_SIZES[kind], CLEAN),
+    await drawProductShot(createDesign({ silhouetteId, panels, strokes: [dot] }), {
+      ...CLEAN,
+      size: findExportKind(kind).size,
+    }),
   );
 
   const { x, y, scale } = fitInto(art.bounds, shotBox(png, art.bounds));
@@ -62,7 +66,7 @@ test.each(['light', 'dark', 'tint'])(
   async (backdrop) => {
     const design = createDesign({ silhouetteId: 'runnerA', panels: busyPanels('runnerA') });
     const shot = async (watermark) =>
-      decodePng(await drawProductShot(design, SHOT_SIZES['1080p'], { backdrop, watermark }));
+      decodePng(await drawProductShot(design, { size: findExportKind('1080p').size, backdrop, watermark }));
     const { left, right, top } = differenceBetween(await shot(true), await shot(false));
     expect(Math.abs(right - left - 1920 * 0.08)).toBeLessThan(2);
     expect([left > 1920 * 0.85, top > 1080 * 0.85]).toEqual([true, true]);

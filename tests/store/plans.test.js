@@ -127,6 +127,19 @@ describe('what a free plan allows', () => {
     expect(await allowedExports()).toEqual(['story', 'kicks']);
   });
 
+  test.each([
+    ['1080p', { allowed: true, watermark: true, cost: 'freeExport' }],
+    ['4k', { allowed: false, reason: 'needsPro' }],
+    ['story', { allowed: true, watermark: true, cost: null }],
+    ['pdf', { allowed: false, reason: 'needsPro' }],
+    ['kicks', { allowed: true, watermark: false, cost: null }],
+    ['8k', { allowed: false, reason: 'unknownKind' }],
+  ])('the terms of a %s export', async (exportKind, terms) => {
+    expect(await app.dispatch(checkPlan({ exportKind, design: app.design() }))).toEqual(terms);
+    await grantPro(app);
+    expect(await allows({ exportKind })).toBe(exportKind !== '8k');
+  });
+
   test('a trial item works in its design alone, and blocks all but a rewarded 4K', async () => {
     await tryCamo();
     expect(app.design().panels[0].patternId).toBe('camo');

@@ -6,7 +6,7 @@ import { writeCode } from '../../src/design/formats/colorwayCode';
 import { saveNow } from '../../src/store/library/autosave';
 import { commitStroke, edit } from '../../src/store/openDesign/editThunks';
 import { redone, undone } from '../../src/store/openDesign/designSlice';
-import { deliverExport } from '../../src/store/sharing/exportThunks';
+import { deliverExport, prepareExport } from '../../src/store/sharing/exportThunks';
 import { importCode } from '../../src/store/library/importThunks';
 import {
   closeDesign,
@@ -17,7 +17,6 @@ import {
   renameDesign,
   startDesign,
 } from '../../src/store/library/libraryThunks';
-import { checkPlan } from '../../src/store/plan/planSlice';
 import { earnReward, tryItem } from '../../src/store/plan/rewardThunks';
 import { freshInstall, launch, mendDisk, sql, whileTimePasses } from '../support/app';
 import { QUARTER, scribbles, seededRandom } from '../support/samples';
@@ -36,7 +35,8 @@ test('2,000 random actions, with restarts, failed saves and date changes, lose n
   async function restart() {
     jest.clearAllTimers();
     mendDisk();
-    app = await launch();
+    // Painting is tested elsewhere, and would take most of the time.
+    app = await launch({ makeExportFile: async () => ({ uri: await app.sender.write('a.png', 'picture') }) });
     app.ads.script.outcome = 'complete';
     const { save, remove } = app.database.designs;
     app.database.designs.save = (design, stored) =>
@@ -77,9 +77,8 @@ test('2,000 random actions, with restarts, failed saves and date changes, lose n
         1000,
       ),
     async () => {
-      const { allowed, cost } = await app.dispatch(checkPlan({ exportKind: '1080p', design: app.design() }));
-      const file = { uri: await app.sender.write('a.png', 'picture') };
-      if (allowed) await app.dispatch(deliverExport({ file, cost }, 'share'));
+      const { file } = await app.dispatch(prepareExport('1080p', app.design()));
+      if (file) await app.dispatch(deliverExport(file, 'share'));
     },
   ];
   const inGallery = [

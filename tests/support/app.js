@@ -17,10 +17,14 @@ export function freshInstall() {
 }
 
 /** The real store and services with no screens. Calling it again is a restart: only what was stored carries over. */
-export async function launch() {
+export async function launch(replacedServices) {
   const told = [];
   const tell = (message) => told.push(message);
-  const services = { ...(await createServices()), notices: { info: tell, success: tell, error: tell } };
+  const services = {
+    ...(await createServices()),
+    notices: { info: tell, success: tell, error: tell },
+    ...replacedServices,
+  };
   const { dispatch, getState } = await startStore(services);
   return {
     ...services,

@@ -1,4 +1,5 @@
 import { FREE_EXPORTS_PER_DAY } from '../../constants/limits';
+import { findExportKind } from '../../design/exportKinds';
 import { findItem } from '../../design/plan';
 import { Button } from '../controls/Button';
 import { UpgradeOffer } from './UpgradeOffer';
@@ -17,14 +18,13 @@ function explain({ reason, itemIds, exportKind }) {
       message: `To export it, replace ${names} with the plain finish, or go Pro. You can undo the replacement.`,
     };
   }
-  return exportKind === 'pdf'
-    ? { title: 'Spec sheets come with Pro', message: 'Print every colour and material for the paint bench.' }
-    : { title: '4K comes with Pro', message: 'Four times the pixels, and no watermark.' };
+  return findExportKind(exportKind).offer;
 }
 
 /** Says why the plan refused an export, and offers each way round it. */
 export function ExportRefusal({ refusal, onReplace, onWatch, onClose }) {
-  const videoHelps = onWatch && !['pdf', 'kicks'].includes(refusal.exportKind);
+  // A video earns a picture, which is no help to someone who wants a document.
+  const videoHelps = Boolean(findExportKind(refusal.exportKind).size);
   const replace = () => {
     onClose();
     onReplace(refusal.itemIds);

@@ -7,18 +7,18 @@ import { loadTypesetter } from '../text';
 import { paintBackdrop } from './backdrop';
 import { paintWatermark } from './watermark';
 
-export const SHOT_SIZES = { '1080p': { width: 1920, height: 1080 }, '4k': { width: 3840, height: 2160 } };
+const UNITS_ACROSS = 1920;
 
 /**
  * Where a shoe stands in a shot of this size. At 1080p its baked light falls on whole pixels, one to one, which is
  * sharper and quicker than resampling it.
  */
 export function shotBox({ width, height }, bounds) {
-  const shoe = scaleRect(bounds, width / SHOT_SIZES['1080p'].width);
+  const shoe = scaleRect(bounds, width / UNITS_ACROSS);
   return { ...shoe, x: Math.round((width - shoe.width) / 2), y: Math.round(height * 0.48 - shoe.height / 2) };
 }
 
-export const drawProductShot = (design, size, { backdrop, watermark }) =>
+export const drawProductShot = (design, { size, backdrop, watermark }) =>
   drawPng(size, async (canvas) => {
     const { width, height } = size;
     paintBackdrop(canvas, size, backdropFor(backdrop, design), height * 0.62);

@@ -3,6 +3,7 @@ import { findSilhouette } from '../../catalog/silhouettes';
 import { colors, fonts } from '../../constants/theme';
 import { backdropFor } from '../../design/backdrops';
 import { colorsIn } from '../../design/design';
+import { findExportKind } from '../../design/exportKinds';
 import { writeCode } from '../../design/formats/colorwayCode';
 import { qrOf } from '../../design/formats/qr';
 import { drawPng } from '../offscreen';
@@ -12,7 +13,7 @@ import { paintBackdrop } from './backdrop';
 import { paintBox } from './shapes';
 import { paintWatermark } from './watermark';
 
-const SIZE = { width: 1080, height: 1920 };
+const SIZE = findExportKind('story').size;
 // Social apps put their own controls over the top and bottom 250 px.
 const TOP = 254;
 const BOTTOM = 1666;

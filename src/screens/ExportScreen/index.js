@@ -4,19 +4,19 @@ import { ExportRefusal } from '../../components/paywall/ExportRefusal';
 import { Page } from '../../components/controls/layout';
 import { FREE_EXPORTS_PER_DAY } from '../../constants/limits';
 import { space } from '../../constants/theme';
+import { EXPORT_KINDS, findExportKind } from '../../design/exportKinds';
 import { decide, exportsLeft } from '../../design/plan';
 import { replaceItems } from '../../store/sharing/exportThunks';
 import { selectPlan } from '../../store/plan/planSlice';
 import { BackdropPreview } from './components/BackdropPreview';
 import { ExportOption } from './components/ExportOption';
 import { ExportResult } from './components/ExportResult';
-import { EXPORT_OPTIONS } from './constants';
 import { useExport } from './useExport';
 
-function noteFor(kind, plan) {
+function noteFor({ free }, plan) {
   if (plan.isPro) return null;
-  if (kind === '4k' && plan.quota.hasRewardExport) return 'Reward ready';
-  return kind === '1080p' ? `${exportsLeft(plan)} of ${FREE_EXPORTS_PER_DAY} left` : null;
+  if (free?.cost === 'reward' && plan.quota.hasRewardExport) return 'Reward ready';
+  return free?.cost === 'freeExport' ? `${exportsLeft(plan)} of ${FREE_EXPORTS_PER_DAY} left` : null;
 }
 
 export function ExportScreen() {
@@ -26,12 +26,12 @@ export function ExportScreen() {
   const { kind, file, status, refusal } = outcome;
 
   if (file) {
-    const option = EXPORT_OPTIONS.find((candidate) => candidate.kind === kind);
+    const option = findExportKind(kind);
     return (
       <Page key="result">
         <ExportResult
           {...{ design, option, file, status, running }}
-          note={noteFor(kind, plan)}
+          note={noteFor(option, plan)}
           onDeliver={deliver}
           onDone={dismiss}
         />
@@ -43,13 +43,13 @@ export function ExportScreen() {
     <Page>
       <BackdropPreview design={design} backdrop={backdrop} onChoose={setBackdrop} />
       <View style={styles.options}>
-        {EXPORT_OPTIONS.map((option) => (
+        {EXPORT_KINDS.map((option) => (
           <ExportOption
-            key={option.kind}
+            key={option.id}
             option={option}
-            note={noteFor(option.kind, plan)}
-            isLocked={decide(plan, { exportKind: option.kind, design }).reason === 'needsPro'}
-            isRunning={running === option.kind}
+            note={noteFor(option, plan)}
+            isLocked={decide(plan, { exportKind: option.id, design }).reason === 'needsPro'}
+            isRunning={running === option.id}
             onStart={start}
           />
         ))}

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { REWARDED_EXPORT } from '../../design/exportKinds';
 import { useSingleTask } from '../../hooks/useSingleTask';
 import { selectDesign } from '../../store/openDesign/designSlice';
 import { deliverExport, prepareExport } from '../../store/sharing/exportThunks';
@@ -27,9 +28,8 @@ export function useExport() {
   }
 
   async function deliver(destination) {
-    const status = await dispatch(deliverExport(outcome, destination));
-    // While this result stays open, sending it again is free.
-    setOutcome((now) => (now === outcome ? { ...now, status, cost: status === 'delivered' ? null : now.cost } : now));
+    const status = await dispatch(deliverExport(outcome.file, destination));
+    setOutcome((now) => (now === outcome ? { ...now, status } : now));
   }
 
   return {
@@ -40,7 +40,8 @@ export function useExport() {
     setBackdrop,
     start: (kind) => run(() => prepare(kind), kind),
     deliver: (destination) => run(() => deliver(destination), destination),
-    watchVideo: () => run(async () => (await dispatch(earnReward())) && prepare('4k'), '4k'),
+    watchVideo: () =>
+      run(async () => (await dispatch(earnReward())) && prepare(REWARDED_EXPORT.id), REWARDED_EXPORT.id),
     dismiss: () => setOutcome({}),
   };
 }

@@ -1,3 +1,4 @@
+import { BillingError } from '../../design/billingError';
 import { FREE_ENTITLEMENT } from '../../design/plan';
 import { delay } from '../../utils/async';
 
@@ -6,14 +7,6 @@ const PLANS = [
   { id: 'annual', period: 'year', priceString: '$19.99', months: 12 },
 ];
 const PURCHASE_KEY = 'localBillingPurchase';
-
-/** `code` is 'offline', 'cancelled', 'failed' or 'timeout'. */
-export class BillingError extends Error {
-  constructor(code) {
-    super(code);
-    this.code = code;
-  }
-}
 
 /**
  * A BillingService that charges nothing. `script.outcome` sets what its calls do: 'succeed', 'fail', 'cancel',

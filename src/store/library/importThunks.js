@@ -2,13 +2,12 @@
 import { readCode } from '../../design/formats/colorwayCode';
 import { ImportError } from '../../design/formats/importRules';
 import { checkKicksSize, readKicks } from '../../design/formats/kicks';
-import { readQr } from '../../services/incoming/readQr';
 import { startDesign } from './libraryThunks';
 
 const importWith = (read) => async (dispatch, _getState, services) => {
   let result;
   try {
-    result = await read(services.picker);
+    result = await read(services);
   } catch (error) {
     return { error: error instanceof ImportError ? error.message : "This file couldn't be read" };
   }
@@ -31,19 +30,20 @@ async function readKicksFile(file) {
   return readKicks(await file.read());
 }
 
-const readPicture = async (file) => readCode(await readQr(await file.read()));
-
 export const importCode = (text) => importWith(() => readCode(text));
 
-export const importPickedFile = () => importWith(async (picker) => consume(await picker.pickFile(), readKicksFile));
+export const importPickedFile = () => importWith(async ({ picker }) => consume(await picker.pickFile(), readKicksFile));
 
-export const importPickedPicture = () => importWith(async (picker) => consume(await picker.pickPicture(), readPicture));
+export const importPickedPicture = () =>
+  importWith(async ({ picker, readQr }) =>
+    consume(await picker.pickPicture(), async (file) => readCode(await readQr(await file.read()))),
+  );
 
 /** No screen is waiting to show an error, so it becomes a notice. Resolves to the design, if any. */
 export const importOpenedFile =
   (uri) =>
   async (dispatch, _getState, { notices }) => {
-    const { design, error } = await dispatch(importWith((picker) => consume(picker.open(uri), readKicksFile)));
+    const { design, error } = await dispatch(importWith(({ picker }) => consume(picker.open(uri), readKicksFile)));
     if (error) notices.error(error);
     return design;
   };

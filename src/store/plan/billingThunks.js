@@ -1,4 +1,4 @@
-import { BillingError } from '../../services/commerce/BillingService';
+import { BillingError } from '../../design/billingError';
 import { withDeadline } from '../../utils/async';
 import { timestamp } from '../../utils/dates';
 import { refreshPlan } from './planSlice';

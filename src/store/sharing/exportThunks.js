@@ -1,17 +1,20 @@
 import { removeItems } from '../../design/edits';
-import { makeExportFile } from '../../services/outgoing/exportFiles';
+import { findExportKind } from '../../design/exportKinds';
 import { edit } from '../openDesign/editThunks';
 import { openDesign } from '../library/libraryThunks';
 import { checkPlan, payForExport } from '../plan/planSlice';
+import { exportDelivered, exportMade } from './exportsSlice';
 
-/** Resolves to `{ file, cost }`, or `{ refusal }` from the plan, or `{}` after a notice of failure. It costs nothing yet. */
+/** Resolves to `{ file }`, or `{ refusal }` from the plan, or `{}` after a notice of failure. It costs nothing yet. */
 export const prepareExport =
   (exportKind, design, backdrop) =>
-  async (dispatch, _getState, { sender, notices }) => {
+  async (dispatch, _getState, { makeExportFile, notices }) => {
     try {
       const { allowed, watermark, cost, ...refusal } = await dispatch(checkPlan({ exportKind, design }));
       if (!allowed) return { refusal: { ...refusal, exportKind } };
-      return { cost, file: await makeExportFile(sender, exportKind, design, { backdrop, watermark }) };
+      const file = await makeExportFile(findExportKind(exportKind), design, { backdrop, watermark });
+      if (cost) dispatch(exportMade({ uri: file.uri, cost }));
+      return { file };
     } catch {
       notices.error("Couldn't export — free up space and try again");
       return {};
@@ -19,12 +22,12 @@ export const prepareExport =
   };
 
 /**
- * Hands a prepared file to 'share' or 'photos', and takes its `cost` if that worked.
+ * Hands a prepared file to 'share' or 'photos', and takes its cost the first time that works.
  * Resolves to 'delivered' or 'failed', or for a denied permission to 'retry' or 'settings'.
  */
 export const deliverExport =
-  ({ file, cost }, destination) =>
-  async (dispatch, _getState, { sender, notices }) => {
+  (file, destination) =>
+  async (dispatch, getState, { sender, notices }) => {
     try {
       if (destination === 'share') {
         await sender.share(file);
@@ -37,6 +40,8 @@ export const deliverExport =
       notices.error("Couldn't send the file. Try again.");
       return 'failed';
     }
+    const cost = getState().unpaidExports[file.uri];
+    dispatch(exportDelivered(file.uri));
     // The user has the file, so a count that can't be stored is our loss.
     if (cost) await dispatch(payForExport(cost)).catch(() => {});
     return 'delivered';
@@ -44,8 +49,8 @@ export const deliverExport =
 
 /** Straight to the share sheet. Resolves to the plan's refusal, if there is one. */
 export const sendKicks = (design) => async (dispatch) => {
-  const { refusal, ...prepared } = await dispatch(prepareExport('kicks', design));
-  if (prepared.file) await dispatch(deliverExport(prepared, 'share'));
+  const { refusal, file } = await dispatch(prepareExport('kicks', design));
+  if (file) await dispatch(deliverExport(file, 'share'));
   return refusal;
 };
 

@@ -5,12 +5,12 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { Txt } from '../../../components/controls/Txt';
 import { colors, radius, space } from '../../../constants/theme';
 
-export function ExportOption({ option: { kind, icon, title, detail }, note, isLocked, isRunning, onStart }) {
+export function ExportOption({ option: { id, icon, title, size, detail }, note, isLocked, isRunning, onStart }) {
   return (
     <Touchable
-      testID={`export-${kind}`}
+      testID={`export-${id}`}
       aria-busy={isRunning}
-      onPress={() => onStart(kind)}
+      onPress={() => onStart(id)}
       style={[layout.card, layout.row, styles.option]}
     >
       <View style={styles.icon}>
@@ -23,7 +23,7 @@ export function ExportOption({ option: { kind, icon, title, detail }, note, isLo
       <View style={layout.fill}>
         <Txt variant="strong">{title}</Txt>
         <Txt variant="caption" tone="muted">
-          {isRunning ? 'Working…' : detail}
+          {isRunning ? 'Working…' : [size && `${size.width} × ${size.height}`, detail].filter(Boolean).join(', ')}
         </Txt>
       </View>
       {note && (

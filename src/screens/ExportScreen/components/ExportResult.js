@@ -9,8 +9,9 @@ import { colors } from '../../../constants/theme';
 import { openPhoneSettings } from '../../../store/sharing/exportThunks';
 import { PERMISSION_HELP } from '../constants';
 
-export function ExportResult({ design, option: { title, aspect }, file, status, note, running, onDeliver, onDone }) {
+export function ExportResult({ design, option: { title, size }, file, status, note, running, onDeliver, onDone }) {
   const dispatch = useDispatch();
+  const aspect = size && size.width / size.height;
   const help = PERMISSION_HELP[status];
   const deliveryButton = (destination) => ({
     busy: running === destination,
