@@ -1,15 +1,19 @@
-import { encodeQR } from 'qr';
+// The encoder inside react-native-qrcode-svg, so that a code has one QR on screen and in exports.
+import { create } from 'qrcode';
+
+export const QR_LEVEL = 'M';
 
 /** Modules of white on each side. */
 export const QR_MARGIN = 4;
 
-/** A code's QR at level M: its side in modules, margin included, and its dark modules as an SVG path. */
+/** A code's QR: its side in modules, margin included, and its dark modules as an SVG path. */
 export function qrOf(code) {
-  const rows = encodeQR(code, 'raw', { ecc: 'medium', border: QR_MARGIN });
+  const { size, data } = create(code, { errorCorrectionLevel: QR_LEVEL }).modules;
+  const rows = Array.from({ length: size }, (_, y) => data.subarray(y * size, (y + 1) * size).join(''));
   const runs = rows.flatMap((row, y) =>
-    [...row.map(Number).join('').matchAll(/1+/g)].map(
-      ({ 0: { length }, index }) => `M${index} ${y}h${length}v1h-${length}z`,
+    [...row.matchAll(/1+/g)].map(
+      ({ 0: { length }, index }) => `M${index + QR_MARGIN} ${y + QR_MARGIN}h${length}v1h-${length}z`,
     ),
   );
-  return { modules: rows.length, path: runs.join('') };
+  return { modules: size + 2 * QR_MARGIN, path: runs.join('') };
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { QR_MARGIN, qrOf } from '../../../design/formats/qr';
+import { QR_LEVEL, QR_MARGIN, qrOf } from '../../../design/formats/qr';
 
 /** As wide as the card allows, since a long code makes a dense QR. */
 export function CodeQr({ code }) {
@@ -16,7 +16,7 @@ export function CodeQr({ code }) {
       style={styles.box}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {width > 0 && <QRCode value={code} ecl="M" size={(width * (modules - 2 * QR_MARGIN)) / modules} />}
+      {width > 0 && <QRCode value={code} ecl={QR_LEVEL} size={(width * (modules - 2 * QR_MARGIN)) / modules} />}
     </View>
   );
 }
