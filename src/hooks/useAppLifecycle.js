@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { saveNow } from '../store/library/autosave';
+import { saveNow } from '../store/library/saveThunks';
 import { syncEntitlement } from '../store/plan/billingThunks';
-import { refreshPlan } from '../store/plan/planSlice';
+import { refreshPlan } from '../store/plan/planThunks';
 
 const MINUTE = 60_000;
 

@@ -8,9 +8,9 @@ import { ImportScreen } from '../screens/ImportScreen';
 import { PreviewScreen } from '../screens/PreviewScreen';
 import { ProScreen } from '../screens/ProScreen';
 import { ShareScreen } from '../screens/ShareScreen';
-import { saveNow } from '../store/library/autosave';
-import { selectDesign } from '../store/openDesign/designSlice';
 import { closeDesign } from '../store/library/libraryThunks';
+import { saveNow } from '../store/library/saveThunks';
+import { selectDesign } from '../store/openDesign/designSlice';
 import { screenOptions } from './options';
 import { Tabs } from './Tabs';
 

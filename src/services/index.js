@@ -2,17 +2,17 @@ import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { createLocalAds } from './commerce/AdService';
 import { createLocalBilling } from './commerce/BillingService';
 import { createConnectivity } from './commerce/connectivity';
+import { readTestScripts } from './commerce/testScripts';
 import { openDatabase } from './database';
 import { haptics } from './feedback/haptics';
-import { picker } from './incoming/picker';
 import { notices } from './feedback/notices';
 import { createOpenedFiles } from './incoming/openedFiles';
+import { picker } from './incoming/picker';
 import { readQr } from './incoming/readQr';
 import { makeExportFile } from './outgoing/exportFiles';
 import { sender } from './outgoing/sender';
-import { readTestScripts } from './commerce/testScripts';
-import { thumbnailFiles } from './thumbnails/thumbnailFiles';
 import { createThumbnails } from './thumbnails';
+import { thumbnailFiles } from './thumbnails/thumbnailFiles';
 
 /** What thunks receive as their third argument. */
 export async function createServices() {

@@ -1,13 +1,17 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { createAutosave } from './library/autosave';
+import { createQueue } from '../utils/async';
+import { autosave } from './library/autosave';
 import { draftsReducer, libraryVersionReducer } from './library/draftsSlice';
 import { designReducer } from './openDesign/designSlice';
-import { planReducer, refreshPlan } from './plan/planSlice';
 import { recentColorsLoaded, toolsReducer } from './openDesign/toolsSlice';
+import { planReducer } from './plan/planSlice';
+import { refreshPlan } from './plan/planThunks';
 import { unpaidExportsReducer } from './sharing/exportsSlice';
 
 /** A store that has read what every screen needs from the database. */
 export async function startStore(services) {
+  // Deletes and lists wait their turn behind saves, so that a late save can't bring a design back.
+  const extraArgument = { ...services, inLibraryTurn: createQueue() };
   const store = configureStore({
     reducer: {
       openDesign: designReducer,
@@ -19,9 +23,7 @@ export async function startStore(services) {
     },
     // The development checks would walk every point of every stroke on each action.
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }).concat(
-        createAutosave(services),
-      ),
+      defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(autosave),
     devTools: false,
   });
   await store.dispatch(refreshPlan());

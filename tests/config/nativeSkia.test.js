@@ -3,12 +3,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { MATERIALS } from '../../src/catalog/materials';
 import { createDesign } from '../../src/design/design';
 import { loadArtwork } from '../../src/rendering/artwork';
-import { drawStoryCard } from '../../src/rendering/exports/storyCard';
 import { panelAt } from '../../src/rendering/editor/hitTest';
-import { drawPng } from '../../src/rendering/offscreen';
-import { readQr } from '../../src/services/incoming/readQr';
-import { paintSample } from '../../src/rendering/sample';
 import { createScene } from '../../src/rendering/editor/scene';
+import { drawStoryCard } from '../../src/rendering/exports/storyCard';
+import { drawPng } from '../../src/rendering/offscreen';
+import { paintSample } from '../../src/rendering/sample';
+import { readQr } from '../../src/services/incoming/readQr';
 import { busyPanels } from '../support/busyPanels';
 import { QUARTER, scribbles } from '../support/samples';
 

@@ -45,7 +45,7 @@ test('a date always gives the same shoe, also after a trip through JSON', async 
   expect(dailyPanels(JSON.parse(JSON.stringify(second)))).toEqual(dailyPanels(first));
 });
 
-test('the ranges hold on every base hue, for every story, at both ends of the drift', () => {
+test('the ranges hold on every base hue, for every mood, at both ends of the drift', () => {
   const extremes = [0, 1, 2, 253, 254, 255];
   const colors = upTo(360).flatMap((hue) => extremes.flatMap((byte) => choosePalette(hue, () => byte).palette));
   expect(colors.filter(breaksRule)).toEqual([]);

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { KICKS_BYTES } from '../../src/constants/limits';
-import { deliverExport, prepareExport, sendKicks } from '../../src/store/sharing/exportThunks';
 import { importOpenedFile, importPickedFile, importPickedPicture } from '../../src/store/library/importThunks';
 import { closeDesign, startDesign } from '../../src/store/library/libraryThunks';
+import { deliverExport, prepareExport, sendKicks } from '../../src/store/sharing/exportThunks';
 import { failWrites, freshInstall, grantPro, launch, mendDisk, sql } from '../support/app';
 import { storage } from '../support/phone/fileSystem';
 import { phone } from '../support/phone/modules';

@@ -10,13 +10,13 @@ import { readKicks } from '../../src/design/formats/kicks';
 import { createStroke } from '../../src/design/strokes';
 import { loadArtwork } from '../../src/rendering/artwork';
 import { drawProductShot, shotBox } from '../../src/rendering/exports/productShot';
-import { writeSpecSheet } from '../../src/services/outgoing/specSheet';
 import { drawStoryCard } from '../../src/rendering/exports/storyCard';
 import { withImage } from '../../src/rendering/offscreen';
 import { readQr } from '../../src/services/incoming/readQr';
+import { writeSpecSheet } from '../../src/services/outgoing/specSheet';
 import { fitInto } from '../../src/utils/rects';
-import { decodePng, differenceBetween, hueAt, pixelAt, scanQr } from '../support/pixels';
 import { busyPanels } from '../support/busyPanels';
+import { decodePng, differenceBetween, hueAt, pixelAt, scanQr } from '../support/pixels';
 
 const CLEAN = { backdrop: 'light', watermark: false };
 

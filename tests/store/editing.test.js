@@ -6,9 +6,9 @@ import { MESSAGES } from '../../src/constants/messages';
 import { colorsIn, createDesign, styleOf } from '../../src/design/design';
 import { addStroke, clearPanel, removeStrokes, replaceColor, restylePanel, setItem } from '../../src/design/edits';
 import { readKicks, writeKicks } from '../../src/design/formats/kicks';
-import { chooseColor, commitStroke, edit, tapWithBucket } from '../../src/store/openDesign/editThunks';
-import { opened, redone, undone } from '../../src/store/openDesign/designSlice';
 import { closeDesign, openDesign, startDesign } from '../../src/store/library/libraryThunks';
+import { opened, redone, undone } from '../../src/store/openDesign/designSlice';
+import { chooseColor, commitStroke, edit, tapWithBucket } from '../../src/store/openDesign/editThunks';
 import { freshInstall, launch } from '../support/app';
 import { anyHex, anyStroke, idOrNone } from '../support/arbitraries';
 import { busyPanels } from '../support/busyPanels';
@@ -98,7 +98,7 @@ test('the last 16 colours are stored, newest first, each once', async () => {
   expect((await launch()).getState().tools.recentColors).toEqual(expected);
 });
 
-test('the largest design that the Editor allows imports again', async () => {
+test('the largest design that the Editor allows imports again, and erasing makes room', async () => {
   const longestPanels = busyPanels('runnerB').map((style) => ({
     ...style,
     materialId: 'metallic',
@@ -113,4 +113,9 @@ test('the largest design that the Editor allows imports again', async () => {
   const bytes = writeKicks(app.design());
   expect(bytes.length).toBeGreaterThan(KICKS_BYTES - 4096);
   expect(readKicks(bytes).fields.strokes).toHaveLength(app.design().strokes.length);
+
+  const [long] = scribbles(QUARTER, 1, 100, 3);
+  app.dispatch(edit(removeStrokes(({ position }) => position === 0)));
+  app.dispatch(commitStroke(long));
+  expect(app.design().strokes.at(-1).id).toBe(long.id);
 });

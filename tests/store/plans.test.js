@@ -1,8 +1,8 @@
 import { MESSAGES } from '../../src/constants/messages';
 import { setItem } from '../../src/design/edits';
-import { loadPlans, restorePurchase, subscribe, syncEntitlement } from '../../src/store/plan/billingThunks';
 import { duplicateDesign, startDesign } from '../../src/store/library/libraryThunks';
-import { checkPlan, payForExport, refreshPlan } from '../../src/store/plan/planSlice';
+import { loadPlans, restorePurchase, subscribe, syncEntitlement } from '../../src/store/plan/billingThunks';
+import { checkPlan, payForExport, refreshPlan } from '../../src/store/plan/planThunks';
 import { earnReward, tryItem } from '../../src/store/plan/rewardThunks';
 import { freshInstall, grantPro, launch, sql, whileTimePasses } from '../support/app';
 

@@ -1,11 +1,11 @@
 import { faults } from '../../scripts/headless/sqlite';
 import { MESSAGES } from '../../src/constants/messages';
 import { removeStrokes } from '../../src/design/edits';
-import { saveNow } from '../../src/store/library/autosave';
 import { selectSaveStatus } from '../../src/store/library/draftsSlice';
-import { commitStroke, edit } from '../../src/store/openDesign/editThunks';
-import { undone } from '../../src/store/openDesign/designSlice';
 import { closeDesign, deleteDesign, listDesigns, openDesign, startDesign } from '../../src/store/library/libraryThunks';
+import { saveNow } from '../../src/store/library/saveThunks';
+import { redone, renamed, undone } from '../../src/store/openDesign/designSlice';
+import { commitStroke, edit } from '../../src/store/openDesign/editThunks';
 import { failWrites, freshInstall, launch, mendDisk, sql } from '../support/app';
 import { QUARTER, scribbles } from '../support/samples';
 
@@ -37,6 +37,25 @@ test('autosave runs 2 s after the last edit', async () => {
   await wait(20);
   expect(status()).toBe('saved');
   expect(await stored()).toEqual(app.design());
+});
+
+test('each edit starts the 2 s again', async () => {
+  editEverything();
+  await wait(300);
+  app.restyle('vamp', { colorHex: '#00FF00' });
+  await wait(1990);
+  expect(status()).toBe('saving');
+  await wait(20);
+  expect(status()).toBe('saved');
+});
+
+test('an edit, an undo, a redo and a new name each date the design', async () => {
+  for (const act of [() => edit(removeStrokes(() => true)), undone, redone, () => renamed('Other')]) {
+    await wait(60_000);
+    app.dispatch(act());
+    await app.dispatch(saveNow());
+    expect((await stored()).updatedAt).toBe(new Date().toISOString());
+  }
 });
 
 test('someone who never pauses is never more than 3 s from the disk', async () => {

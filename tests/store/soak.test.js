@@ -3,10 +3,6 @@ import { SILHOUETTES } from '../../src/catalog/silhouettes';
 import { STAPLES } from '../../src/catalog/swatches';
 import { removeStrokes, replaceColor, setItem } from '../../src/design/edits';
 import { writeCode } from '../../src/design/formats/colorwayCode';
-import { saveNow } from '../../src/store/library/autosave';
-import { commitStroke, edit } from '../../src/store/openDesign/editThunks';
-import { redone, undone } from '../../src/store/openDesign/designSlice';
-import { deliverExport, prepareExport } from '../../src/store/sharing/exportThunks';
 import { importCode } from '../../src/store/library/importThunks';
 import {
   closeDesign,
@@ -17,7 +13,11 @@ import {
   renameDesign,
   startDesign,
 } from '../../src/store/library/libraryThunks';
+import { saveNow } from '../../src/store/library/saveThunks';
+import { redone, undone } from '../../src/store/openDesign/designSlice';
+import { commitStroke, edit } from '../../src/store/openDesign/editThunks';
 import { earnReward, tryItem } from '../../src/store/plan/rewardThunks';
+import { deliverExport, prepareExport } from '../../src/store/sharing/exportThunks';
 import { freshInstall, launch, mendDisk, sql, whileTimePasses } from '../support/app';
 import { QUARTER, scribbles, seededRandom } from '../support/samples';
 

@@ -4,8 +4,8 @@ import { findSilhouette } from '../../catalog/silhouettes';
 import { space } from '../../constants/theme';
 import { washOf } from '../../utils/color';
 import { layout } from '../controls/layout';
-import { ShoePicture } from './ShoePicture';
 import { Txt } from '../controls/Txt';
+import { ShoePicture } from './ShoePicture';
 
 /** Today's shoe on a gradient of its own palette, with `children` beneath. */
 export function DailyHero({ daily, shoe, children }) {

@@ -7,9 +7,9 @@ import { selectToday } from '../../store/plan/planSlice';
 import { formatMoment } from '../../utils/dates';
 import { IconButton } from '../controls/Button';
 import { layout } from '../controls/layout';
-import { PictureFrame, ShoePicture } from './ShoePicture';
 import { Touchable } from '../controls/Touchable';
 import { Txt } from '../controls/Txt';
+import { PictureFrame, ShoePicture } from './ShoePicture';
 
 const Thumbnail = ({ summary }) => <PictureFrame uri={useThumbnail(summary)} />;
 

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
-import { useDrawnPicture } from '../../hooks/useDrawnPicture';
+import { useLoaded } from '../../hooks/useLoaded';
 import { drawShoePicture, PICTURE_ASPECT } from '../../rendering/shoePicture';
 
 const WIDEST = 1600;
@@ -25,12 +25,11 @@ export function PictureFrame({ uri, label, aspect = PICTURE_ASPECT, ...props }) 
 /** `{ silhouetteId, panels, strokes? }`, drawn to the width that it is given. An image, since canvases are scarce. */
 export function ShoePicture({ design: { silhouetteId, panels, strokes }, view, aspect, ...props }) {
   const [width, setWidth] = useState(0);
-  const uri = useDrawnPicture(
-    useCallback(
-      (signal) => width > 0 && drawShoePicture({ silhouetteId, panels, strokes }, { view, width, aspect, signal }),
-      [silhouetteId, panels, strokes, view, width, aspect],
-    ),
+  const draw = useCallback(
+    (signal) => drawShoePicture({ silhouetteId, panels, strokes }, { view, width, aspect, signal }),
+    [silhouetteId, panels, strokes, view, width, aspect],
   );
+  const uri = useLoaded(width > 0 ? draw : null).value;
 
   // A screen that another covers measures zero in a browser.
   const measure = ({ nativeEvent: { layout } }) =>

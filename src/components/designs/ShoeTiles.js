@@ -3,9 +3,9 @@ import { SILHOUETTES } from '../../catalog/silhouettes';
 import { colors, radius, space } from '../../constants/theme';
 import { completePanels } from '../../design/design';
 import { layout } from '../controls/layout';
-import { ShoePicture } from './ShoePicture';
 import { Touchable } from '../controls/Touchable';
 import { Txt } from '../controls/Txt';
+import { ShoePicture } from './ShoePicture';
 
 const BLANKS = SILHOUETTES.map(({ id, name }) => ({ name, silhouetteId: id, panels: completePanels(id) }));
 

@@ -1,11 +1,11 @@
 import { DYE_BANDS } from '../../catalog/dailyDyes';
-import { STORIES } from '../../catalog/dailyStories';
+import { MOODS } from '../../catalog/dailyMoods';
 import { hexOf } from '../../utils/color';
 import { clamp } from '../../utils/numbers';
 
 const HUE_OFFSETS = [0, 30, 180, 210, 330];
 
-/** In the order of a story's cast. */
+/** In the order of a mood's cast. */
 const ROLES = ['Base', 'Overlay', 'Anchor', 'Accent', 'Detail'];
 
 // Inside 40–85 and 25–80 by as much as rounding to a hex can move a colour.
@@ -30,7 +30,7 @@ function mixDye(hue, tone, nextByte) {
 
 /** The five named colours on `baseHue`, and a scene that suits them. `nextByte` deals out the day's hash. */
 export function choosePalette(baseHue, nextByte) {
-  const { cast, scenes } = pick(STORIES[Math.floor((baseHue * STORIES.length) / 360)], nextByte());
+  const { cast, scenes } = pick(MOODS[Math.floor((baseHue * MOODS.length) / 360)], nextByte());
   const palette = HUE_OFFSETS.map((offset) => {
     const part = cast.findIndex((member) => member.offset === offset);
     return { ...mixDye((baseHue + offset) % 360, cast[part].tone, nextByte), role: ROLES[part] };

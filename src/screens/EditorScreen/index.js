@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CrashBoundary } from '../../components/shell/CrashBoundary';
 import { layout } from '../../components/controls/layout';
+import { CrashBoundary } from '../../components/shell/CrashBoundary';
 import { Controls } from './components/Controls';
 import { EditorHeader } from './components/EditorHeader';
 import { Sheet } from './components/Sheet';

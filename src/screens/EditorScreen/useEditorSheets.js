@@ -3,8 +3,8 @@ import { useStore } from 'react-redux';
 import { findPanel } from '../../catalog/silhouettes';
 import { styleOf } from '../../design/design';
 import { replaceColor, restylePanel } from '../../design/edits';
-import { chooseColor, edit } from '../../store/openDesign/editThunks';
 import { selectDesign } from '../../store/openDesign/designSlice';
+import { chooseColor, edit } from '../../store/openDesign/editThunks';
 import { panelSelected } from '../../store/openDesign/toolsSlice';
 
 /**

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { ExportRefusal } from '../../components/paywall/ExportRefusal';
 import { Page } from '../../components/controls/layout';
+import { ExportRefusal } from '../../components/paywall/ExportRefusal';
 import { FREE_EXPORTS_PER_DAY } from '../../constants/limits';
 import { space } from '../../constants/theme';
 import { EXPORT_KINDS, findExportKind } from '../../design/exportKinds';
 import { decide, exportsLeft } from '../../design/plan';
-import { replaceItems } from '../../store/sharing/exportThunks';
 import { selectPlan } from '../../store/plan/planSlice';
+import { replaceItems } from '../../store/sharing/exportThunks';
 import { BackdropPreview } from './components/BackdropPreview';
 import { ExportOption } from './components/ExportOption';
 import { ExportResult } from './components/ExportResult';

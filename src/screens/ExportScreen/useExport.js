@@ -3,9 +3,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { REWARDED_EXPORT } from '../../design/exportKinds';
 import { useSingleTask } from '../../hooks/useSingleTask';
 import { selectDesign } from '../../store/openDesign/designSlice';
-import { deliverExport, prepareExport } from '../../store/sharing/exportThunks';
-import { refreshPlan } from '../../store/plan/planSlice';
+import { refreshPlan } from '../../store/plan/planThunks';
 import { earnReward } from '../../store/plan/rewardThunks';
+import { deliverExport, prepareExport } from '../../store/sharing/exportThunks';
 import { delay } from '../../utils/async';
 
 // Lets the spinner reach the screen before drawing takes the thread.

@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/controls/Chip';
-import { DesignCard } from '../../components/designs/DesignCard';
 import { EmptyState } from '../../components/controls/EmptyState';
 import { Input } from '../../components/controls/Field';
 import { layout, Row } from '../../components/controls/layout';
+import { DesignCard } from '../../components/designs/DesignCard';
 import { MESSAGES } from '../../constants/messages';
 import { useEditorLauncher } from '../../hooks/useEditorLauncher';
 import { openDesign } from '../../store/library/libraryThunks';

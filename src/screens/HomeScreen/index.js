@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
+import { layout, Page, Row, Section } from '../../components/controls/layout';
+import { Txt } from '../../components/controls/Txt';
 import { DailyHero } from '../../components/designs/DailyHero';
 import { DesignCard } from '../../components/designs/DesignCard';
-import { layout, Page, Row, Section } from '../../components/controls/layout';
 import { ShoeTiles } from '../../components/designs/ShoeTiles';
-import { Txt } from '../../components/controls/Txt';
 import { MESSAGES } from '../../constants/messages';
 import { useDaily, useDailyShoe } from '../../hooks/useDaily';
 import { useDesignList } from '../../hooks/useDesignList';

@@ -1,9 +1,9 @@
 import { fileNameFor } from '../../design/formats/fileName';
 import { writeKicks } from '../../design/formats/kicks';
 import { drawProductShot } from '../../rendering/exports/productShot';
-import { writeSpecSheet } from './specSheet';
 import { drawStoryCard } from '../../rendering/exports/storyCard';
 import { sender } from './sender';
+import { writeSpecSheet } from './specSheet';
 
 const MAKERS = { shot: drawProductShot, storyCard: drawStoryCard, specSheet: writeSpecSheet, kicks: writeKicks };
 

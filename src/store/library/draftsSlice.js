@@ -2,6 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 
 /** `{ design, stored }`: a new version of a design, and the one in the database (null if there is none). */
 export const drafted = createAction('drafts/drafted');
+export const saveRequested = createAction('drafts/saveRequested');
 export const saveSucceeded = createAction('drafts/saveSucceeded');
 export const saveFailed = createAction('drafts/saveFailed');
 export const designDeleted = createAction('drafts/designDeleted');

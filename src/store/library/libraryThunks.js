@@ -3,9 +3,9 @@ import { MESSAGES } from '../../constants/messages';
 import { createDesign } from '../../design/design';
 import { copyName, distinctName, searchKey } from '../../design/names';
 import { timestamp } from '../../utils/dates';
-import { betweenSaves, saveNow } from './autosave';
-import { designDeleted, drafted } from './draftsSlice';
 import { closed, opened, selectDesign } from '../openDesign/designSlice';
+import { designDeleted, drafted } from './draftsSlice';
+import { saveNow } from './saveThunks';
 
 const draftDesigns = (state) => Object.values(state.drafts).map(({ design }) => design);
 
@@ -90,20 +90,18 @@ export const renameDesign = (id, name) => async (dispatch) => {
 
 export const deleteDesign =
   (id) =>
-  (dispatch, _getState, { database, thumbnails, notices }) =>
-    dispatch(
-      betweenSaves(async () => {
-        const thumbnailPath = await database.designs.remove(id);
-        dispatch(designDeleted(id));
-        await thumbnails.remove(thumbnailPath);
-      }),
-    ).catch(() => notices.error("Couldn't delete this design. Try again."));
+  (dispatch, _getState, { database, thumbnails, notices, inLibraryTurn }) =>
+    inLibraryTurn(async () => {
+      const thumbnailPath = await database.designs.remove(id);
+      dispatch(designDeleted(id));
+      await thumbnails.remove(thumbnailPath);
+    }).catch(() => notices.error("Couldn't delete this design. Try again."));
 
 /** Summaries for a list. Designs that couldn't be saved come first, whole, as `unsaved`. */
 export const listDesigns =
   (query) =>
-  async (dispatch, getState, { database }) => {
-    const rows = await dispatch(betweenSaves(() => database.designs.list(query)));
+  async (dispatch, getState, { database, inLibraryTurn }) => {
+    const rows = await inLibraryTurn(() => database.designs.list(query));
     const wanted = searchKey(query.search?.trim() ?? '');
     const failed = Object.values(getState().drafts).filter(({ hasFailed }) => hasFailed);
     const unsaved = failed
@@ -117,11 +115,3 @@ export const findThumbnail =
   (summary, signal) =>
   (_dispatch, _getState, { thumbnails }) =>
     thumbnails.uriFor(summary, signal);
-
-/** The Save button, which answers every time. Autosave speaks only of its first failure. */
-export const saveAndReport =
-  () =>
-  async (dispatch, _getState, { notices }) => {
-    if (await dispatch(saveNow())) notices.success('Saved to your gallery');
-    else notices.error(MESSAGES.saveFailed);
-  };

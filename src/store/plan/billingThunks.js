@@ -1,7 +1,7 @@
 import { BillingError } from '../../design/billingError';
 import { withDeadline } from '../../utils/async';
 import { timestamp } from '../../utils/dates';
-import { refreshPlan } from './planSlice';
+import { refreshPlan } from './planThunks';
 
 const BILLING_TIMEOUT = 15_000;
 

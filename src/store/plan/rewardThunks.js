@@ -1,9 +1,9 @@
 import { MESSAGES } from '../../constants/messages';
 import { withDeadline } from '../../utils/async';
 import { localDate, timestamp } from '../../utils/dates';
-import { edit } from '../openDesign/editThunks';
 import { selectDesign } from '../openDesign/designSlice';
-import { checkPlan, refreshPlan } from './planSlice';
+import { edit } from '../openDesign/editThunks';
+import { checkPlan, refreshPlan } from './planThunks';
 
 const LOAD_TIMEOUT = 10_000;
 

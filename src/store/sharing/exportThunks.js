@@ -1,8 +1,8 @@
 import { removeItems } from '../../design/edits';
 import { findExportKind } from '../../design/exportKinds';
-import { edit } from '../openDesign/editThunks';
 import { openDesign } from '../library/libraryThunks';
-import { checkPlan, payForExport } from '../plan/planSlice';
+import { edit } from '../openDesign/editThunks';
+import { checkPlan, payForExport } from '../plan/planThunks';
 import { exportDelivered, exportMade } from './exportsSlice';
 
 /** Resolves to `{ file }`, or `{ refusal }` from the plan, or `{}` after a notice of failure. It costs nothing yet. */

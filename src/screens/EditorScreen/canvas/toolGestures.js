@@ -6,8 +6,8 @@ import { widthInUnits } from '../../../design/strokeGeometry';
 import { createStroke } from '../../../design/strokes';
 import { createTrail, toStoredPoints } from '../../../design/trail';
 import { marksPanel, panelAt, strokesAt } from '../../../rendering/editor/hitTest';
-import { commitStroke, edit, takeColor, tapWithBucket } from '../../../store/openDesign/editThunks';
 import { selectDesign } from '../../../store/openDesign/designSlice';
+import { commitStroke, edit, takeColor, tapWithBucket } from '../../../store/openDesign/editThunks';
 import { panelSelected } from '../../../store/openDesign/toolsSlice';
 import { between, distance } from '../../../utils/points';
 

@@ -4,16 +4,17 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../../components/controls/Button';
 import { ActionMenu } from '../../../components/controls/Dialog';
-import { HeaderBar } from '../../../components/shell/HeaderBar';
 import { Icon } from '../../../components/controls/Icon';
 import { Row } from '../../../components/controls/layout';
-import { RenameDialog } from '../../../components/designs/RenameDialog';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Txt } from '../../../components/controls/Txt';
+import { RenameDialog } from '../../../components/designs/RenameDialog';
+import { HeaderBar } from '../../../components/shell/HeaderBar';
 import { BAR_FONT_SCALE } from '../../../constants/theme';
 import { selectSaveStatus } from '../../../store/library/draftsSlice';
+import { continueInCopy } from '../../../store/library/libraryThunks';
+import { saveAndReport } from '../../../store/library/saveThunks';
 import { renamed, selectDesign } from '../../../store/openDesign/designSlice';
-import { continueInCopy, saveAndReport } from '../../../store/library/libraryThunks';
 import { SAVE_STATES } from '../constants';
 
 export function EditorHeader({ view }) {

@@ -4,8 +4,8 @@ import { Icon } from '../../../components/controls/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Txt } from '../../../components/controls/Txt';
 import { BAR_FONT_SCALE, colors, radius, space } from '../../../constants/theme';
-import { NO_PATTERN } from '../../../design/design';
-import { useDrawnPicture } from '../../../hooks/useDrawnPicture';
+import { takenOff } from '../../../design/panelStyle';
+import { useLoaded } from '../../../hooks/useLoaded';
 import { drawPngUri } from '../../../rendering/offscreen';
 import { paintSample } from '../../../rendering/sample';
 import { loadSurfaces } from '../../../rendering/surfaces';
@@ -18,13 +18,13 @@ const NARROWEST_TILE = 76;
 function useSample({ colorHex, materialId = null, patternId = null, patternTintHex = null }, finish) {
   const draw = useCallback(
     (signal) => {
-      const style = { ...NO_PATTERN, colorHex, materialId, patternId, patternTintHex };
+      const style = { ...takenOff('patternId'), colorHex, materialId, patternId, patternTintHex };
       const paint = async (canvas) => paintSample(canvas, await loadSurfaces(), style, finish, SAMPLE_SIZE);
       return drawPngUri({ width: SAMPLE_SIZE, height: SAMPLE_SIZE, signal }, paint);
     },
     [colorHex, materialId, patternId, patternTintHex, finish],
   );
-  return useDrawnPicture(draw);
+  return useLoaded(draw).value;
 }
 
 /** A material or pattern, magnified, in the panel's colour. */

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/controls/Button';
 import { ActionMenu, Dialog } from '../../../components/controls/Dialog';
-import { ExportRefusal } from '../../../components/paywall/ExportRefusal';
 import { RenameDialog } from '../../../components/designs/RenameDialog';
+import { ExportRefusal } from '../../../components/paywall/ExportRefusal';
 import { useSingleTask } from '../../../hooks/useSingleTask';
-import { openWithoutItems, sendKicks } from '../../../store/sharing/exportThunks';
 import {
   deleteDesign,
   duplicateDesign,
@@ -13,6 +12,7 @@ import {
   openDesign,
   renameDesign,
 } from '../../../store/library/libraryThunks';
+import { openWithoutItems, sendKicks } from '../../../store/sharing/exportThunks';
 
 /** The menu for `target`, a design's summary, and the dialogs that it leads to. */
 export function DesignActions({ target, launch, onClose }) {

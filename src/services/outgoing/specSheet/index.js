@@ -7,10 +7,10 @@ import { colorsIn } from '../../../design/design';
 import { writeCode } from '../../../design/formats/colorwayCode';
 import { qrOf } from '../../../design/formats/qr';
 import { tintOf } from '../../../design/panelStyle';
-import { formatDay } from '../../../utils/dates';
-import { html } from '../../../utils/html';
 import { loadArtwork } from '../../../rendering/artwork';
 import { drawShoePicture, pictureLayout } from '../../../rendering/shoePicture';
+import { formatDay } from '../../../utils/dates';
+import { html } from '../../../utils/html';
 import { calloutFigure } from './callouts';
 import { SPEC_SHEET_STYLE } from './style';
 
