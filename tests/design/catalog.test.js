@@ -1,6 +1,7 @@
 import { COLORWAYS } from '../../scripts/artwork/colorways';
 import { COLOR_BLOCKING, MATERIAL_SETS } from '../../src/catalog/dailySchemes';
-import { findFinish, findMaterial } from '../../src/catalog/materials';
+import { findFinish, findMaterial, MATERIALS } from '../../src/catalog/materials';
+import { PATTERNS } from '../../src/catalog/patterns';
 import { SILHOUETTES } from '../../src/catalog/silhouettes';
 import { findView } from '../../src/catalog/views';
 import { backdropFor } from '../../src/design/backdrops';
@@ -33,4 +34,10 @@ describe.each(SILHOUETTES)('the $name', ({ id, panels }) => {
     expect(backdropFor('tint', { panels }).glow).toMatch(HEX_COLOR);
     expect(Object.keys(COLORWAYS[id]).length).toBeGreaterThan(0);
   });
+});
+
+test('the agreed items, and no others, need Pro', () => {
+  const proIds = (items) => items.filter(({ isPro }) => isPro).map(({ id }) => id);
+  expect(proIds(MATERIALS)).toEqual(['knit', 'patent', 'metallic', 'carbon']);
+  expect(proIds(PATTERNS)).toEqual(['camo', 'leopard', 'topo', 'flames', 'houndstooth']);
 });

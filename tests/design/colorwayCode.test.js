@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { completePanels } from '../../src/design/design';
 import { readCode, writeCode } from '../../src/design/formats/colorwayCode';
 import { ImportError } from '../../src/design/formats/importRules';
+import { qrOf } from '../../src/design/formats/qr';
 import cases from '../fixtures/codes.json';
 import { anyDesign } from '../support/arbitraries';
 
@@ -40,6 +41,15 @@ test.each([
 test('refuses text past the limit, and reads text at it', async () => {
   expect(await refusalOf(GOOD.padEnd(20_000))).toBeNull();
   expect(await refusalOf(GOOD.padEnd(20_001))).toMatch(/too long/);
+});
+
+test('a code inflates to 64 KB and no further', async () => {
+  const padded = (length) => sign(deflateSync('{"s":"runnerA","p":[]}'.padEnd(length)));
+  expect([await refusalOf(padded(65_536)), await refusalOf(padded(65_537))]).toEqual([null, INVALID]);
+});
+
+test('a QR starts four modules in', () => {
+  expect(qrOf('CW1-')).toEqual({ modules: 21 + 8, path: expect.stringMatching(/^M4 4h7/) });
 });
 
 test('any design survives, in the documented format', () =>

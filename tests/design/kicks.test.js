@@ -44,6 +44,15 @@ test.each([
   ['a bad colour', altered((design) => (design.panels[2].colorHex = 'red')), /panel 3 has no valid colour/],
   ['a wide pencil', altered((design) => (design.strokes[1].width = 9)), /stroke 2 has no valid width/],
   ['a panel twice', altered((design) => design.panels.push(design.panels[0])), /no valid panels/],
+  ...[49, 201, 99.5].map((scale) => [
+    `a scale of ${scale}`,
+    altered((design) => (design.panels[0].patternScale = scale)),
+    /pattern scale/,
+  ]),
+  ['a point off the artboard', altered((design) => (design.strokes[0].points = [[-0.1, 0]])), /no valid points/],
+  ['a stroke of no points', altered((design) => (design.strokes[0].points = [])), /no valid points/],
+  ['a newer design', altered((design) => (design.formatVersion = 2)), /^Update the app/],
+  ['no version', altered((_design, file) => delete file.version), /no valid version/],
   ['no design', altered((_design, file) => delete file.design), /no valid design/],
 ])('refuses %s, naming the cause', (_what, bytes, cause) => {
   expect(() => readKicks(bytes)).toThrow(cause);
@@ -51,6 +60,25 @@ test.each([
 
 test('a file of exactly 5 MB is read', () => {
   expect(readKicks(bytesOf(CLEAN.padEnd(KICKS_BYTES))).fields.name).toBe('Harbour Fog');
+});
+
+test('a file is refused if it could not be written again', () => {
+  const short = Buffer.from(altered((design) => (design.strokes[0].points = Array(300_000).fill([1e-6, 1e-6]))))
+    .toString()
+    .replaceAll('0.000001', '1e-6');
+  expect(short.length).toBeLessThan(KICKS_BYTES);
+  expect(() => readKicks(bytesOf(short))).toThrow(/too large/);
+});
+
+test('a file holds the keys of the specification, and no others', () => {
+  const file = JSON.parse(CLEAN);
+  const design = {
+    ...createDesign(readKicks(bytesOf(CLEAN)).fields),
+    id: file.design.id,
+    updatedAt: file.design.updatedAt,
+  };
+  file.design.panels = expect.arrayContaining(file.design.panels);
+  expect(JSON.parse(Buffer.from(writeKicks(design)))).toEqual(file);
 });
 
 test('drops what it does not know, with a notice, and tidies the name', () => {

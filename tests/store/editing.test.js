@@ -115,6 +115,9 @@ test('the largest design that the Editor allows imports again, and erasing makes
   expect(readKicks(bytes).fields.strokes).toHaveLength(app.design().strokes.length);
 
   const [long] = scribbles(QUARTER, 1, 100, 3);
+  app.dispatch(opened(app.design()));
+  app.dispatch(commitStroke(long));
+  expect(app.design().strokes.at(-1).id).not.toBe(long.id);
   app.dispatch(edit(removeStrokes(({ position }) => position === 0)));
   app.dispatch(commitStroke(long));
   expect(app.design().strokes.at(-1).id).toBe(long.id);

@@ -10,6 +10,7 @@ import {
   renameDesign,
   startDesign,
 } from '../../src/store/library/libraryThunks';
+import { commitStroke } from '../../src/store/openDesign/editThunks';
 import { freshInstall, launch, sql } from '../support/app';
 import { storage } from '../support/phone/fileSystem';
 import { decodePng } from '../support/pixels';
@@ -101,6 +102,21 @@ test('a thumbnail is drawn once, and again when it is stale or missing', async (
   storage.files.clear();
   storage.isFull = true;
   expect(await thumbnail()).toMatch(/^data:image\/png/);
+});
+
+test('a stroke outdates the thumbnail, and a new name only the date', async () => {
+  const { id } = await add();
+  const first = await thumbnail();
+  await app.dispatch(openDesign(id));
+  app.dispatch(commitStroke(scribbles(QUARTER, 1, 9)[0]));
+  await app.dispatch(closeDesign());
+  const second = await thumbnail();
+  expect(second).not.toBe(first);
+
+  sql("UPDATE designs SET updated_at = '2001-01-01T00:00:00.000Z'");
+  await app.dispatch(renameDesign(id, 'Other'));
+  expect(await thumbnail()).toBe(second);
+  expect((await list())[0].updatedAt).not.toMatch(/^2001/);
 });
 
 test('deleting removes the record, strokes, thumbnail and trials', async () => {

@@ -137,7 +137,32 @@ describe('what a free plan allows', () => {
   ])('the terms of a %s export', async (exportKind, terms) => {
     expect(await app.dispatch(checkPlan({ exportKind, design: app.design() }))).toEqual(terms);
     await grantPro(app);
-    expect(await allows({ exportKind })).toBe(exportKind !== '8k');
+    expect(await app.dispatch(checkPlan({ exportKind, design: app.design() }))).toEqual(
+      exportKind === '8k' ? terms : { allowed: true, watermark: false, cost: null },
+    );
+  });
+
+  test('an earned 4K has no watermark, and spends the reward', async () => {
+    await settle(earnReward());
+    expect(await app.dispatch(checkPlan({ exportKind: '4k', design: app.design() }))).toEqual({
+      allowed: true,
+      watermark: false,
+      cost: 'reward',
+    });
+  });
+
+  test('only the side view, until Pro, which needs no end date', async () => {
+    const views = () => Promise.all(['side', 'top', 'heel'].map((view) => allows({ view })));
+    expect(await views()).toEqual([true, false, false]);
+    await grantPro(app, null);
+    expect(await views()).toEqual([true, true, true]);
+  });
+
+  test('a trial that is earned after another design has opened leaves that one alone', async () => {
+    const trying = app.dispatch(tryItem('camo', setItem('toe', 'pattern', 'camo')));
+    await app.dispatch(startDesign({ silhouetteId: 'highTop' }));
+    await whileTimePasses(trying, 20_000);
+    expect([plan().trials.length, app.design().panels[0].patternId]).toEqual([1, null]);
   });
 
   test('a trial item works in its design alone, and blocks all but a rewarded 4K', async () => {

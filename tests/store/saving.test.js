@@ -3,7 +3,7 @@ import { MESSAGES } from '../../src/constants/messages';
 import { removeStrokes } from '../../src/design/edits';
 import { selectSaveStatus } from '../../src/store/library/draftsSlice';
 import { closeDesign, deleteDesign, listDesigns, openDesign, startDesign } from '../../src/store/library/libraryThunks';
-import { saveNow } from '../../src/store/library/saveThunks';
+import { saveAndReport, saveNow } from '../../src/store/library/saveThunks';
 import { redone, renamed, undone } from '../../src/store/openDesign/designSlice';
 import { commitStroke, edit } from '../../src/store/openDesign/editThunks';
 import { failWrites, freshInstall, launch, mendDisk, sql } from '../support/app';
@@ -117,6 +117,28 @@ test('a full database keeps the design in memory, past the Editor, and saves it 
   sql('PRAGMA max_page_count = 100000');
   await wait(5000);
   expect([await stored(), status()]).toEqual([wanted, 'saved']);
+});
+
+test('Save tells the truth every time', async () => {
+  editEverything();
+  failWrites();
+  await app.dispatch(saveAndReport());
+  app.told.length = 0;
+  await app.dispatch(saveAndReport());
+  mendDisk();
+  await app.dispatch(saveAndReport());
+  expect(app.told).toEqual([MESSAGES.saveFailed, 'Saved to your gallery']);
+});
+
+test('a design that cannot be saved does not hold back another', async () => {
+  faults.beforeStatement = (statement) => {
+    if (statement.includes('strokes')) throw new Error('database or disk is full');
+  };
+  editEverything();
+  const other = await app.dispatch(startDesign({ silhouetteId: 'highTop' }));
+  expect(await app.dispatch(saveNow())).toBe(false);
+  mendDisk();
+  expect(await app.database.designs.load(other.id)).toEqual(other);
 });
 
 test('an edit made during a save is not lost', async () => {
