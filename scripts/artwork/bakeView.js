@@ -1,29 +1,35 @@
 import { assemble } from './geometry/assemble';
-import { overlap, pathOf, roundedSvg } from './geometry/paths';
-import { channelsOf, edgesOf, stitchesOf } from './geometry/seams';
+import { channelsOf, litEdgesOf, punchingOf, shadedEdgesOf, threadsOf } from './geometry/details';
+import { pathOf, svgOf } from './geometry/paths';
+import { sew } from './geometry/seams';
 import { deepestPoint } from './lighting/fields';
 import { bakeGloss } from './lighting/glossMap';
 import { bakeGroundShadow, bakeLight } from './lighting/lightMap';
-import { addRelief, exposePanel } from './lighting/modelling';
+import { addRelief, exposePanel, lightMeter } from './lighting/modelling';
 import { bleed, coverageOf, frameAround } from './lighting/raster';
 import { slopesOf } from './lighting/relief';
 
 const BLEED = 8;
 
-const svgOf = (path) => roundedSvg(path.toSVGString());
-
-function sew(piece) {
-  const isShowing = ({ x, y }) => piece.visible.contains(x, y);
-  return { ...piece, stitches: stitchesOf(piece, isShowing), edges: edgesOf(piece, isShowing) };
+function seamsOf(pieces, lightAt) {
+  const joined = (shapesOf) => pieces.map((piece) => shapesOf(piece, lightAt)).join('');
+  return {
+    stitches: joined(threadsOf),
+    litEdges: joined(litEdgesOf),
+    shadedEdges: joined(shadedEdgesOf),
+    channels: joined(channelsOf),
+    holes: punchingOf(pieces, 'holes'),
+    perforations: punchingOf(pieces, 'perforations'),
+  };
 }
 
-function panelOf(panelId, pieces) {
+function panelOf(panelId, pieces, lightAt) {
   const own = pieces.filter((piece) => piece.panelId === panelId);
   const path = own.map((piece) => svgOf(piece.visible)).join('');
   if (!path) throw new Error(`${panelId} is completely covered.`);
   const box = frameAround(pathOf(path).computeTightBounds(), 2);
   const anchor = deepestPoint(coverageOf(box, pathOf(path)), box);
-  return { panelId, path, anchor, stitches: own.map((piece) => piece.stitches).join('') };
+  return { panelId, path, anchor, seams: seamsOf(own, lightAt) };
 }
 
 function shadowFrameOf(marks) {
@@ -40,7 +46,7 @@ function shadowFrameOf(marks) {
 /** An authored view as the catalogue's geometry and the pixels of its three maps. `hollows` keep all their shade. */
 export function bakeView(view, hollows) {
   const assembled = assemble(view);
-  const shoe = { ...assembled, pieces: assembled.pieces.map(sew) };
+  const shoe = { ...assembled, pieces: assembled.pieces.map((piece) => sew(piece, assembled.outline)) };
   const { pieces, outline } = shoe;
   const tight = outline.computeTightBounds();
   const lightFrame = frameAround(tight, BLEED);
@@ -48,14 +54,14 @@ export function bakeView(view, hollows) {
   const light = bakeLight(lightFrame, shoe, view.light);
   const slopes = slopesOf(lightFrame, shoe);
   addRelief(light, slopes);
+  const lightAt = lightMeter(light, lightFrame);
   const panels = [...new Set(pieces.map((piece) => piece.panelId))]
-    .map((panelId) => panelOf(panelId, pieces))
+    .map((panelId) => panelOf(panelId, pieces, lightAt))
     .map((panel) => ({
       ...panel,
       fillLight: hollows.includes(panel.panelId) ? 0 : exposePanel(light, lightFrame, pathOf(panel.path)),
     }));
   const gloss = bakeGloss(light, lightFrame, slopes);
-  const punched = pieces.filter((piece) => piece.holes);
 
   return {
     geometry: {
@@ -63,9 +69,6 @@ export function bakeView(view, hollows) {
       bounds: frameAround(tight, 0),
       lightFrame,
       shadowFrame,
-      edges: pieces.map((piece) => piece.edges).join(''),
-      channels: pieces.map(channelsOf).join(''),
-      holes: punched.map(({ holes, visible }) => svgOf(overlap(pathOf(holes), visible))).join(''),
       panels,
     },
     maps: {

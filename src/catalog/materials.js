@@ -12,7 +12,8 @@ import suede from '../../assets/tiles/suede.webp';
 /**
  * `textureAsset` is a grey tile, or null for a surface with no grain. `grain` lays it on the artboard: `span` units
  * wide, turned by `angle` degrees, and weakened to `onWhite` on a white panel, where full shadows would look dirty.
- * `sheen` is how much of the shoe's highlights the surface returns.
+ * `sheen` is how much of the shoe's highlights the surface returns. A panel's perforations show only on a surface
+ * that `takesPunch`: cloth would fray.
  */
 export const MATERIALS = [
   {
@@ -22,6 +23,7 @@ export const MATERIALS = [
     textureAsset: leather,
     grain: { span: 200, angle: -8, onWhite: 0.85 },
     sheen: 1,
+    takesPunch: true,
     specNote:
       'Tumbled leather. Strip the factory finish with deglazer. Brush 3–5 thin coats of acrylic leather paint, ' +
       '15 minutes apart. Cure for 24 hours, then seal with a satin acrylic finisher.',
@@ -55,6 +57,7 @@ export const MATERIALS = [
     textureAsset: suede,
     grain: { span: 340, angle: -20, onWhite: 0.55 },
     sheen: 0.3,
+    takesPunch: true,
     specNote:
       'Short-nap suede. Dry-brush and mask the edges. Use suede dye, as paint stiffens the nap; dye only darkens, so ' +
       'start from a paler base. Dry for 24 hours, brush the nap up and spray with suede protector.',
@@ -76,6 +79,7 @@ export const MATERIALS = [
     isPro: true,
     textureAsset: null,
     sheen: 0.3,
+    takesPunch: true,
     specNote:
       'Coated high-gloss leather. Sand dull with 400 then 800 grit, deglaze and add adhesion promoter. Airbrush 4–6 ' +
       'thin coats of acrylic leather paint. Cure for 48 hours, then spray 2–3 coats of high-gloss finisher.',
@@ -87,6 +91,7 @@ export const MATERIALS = [
     textureAsset: metallic,
     grain: { span: 256, angle: -10, onWhite: 0.9 },
     sheen: 1,
+    takesPunch: true,
     specNote:
       'Foil-finish leather. Deglaze and lay a solid base coat near the final colour. Stir metallic leather paint ' +
       'often and apply 3–4 thin coats in one direction. Seal with gloss finisher, as matte dulls the flake.',
@@ -106,7 +111,7 @@ export const MATERIALS = [
 
 /** How a panel looks with no material. */
 export const FINISHES = [
-  { id: 'smooth', name: 'smooth synthetic', textureAsset: null, sheen: 0.8 },
+  { id: 'smooth', name: 'smooth synthetic', textureAsset: null, sheen: 0.8, takesPunch: true },
   { id: 'foam', name: 'foam', textureAsset: foam, grain: { span: 256, angle: 0, onWhite: 0.7 }, sheen: 0.7 },
   { id: 'rubber', name: 'rubber', textureAsset: rubber, grain: { span: 256, angle: 0, onWhite: 0.7 }, sheen: 0.65 },
   { id: 'lace', name: 'woven textile', textureAsset: lace, grain: { span: 112, angle: 20, onWhite: 0.7 }, sheen: 0.5 },

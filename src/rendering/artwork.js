@@ -6,9 +6,8 @@ import { remembered } from '../utils/async';
 import { once } from '../utils/once';
 import { roundOut } from '../utils/rects';
 import { loadImage } from './assets';
+import { buildSeams } from './seams';
 import { loadSurfaces } from './surfaces';
-
-const STITCH = { length: 4.8, gap: 4 };
 
 function pathOf(svg) {
   const parsed = Skia.Path.MakeFromSVGString(svg);
@@ -17,12 +16,6 @@ function pathOf(svg) {
   parsed.dispose();
   builder.dispose();
   return path;
-}
-
-/** Dashed once here, so that no frame has a path effect to work out. */
-function stitchingOf(svg) {
-  const seam = pathOf(svg);
-  return { seam, thread: Skia.Path.Dash(seam, STITCH.length, STITCH.gap, 0) };
 }
 
 async function loadMap(asset, frame) {
@@ -41,7 +34,8 @@ async function buildArtwork(silhouetteId, viewId) {
     loadMap(view.glossAsset, view.lightFrame),
     loadMap(view.shadowAsset, view.shadowFrame),
   ]);
-  const panels = view.panels.map(({ panelId, path: svg, anchor, fillLight, stitches }) => {
+  const panels = view.panels.map((baked) => {
+    const { panelId, path: svg, anchor, fillLight } = baked;
     const path = pathOf(svg);
     const { x, y, width, height } = path.computeTightBounds();
     const { finish } = findPanel(silhouetteId, panelId);
@@ -54,7 +48,7 @@ async function buildArtwork(silhouetteId, viewId) {
       bounds: { x, y, width, height },
       // Stitches may lie across the panel's edge.
       reach: roundOut({ x, y, width, height }),
-      stitching: stitches ? stitchingOf(stitches) : null,
+      seams: buildSeams(baked),
     };
   });
   return {
@@ -63,9 +57,6 @@ async function buildArtwork(silhouetteId, viewId) {
     bounds: view.bounds,
     shadowFrame: view.shadowFrame,
     outline: pathOf(view.svgPath),
-    edges: pathOf(view.edges),
-    channels: view.channels ? pathOf(view.channels) : null,
-    holes: view.holes ? pathOf(view.holes) : null,
     panels,
     panelsById: Object.fromEntries(panels.map((panel) => [panel.panelId, panel])),
   };

@@ -1,11 +1,11 @@
 // The one painter. It draws in artboard units; the caller sets the transform.
-import { BlendMode, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
+import { BlendMode, Skia } from '@shopify/react-native-skia';
 
 import { overlap, overlaps } from '../utils/rects';
-import { dyeOf, lightFor, threadOf } from './shoeLight';
+import { paintSeams } from './seams';
+import { dyeOf, lightFor } from './shoeLight';
 import { paintPattern, paintTexture } from './surfaces';
 
-const INK = [0.04, 0.04, 0.06];
 const UNDERCOAT = [0.26, 0.26, 0.27];
 
 function withPaint(draw) {
@@ -14,19 +14,9 @@ function withPaint(draw) {
   paint.dispose();
 }
 
-const fill = (canvas, path, color, opacity = 1) =>
+const fill = (canvas, path, color) =>
   withPaint((paint) => {
-    paint.setColor(Float32Array.of(...color, opacity));
-    canvas.drawPath(path, paint);
-  });
-
-const trace = (canvas, path, color, opacity, width) =>
-  withPaint((paint) => {
-    paint.setColor(Float32Array.of(...color, opacity));
-    paint.setStyle(PaintStyle.Stroke);
-    paint.setStrokeWidth(width);
-    paint.setStrokeCap(StrokeCap.Round);
-    paint.setStrokeJoin(StrokeJoin.Bevel);
+    paint.setColor(Float32Array.of(...color, 1));
     canvas.drawPath(path, paint);
   });
 
@@ -69,17 +59,11 @@ export function paintBase(canvas, art, panels, region = art.bounds) {
 /** Material, light, stitches and seams, over whatever has been painted on the panels. */
 export function paintFinish(canvas, art, panels, region = art.bounds) {
   for (const panel of dress(art, panels, region)) {
-    const { path, textureId, style, stitching, dye, area } = panel;
+    const { path, textureId, style, seams, area } = panel;
     paintTexture(canvas, art.surfaces, path, textureId, style.colorHex, area);
     paintLight(canvas, art.maps, panel);
-    if (stitching) {
-      trace(canvas, stitching.seam, INK, 0.26, 2.3);
-      trace(canvas, stitching.thread, threadOf(dye), 0.9, 1.8);
-    }
+    paintSeams(canvas, seams, panel);
   }
-  if (art.channels) fill(canvas, art.channels, INK, 0.2);
-  if (art.holes) fill(canvas, art.holes, INK, 0.8);
-  trace(canvas, art.edges, INK, 0.33, 1.1);
 }
 
 export function paintShoe(canvas, art, panels) {

@@ -19,8 +19,11 @@ export function dyeOf(hex) {
 /** Tonal thread, a little lighter than the panel. */
 export function threadOf(dye) {
   const highlight = towardsWhite(hueOf(dye), 0.55);
-  return dye.map((value, channel) => value + (highlight[channel] - value) * 0.28);
+  return dye.map((value, channel) => value + (highlight[channel] - value) * 0.36);
 }
+
+/** The dark inside a hole or under an edge. Light has bounced there, so it is richer than the panel. */
+export const creviceOf = (dye) => hueOf(dye).map((hue, channel) => 0.2 * hue * dye[channel]);
 
 /** Each response gives one colour channel's weights for a map's red, green and blue, then a constant. */
 const MIRRORS = {

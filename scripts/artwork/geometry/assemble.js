@@ -13,6 +13,22 @@ const PIECE_DEFAULTS = {
   airbrush: [],
 };
 
+const WIDEST_PERFORATION = 10;
+
+function isPerforation(contour) {
+  const { width, height } = pathOf(contour).computeTightBounds();
+  return Math.max(width, height) <= WIDEST_PERFORATION;
+}
+
+/** Perforations come and go with the material, so they are kept apart from the holes that laces need. */
+function sortHoles(punched) {
+  const contours = punched.match(/M[^M]+/g) ?? [];
+  return {
+    holes: contours.filter((contour) => !isPerforation(contour)).join(''),
+    perforations: contours.filter(isPerforation).join(''),
+  };
+}
+
 function cutPieces(view, last) {
   const pieces = [];
   for (const authored of view.pieces) {
@@ -20,7 +36,8 @@ function cutPieces(view, last) {
     const parent = piece.within && pieces.findLast(({ panelId }) => panelId === piece.within);
     if (piece.within && !parent) throw new Error(`${piece.panelId} must come after ${piece.within}.`);
     const trim = parent ? parent.path : piece.group === 'upper' ? last : null;
-    pieces.push({ ...piece, parent, trim, path: trim ? overlap(piece.pattern, trim) : piece.pattern });
+    const path = trim ? overlap(piece.pattern, trim) : piece.pattern;
+    pieces.push({ ...piece, ...sortHoles(piece.holes), parent, trim, path });
   }
   return pieces;
 }

@@ -23,6 +23,10 @@ export const outsideOf = (path) => pathOf(EVERYWHERE.toSVGString() + path.toSVGS
 
 export const roundedSvg = (svg) => svg.replace(/-?\d*\.?\d+(e-?\d+)?/g, (number) => String(+Number(number).toFixed(1)));
 
+export const svgOf = (path) => roundedSvg(path.toSVGString());
+
+export const shifted = (path, dx, dy) => Skia.PathBuilder.MakeFromPath(path).offset(dx, dy).detach();
+
 /** Each contour as points `spacing` apart, with the unit tangent at each. */
 export function walk(path, spacing) {
   const contours = [];

@@ -1,13 +1,12 @@
-// The lines that stay vectors: cut edges, grooves and rows of stitches, kept only where their piece shows.
-import { Skia, StrokeCap } from '@shopify/react-native-skia';
+// Where a piece's cut edges and rows of stitches run, kept only where the piece shows.
 import simplify from 'simplify-js';
 
-import { overlap, pathOf, roundedSvg, walk } from './paths';
+import { pathOf, roundedSvg, walk } from './paths';
 
 const SPACING = 1;
 const SHORTEST_STITCH_RUN = 14;
 const SHORTEST_EDGE_RUN = 3;
-const FAINTEST_CHANNEL = 0.6;
+const STITCH = { pitch: 9, length: 7.6, slant: 0.45 };
 
 function runsWhere(points, isKept, shortest) {
   const runs = [[]];
@@ -18,7 +17,7 @@ function runsWhere(points, isKept, shortest) {
   return runs.filter((run) => run.length * SPACING >= shortest);
 }
 
-const svgOf = (runs) =>
+const linesOf = (runs) =>
   roundedSvg(
     runs
       .map(
@@ -39,13 +38,14 @@ function rimOf(path) {
     return contour.map(({ x, y, dx, dy }) => ({
       x,
       y,
+      outward: { x: dy * side, y: -dx * side },
       inward: (depth) => ({ x: x - dy * depth * side, y: y + dx * depth * side }),
     }));
   });
 }
 
 /** Rows follow the piece as drawn, not as trimmed, so that only real seams are sewn. */
-export function stitchesOf(piece, isShowing) {
+function rowsOf(piece, isShowing) {
   const rim = piece.stitchRows.length ? rimOf(piece.pattern) : [];
   const rimPoints = rim.flat();
   const rows = piece.stitchRows.flatMap((inset) => {
@@ -54,20 +54,41 @@ export function stitchesOf(piece, isShowing) {
     return rim.map((contour) => contour.map((point) => point.inward(inset)).filter(clearsCorners));
   });
   const lines = piece.stitchLines ? walk(pathOf(piece.stitchLines), SPACING) : [];
-  return svgOf([...rows, ...lines].flatMap((points) => runsWhere(points, isShowing, SHORTEST_STITCH_RUN)));
+  return [...rows, ...lines].flatMap((points) => runsWhere(points, isShowing, SHORTEST_STITCH_RUN));
 }
 
-/** The floors of a piece's grooves, as shapes. Fainter ones are left to the light map. */
-export const channelsOf = ({ grooves, visible }) =>
-  grooves
-    .filter(({ strength = 1 }) => strength >= FAINTEST_CHANNEL)
-    .map(({ along, width }) => Skia.Path.Stroke(pathOf(along), { width, cap: StrokeCap.Round, precision: 4 }))
-    .map((floor) => roundedSvg(overlap(floor, visible).toSVGString()))
-    .join('');
+/** A lockstitch lies a little across its row, and no two lie quite alike. */
+function stitchesAlong(row) {
+  const stitches = [];
+  for (let index = 0; index + STITCH.pitch < row.length; index += STITCH.pitch) {
+    const [start, end] = [row[index], row[index + STITCH.pitch]];
+    const span = Math.hypot(end.x - start.x, end.y - start.y);
+    // The row jumps here, across a part too narrow to sew.
+    if (span > 1.5 * STITCH.pitch || span < 0.5 * STITCH.pitch) continue;
+    const [dx, dy] = [(end.x - start.x) / STITCH.pitch, (end.y - start.y) / STITCH.pitch];
+    const slant = STITCH.slant * (1 + 0.6 * Math.sin(1.7 * index));
+    const at = (ahead, aside) => ({ x: start.x + dx * ahead - dy * aside, y: start.y + dy * ahead + dx * aside });
+    const gap = (STITCH.pitch - STITCH.length) / 2;
+    stitches.push({ needleHole: start, from: at(gap, slant), to: at(gap + STITCH.length, -slant) });
+  }
+  return stitches;
+}
 
-export const edgesOf = (piece, isShowing) =>
-  svgOf(
-    rimOf(piece.path).flatMap((contour) =>
-      runsWhere(contour, (point) => isShowing(point.inward(0.8)), SHORTEST_EDGE_RUN),
-    ),
-  );
+/** On the shoe's outline a piece only turns out of sight, so it has no edge there. */
+function edgesOf(piece, isShowing, outline) {
+  const liesOnShoe = ({ x, y }) => outline.contains(x, y);
+  const isEdge = ({ inward }) => isShowing(inward(0.8)) && liesOnShoe(inward(-1.5));
+  return piece.thickness ? rimOf(piece.path).flatMap((contour) => runsWhere(contour, isEdge, SHORTEST_EDGE_RUN)) : [];
+}
+
+/** Gives a piece its `furrows` (the rows as lines), single `stitches`, and `edges` (runs of points). */
+export function sew(piece, outline) {
+  const isShowing = ({ x, y }) => piece.visible.contains(x, y);
+  const rows = rowsOf(piece, isShowing);
+  return {
+    ...piece,
+    furrows: linesOf(rows),
+    stitches: rows.flatMap(stitchesAlong),
+    edges: edgesOf(piece, isShowing, outline),
+  };
+}

@@ -30,8 +30,9 @@ const FORM_LIGHT = {
 function castShadow(canvas, { path, group, parent, thickness }) {
   if (group === 'lace') return spray(canvas, path, 'shade', 0.5, { dx: 1, dy: 5, blur: 4 });
   const drop = group === 'sole' && !parent ? -2 : 4;
-  spray(canvas, path, 'shade', 0.36, { dx: 1, dy: drop * thickness, blur: 5 * thickness });
-  spray(canvas, path, 'shade', 0.46, { dy: 1.2, width: 2.6, blur: 1.1 });
+  spray(canvas, path, 'shade', 0.3, { dx: 2, dy: 1.4 * drop * thickness, blur: 6 * thickness });
+  spray(canvas, path, 'shade', 0.44, { dx: thickness, dy: 0.7 * drop * thickness, blur: 1.6 });
+  spray(canvas, path, 'shade', 0.4, { width: 3.4, blur: 1.7 });
 }
 
 function pad(canvas, { path, padding }) {
@@ -67,22 +68,31 @@ function groove(canvas, { along, width, strength = 1 }) {
   spray(canvas, path, 'shade', 0.36 * strength, { width, blur: 0.7 });
 }
 
+/** Thread pulls a furrow into the material, and goes down a dark hole after each stitch. */
+function sink(canvas, { furrows, stitches }) {
+  const path = pathOf(furrows);
+  spray(canvas, path, 'shade', 0.07, { width: 6, blur: 2.5, dy: -1 });
+  spray(canvas, path, 'shade', 0.2, { width: 2.4, blur: 0.6, dx: 0.2, dy: 0.6 });
+  const needleHoles = stitches.map(({ needleHole: { x, y } }) => `M${x} ${y}h0.1`).join('');
+  if (needleHoles) spray(canvas, pathOf(needleHoles), 'shade', 0.34, { width: 2.2 });
+}
+
 function modelPiece(canvas, piece) {
-  const { path, pattern, thickness, padding, holes, stitches } = piece;
+  const { path, pattern, thickness, padding, holes, furrows } = piece;
   if (padding) pad(canvas, piece);
   else if (thickness) sprayRim(canvas, pattern, 'shade', 0.14, { dx: -1, dy: -5, blur: 6 });
   sprayMarks(canvas, piece.airbrush);
   piece.scoops.forEach((hollow) => scoop(canvas, hollow));
   if (thickness) {
-    sprayRim(canvas, path, 'glint', 0.34, { dx: 1, dy: 2.8, blur: 1 });
-    sprayRim(canvas, path, 'shade', 0.36, { dx: -0.6, dy: -2, blur: 0.9 });
+    sprayRim(canvas, pattern, 'glint', 0.2, { dx: 1.4, dy: 3.6, blur: 1.8 });
+    sprayRim(canvas, path, 'shade', 0.22, { dx: -1, dy: -2.6, blur: 1.4 });
   }
   piece.grooves.forEach((channel) => groove(canvas, channel));
   if (holes) {
     spray(canvas, pathOf(holes), 'glint', 0.4, { dx: 0.5, dy: 1.6, blur: 0.5 });
     spray(canvas, pathOf(holes), 'shade', 0.5);
   }
-  if (stitches) spray(canvas, pathOf(stitches), 'shade', 0.1, { width: 6, blur: 2.5 });
+  if (furrows) sink(canvas, piece);
 }
 
 export function bakeLight(frame, { pieces, forms }, groupMarks) {

@@ -1,4 +1,5 @@
 // Work on the light map's pixels, after it has been airbrushed.
+import { blurred, smoothstep } from './fields';
 import { coverageOf } from './raster';
 
 const normalised = (vector) => vector.map((part) => part / Math.hypot(...vector));
@@ -24,6 +25,13 @@ export function addRelief(light, { across, down }) {
     light[at + 1] = screen(0.75 * light[at + 1], 0.22 * satin * (1 - light[at] / 255) ** 2);
     light[at] = screen(0.9 * light[at], Math.max(0, 0.05 - 0.32 * turn));
   });
+}
+
+/** Reads how much light reaches the neighbourhood of a point, from 0 to 1. */
+export function lightMeter(light, frame) {
+  const shades = Float32Array.from({ length: light.length / 4 }, (_, index) => light[index * 4] / 255);
+  const around = blurred(shades, frame, 2);
+  return ({ x, y }) => smoothstep(0.62, 0.2, around[Math.floor(y - frame.y) * frame.width + Math.floor(x - frame.x)]);
 }
 
 const quantile = (share, levels) => Float32Array.from(levels).sort()[Math.floor(share * levels.length)] / 255;

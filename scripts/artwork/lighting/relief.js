@@ -39,14 +39,14 @@ function inflate(frame, path, roundness) {
 
 /** What a piece adds to its form, as [coverage, blur, height]. */
 function featuresOf(piece, box) {
-  const { pattern, path, padding, thickness, stitches, holes, scoops, grooves, folds, group } = piece;
+  const { pattern, path, padding, thickness, furrows, holes, scoops, grooves, folds, group } = piece;
   const cover = (svg, options) => coverageOf(box, pathOf(svg), options);
   const body = coverageOf(box, pattern);
   return [
     [body, 2, 1.6 * thickness],
     group !== 'lace' && [body, 10, 7],
     padding && [coverageOf(box, path), 0.7 * padding, 1.3 * padding],
-    stitches && [cover(stitches, { width: 4 }), 3, -1.1],
+    furrows && [cover(furrows, { width: 4 }), 3, -1.1],
     holes && [cover(holes), 3, -2],
     ...scoops.map(({ area, depth, strength = 1 }) => [cover(area), 0.4 * depth, -0.7 * depth * strength]),
     ...grooves.map(({ along, width, strength = 1 }) => [cover(along, { width }), 0.6 * width, -width * strength]),
