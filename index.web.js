@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
 import { registerRootComponent } from 'expo';
-import { loadBrowserSkia } from './src/rendering/browserSkia';
 
 // Skia's modules read CanvasKit as they load, so the app has to wait for it.
-loadBrowserSkia().then(() => registerRootComponent(require('./App').default));
+LoadSkiaWeb({ locateFile: (file) => `/${file}` }).then(() => registerRootComponent(require('./App').default));

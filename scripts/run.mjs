@@ -18,8 +18,8 @@ const standIns = {
       contents: `module.exports = ${JSON.stringify(file.path)}`,
     }));
     onResolve({ filter: /^@shopify\/react-native-skia$/ }, () => ({ path: headless('skia.js') }));
-    onResolve({ filter: /\/layerSurface$/ }, () => ({
-      path: path.join(root, 'src/rendering/editor/layerSurface.web.js'),
+    onResolve({ filter: /\/cpu$/ }, () => ({
+      path: path.join(root, 'src/rendering/surfaces/cpu.web.js'),
     }));
     onResolve({ filter: /^expo-crypto$/ }, () => ({ path: headless('crypto.js') }));
     onResolve({ filter: /^\.\/ExpoSQLite$/ }, () => ({ path: headless('sqlite.js') }));

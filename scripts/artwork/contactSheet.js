@@ -5,9 +5,9 @@ import { FINISHES, MATERIALS } from '../../src/catalog/materials';
 import { PATTERNS } from '../../src/catalog/patterns';
 import { FONT_FILES } from '../../src/constants/fontFiles';
 import { loadArtwork } from '../../src/rendering/artwork';
-import { paintSample } from '../../src/rendering/sample';
 import { COLORWAYS, dress } from './colorways';
 import { placeShoe, writePicture } from './picture';
+import { paintSample } from './samples/paintSample';
 
 const SHOE_LENGTH = Number(process.argv[2] ?? 780);
 const GROUNDS = { light: '#F7F7F5', mid: '#C0392B', dark: '#141414' };
@@ -45,7 +45,7 @@ async function main() {
   );
 
   const swatch = (style, finish) => (canvas) =>
-    paintSample(canvas, arts.runnerA.surfaces, { patternScale: 100, ...style }, finish, SWATCH);
+    paintSample(canvas, arts.runnerA.grains, { patternScale: 100, ...style }, finish, SWATCH);
   writeSheet('swatches', font, { columns: 9, width: SWATCH + 12, height: SWATCH + 6 }, [
     ...onEachGround(MATERIALS, (materialId, colorHex) => swatch({ colorHex, materialId })),
     ...onEachGround(FINISHES, (finish, colorHex) => swatch({ colorHex }, finish)),

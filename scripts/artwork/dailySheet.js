@@ -58,7 +58,7 @@ async function drawSheet() {
     const art = await loadArtwork(silhouetteId);
     canvas.save();
     canvas.translate((index % columns) * ARTBOARD.width, Math.floor(index / columns) * ARTBOARD.height);
-    paintShoe(canvas, art, dailyPanels(inspiration, { silhouetteId, shuffle }));
+    paintShoe(canvas, art, dailyPanels(inspiration, { silhouetteId, shuffle }), { scale });
     paintCaption(canvas, font, inspiration);
     canvas.restore();
   }

@@ -24,6 +24,6 @@ export function placeShoe(canvas, art, panels, { x, y, length }) {
   canvas.translate(x, y);
   canvas.scale(length / bounds.width, length / bounds.width);
   canvas.translate(-bounds.x - bounds.width / 2, -bounds.y - bounds.height / 2);
-  paintShoe(canvas, art, panels);
+  paintShoe(canvas, art, panels, { scale: length / bounds.width });
   canvas.restore();
 }

@@ -120,3 +120,6 @@ export const FINISHES = [
 export const findMaterial = (id) => MATERIALS.find((material) => material.id === id);
 
 export const findFinish = (id) => FINISHES.find((finish) => finish.id === id);
+
+/** A material or a plain finish. */
+export const findTexture = (id) => findMaterial(id) ?? findFinish(id);

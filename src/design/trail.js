@@ -8,10 +8,14 @@ const SPACING = 6;
 /** Turns a finger's samples into a smooth line: a curve through their midpoints, which bends towards each sample. */
 export function createTrail(start) {
   const points = [start];
+  const stored = toStoredPoints(points);
   let finger = start;
   return {
     /** The line so far, ending under the finger. */
     points: () => (finger === start ? points : [...points, finger]),
+
+    /** The same as stored: the `points` that are settled, in one list that only grows, and the `tip`. */
+    growing: () => ({ points: stored, tip: toStoredPoints([finger])[0] }),
 
     extend(sample) {
       const from = points[points.length - 1];
@@ -21,6 +25,7 @@ export function createTrail(start) {
         const share = step / steps;
         points.push(between(between(from, finger, share), between(finger, to, share), share));
       }
+      stored.push(...toStoredPoints(points.slice(stored.length)));
       finger = sample;
     },
   };

@@ -7,7 +7,7 @@ import { once } from '../utils/once';
 import { roundOut } from '../utils/rects';
 import { loadImage } from './assets';
 import { buildSeams } from './seams';
-import { loadSurfaces } from './surfaces';
+import { loadGrains } from './tiles';
 
 function pathOf(svg) {
   const parsed = Skia.Path.MakeFromSVGString(svg);
@@ -28,8 +28,8 @@ async function loadMap(asset, frame) {
 
 async function buildArtwork(silhouetteId, viewId) {
   const view = findView(silhouetteId, viewId);
-  const [surfaces, light, gloss, shadow] = await Promise.all([
-    loadSurfaces(),
+  const [grains, light, gloss, shadow] = await Promise.all([
+    loadGrains(),
     loadMap(view.lightAsset, view.lightFrame),
     loadMap(view.glossAsset, view.lightFrame),
     loadMap(view.shadowAsset, view.shadowFrame),
@@ -52,7 +52,7 @@ async function buildArtwork(silhouetteId, viewId) {
     };
   });
   return {
-    surfaces,
+    grains,
     maps: { light, gloss, shadow },
     bounds: view.bounds,
     shadowFrame: view.shadowFrame,

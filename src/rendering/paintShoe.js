@@ -1,72 +1,64 @@
-// The one painter. It draws in artboard units; the caller sets the transform.
-import { BlendMode, Skia } from '@shopify/react-native-skia';
-
-import { overlap, overlaps } from '../utils/rects';
-import { paintSeams } from './seams';
+// The one painter. It draws in artboard units; the caller sets the transform, and tells its `scale` in pixels a unit.
+import { PaintStyle, Skia } from '@shopify/react-native-skia';
+import { overlaps } from '../utils/rects';
+import { makePanelPaint } from './panelShader';
+import { mapSeams } from './seams';
 import { dyeOf, lightFor } from './shoeLight';
-import { paintPattern, paintTexture } from './surfaces';
+import { drawShader, gridOver } from './surfaces/pixelLayer';
 
-const UNDERCOAT = [0.26, 0.26, 0.27];
-
-function withPaint(draw) {
-  const paint = Skia.Paint();
-  draw(paint);
-  paint.dispose();
+function dress({ panelId, finish }, styles) {
+  const style = styles.find((candidate) => candidate.panelId === panelId);
+  return { style, textureId: style.materialId ?? finish, dye: dyeOf(style.colorHex) };
 }
 
-const fill = (canvas, path, color) =>
-  withPaint((paint) => {
-    paint.setColor(Float32Array.of(...color, 1));
-    canvas.drawPath(path, paint);
+/** A shader of these panels' seams on a grid, for the caller to dispose. Only their materials matter to it. */
+export const drawSeams = (panels, styles, grid) =>
+  drawShader(grid, (canvas) => {
+    for (const panel of panels) mapSeams(canvas, panel.seams, dress(panel, styles).textureId);
   });
 
-/** The panels that reach `region`, each with its style and the `area` that it has there. */
-const dress = (art, panels, region) =>
-  art.panels
-    .filter(({ reach }) => overlaps(reach, region))
-    .map((panel) => {
-      const style = panels.find(({ panelId }) => panelId === panel.panelId);
-      const textureId = style.materialId ?? panel.finish;
-      return { ...panel, style, textureId, dye: dyeOf(style.colorHex), area: overlap(panel.reach, region) };
+/**
+ * A smoothed fill would run the shader over the path's whole box, which is three times the work. A hairline smooths
+ * the edge instead, and moves it out by half a pixel.
+ */
+function fillSmoothly(canvas, path, paint) {
+  paint.setAntiAlias(false);
+  canvas.drawPath(path, paint);
+  paint.setAntiAlias(true);
+  paint.setStyle(PaintStyle.Stroke);
+  canvas.drawPath(path, paint);
+}
+
+/** Some of the artwork's `panels`, with their `seams`. `brushwork` is `{ shader, panelIds }`, if there is any. */
+export function paintPanels(canvas, art, panels, styles, { scale, seams, brushwork }) {
+  for (const panel of panels) {
+    const look = dress(panel, styles);
+    const { map, matrix } = lightFor(look.textureId, look.dye, panel.fillLight);
+    const paint = makePanelPaint(look, {
+      grains: art.grains,
+      light: { shader: art.maps[map](), matrix },
+      brushwork: brushwork?.panelIds.has(panel.panelId) && brushwork.shader,
+      seams,
+      scale,
     });
-
-function paintLight(canvas, maps, { path, textureId, dye, fillLight }) {
-  const { map, matrix } = lightFor(textureId, dye, fillLight);
-  const filter = Skia.ColorFilter.MakeMatrix(matrix);
-  withPaint((paint) => {
-    paint.setShader(maps[map]());
-    paint.setColorFilter(filter);
-    paint.setBlendMode(BlendMode.HardLight);
-    canvas.drawPath(path, paint);
-  });
-  filter.dispose();
-}
-
-/** The ground shadow, colours and patterns. A caller that clips to a `region` can name it, to skip the rest. */
-export function paintBase(canvas, art, panels, region = art.bounds) {
-  withPaint((paint) => {
-    paint.setShader(art.maps.shadow());
-    canvas.drawRect(art.shadowFrame, paint);
-  });
-  // Two smoothed edges that meet don't add up to full cover, and the backdrop would show between them.
-  fill(canvas, art.outline, UNDERCOAT);
-  for (const { path, dye, style, area } of dress(art, panels, region)) {
-    fill(canvas, path, dye);
-    paintPattern(canvas, art.surfaces, path, style, area);
+    fillSmoothly(canvas, panel.path, paint);
+    paint.dispose();
   }
 }
 
-/** Material, light, stitches and seams, over whatever has been painted on the panels. */
-export function paintFinish(canvas, art, panels, region = art.bounds) {
-  for (const panel of dress(art, panels, region)) {
-    const { path, textureId, style, seams, area } = panel;
-    paintTexture(canvas, art.surfaces, path, textureId, style.colorHex, area);
-    paintLight(canvas, art.maps, panel);
-    paintSeams(canvas, seams, panel);
-  }
-}
-
-export function paintShoe(canvas, art, panels) {
-  paintBase(canvas, art, panels);
-  paintFinish(canvas, art, panels);
+/** A caller that clips to a `region` can name it, to skip the rest. */
+export function paintShoe(canvas, art, styles, { scale, brushwork, region = art.bounds }) {
+  const paint = Skia.Paint();
+  paint.setShader(art.maps.shadow());
+  canvas.drawRect(art.shadowFrame, paint);
+  // Or the backdrop would show faintly where three panels meet.
+  paint.setShader(null);
+  paint.setColor(Skia.Color('gray'));
+  paint.setAntiAlias(false);
+  canvas.drawPath(art.outline, paint);
+  paint.dispose();
+  const panels = art.panels.filter(({ reach }) => overlaps(reach, region));
+  const seams = drawSeams(panels, styles, gridOver(region, scale));
+  paintPanels(canvas, art, panels, styles, { scale, seams, brushwork });
+  seams.dispose();
 }

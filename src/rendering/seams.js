@@ -1,8 +1,9 @@
-// The details too fine for the baked light: cut edges, stitches, grooves and holes. They are gathered by ink, so a
-// panel takes two fills, or three if it has holes.
+// The details too fine for the baked light: cut edges, stitches, grooves and holes. They are gathered by ink into
+// a map that the panel's shader colours.
 import { FillType, Skia } from '@shopify/react-native-skia';
 
-import { findFinish, findMaterial } from '../catalog/materials';
+import { findTexture } from '../catalog/materials';
+import { fillPath } from './fillPath';
 import { creviceOf, threadOf } from './shoeLight';
 
 function pathOf(svgs) {
@@ -28,18 +29,18 @@ export function buildSeams({ seams }) {
   return { whole, perforated: seams.perforations.mouths ? gather(seams, [seams.holes, seams.perforations]) : whole };
 }
 
-/** Goes over the panel's light, and stays within a unit of the panel. */
-export function paintSeams(canvas, seams, { dye, textureId }) {
-  const { takesPunch } = findMaterial(textureId) ?? findFinish(textureId);
-  const { shaded, deep, lit } = takesPunch ? seams.perforated : seams.whole;
-  const paint = Skia.Paint();
-  const fill = (path, color, opacity) => {
-    if (!path) return;
-    paint.setColor(Float32Array.of(...color, opacity));
-    canvas.drawPath(path, paint);
-  };
-  fill(shaded, creviceOf(dye), 0.24);
-  fill(deep, creviceOf(dye), 0.76 - 0.26 * Math.min(...dye));
-  fill(lit, threadOf(dye), 0.56 + 0.26 * Math.min(...dye));
-  paint.dispose();
+/** The colour and opacity of each ink on a panel of this dye, in the order of the map's channels. */
+export const seamInks = (dye) => [
+  [...creviceOf(dye), 0.24],
+  [...creviceOf(dye), 0.76 - 0.26 * Math.min(...dye)],
+  [...threadOf(dye), 0.56 + 0.26 * Math.min(...dye)],
+];
+
+// A hole's depth lies within its shaded mouth.
+const CHANNELS = ['#FF0000', '#FFFF00', '#0000FF'];
+
+/** Adds a panel's seams to a black map, one ink to each channel. */
+export function mapSeams(canvas, seams, textureId) {
+  const { shaded, deep, lit } = findTexture(textureId).takesPunch ? seams.perforated : seams.whole;
+  [shaded, deep, lit].forEach((path, index) => path && fillPath(canvas, path, CHANNELS[index]));
 }

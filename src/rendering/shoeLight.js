@@ -1,7 +1,7 @@
 // How a colour and a material answer the baked light. Colours here are [red, green, blue], from 0 to 1.
 import { colord } from 'colord';
 
-import { sheenOf } from './surfaces';
+import { findTexture } from '../catalog/materials';
 
 const COOL_SHADOW = [0.2, 0.2, 0.24];
 
@@ -48,7 +48,7 @@ const matte =
 export function lightFor(textureId, dye, fillLight) {
   // Fill light would only grey a black and flatten a white.
   const fill = fillLight * Math.min(1, 4 * Math.max(...dye) ** 2) * (1 - 0.8 * Math.min(...dye) ** 3);
-  const respond = MIRRORS[textureId] ?? matte(sheenOf(textureId));
+  const respond = MIRRORS[textureId] ?? matte(findTexture(textureId).sheen);
   const rows = hueOf(dye).flatMap((hue, channel) => {
     const value = dye[channel];
     const shadow = 1 - COOL_SHADOW[channel] * hue ** 5 + 0.3 * (1 - value);

@@ -1,13 +1,6 @@
-import { clamp } from './numbers';
-
 export const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
 export const between = (a, b, share = 0.5) => ({ x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share });
-
-export function distanceToSegment(point, a, b) {
-  const along = (point.x - a.x) * (b.x - a.x) + (point.y - a.y) * (b.y - a.y);
-  return distance(point, between(a, b, clamp(along / (distance(a, b) ** 2 || 1), 0, 1)));
-}
 
 export const ringAround = ({ x, y }, radius, count) =>
   Array.from({ length: count }, (_, index) => {

@@ -5,6 +5,14 @@ export const rectBetween = (left, top, right, bottom) => ({
   height: bottom - top,
 });
 
+export const rectAround = ({ x, y }, reach) => rectBetween(x - reach, y - reach, x + reach, y + reach);
+
+export const grown = ({ x, y, width, height }, margin) =>
+  rectBetween(x - margin, y - margin, x + width + margin, y + height + margin);
+
+/** Null has none. */
+export const areaOf = (rect) => (rect ? rect.width * rect.height : 0);
+
 export const centerOf = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 
 /** Either may be null, for nothing. */
@@ -42,14 +50,6 @@ export const scaleRect = ({ x, y, width, height }, scale) => ({
 /** The whole pixels that a rectangle touches, and one more all round for smoothed edges. */
 export const roundOut = ({ x, y, width, height }) =>
   rectBetween(Math.floor(x) - 1, Math.floor(y) - 1, Math.ceil(x + width) + 1, Math.ceil(y + height) + 1);
-
-/** A rectangle of whole pixels, cut from top to bottom into parts of about this area. */
-export function bandsOf({ x, y, width, height }, area) {
-  const rows = Math.ceil(area / width);
-  return Array.from({ length: Math.ceil(height / rows) }, (_, index) =>
-    rectBetween(x, y + index * rows, x + width, y + Math.min(height, (index + 1) * rows)),
-  );
-}
 
 /** The scale and offset that centre `inner` in `box`, as large as fits. */
 export function fitInto(inner, box) {

@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
 
-const pictureOf = (frame) => frame.locator('img').getAttribute('src');
+const pictureOf = (frame) => frame.locator('canvas').evaluate((canvas) => canvas.toDataURL());
 
 test('"Use daily shoe" opens exactly the shoe on the card', async ({ app, page }) => {
   const onCard = await pictureOf(app.id('daily-shoe'));

@@ -38,7 +38,7 @@ test('the canvas shows sRGB, as the rest of the screen does', async ({ app }) =>
   await app.expectHueAt(point, 'red');
   const onScreen = pixelAt(await app.screenshot(), point);
   const inCanvas = await app.page.evaluate(
-    () => document.querySelector('canvas').getContext('webgl2').drawingBufferColorSpace,
+    () => document.querySelector('[data-testid=editor-canvas] canvas').getContext('webgl2').drawingBufferColorSpace,
   );
   // Display-p3 would take blue under a sixth of red.
   expect([inCanvas, onScreen[2] / onScreen[0] > 0.19]).toEqual(['srgb', true]);

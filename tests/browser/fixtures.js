@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 import { drive } from './driver';
 
-// Software WebGL remarks on its own speed.
-const DRIVER_NOISE = /GL Driver Message|GPU stall/;
+// Software WebGL remarks on its own speed, and the browser on a context that a test has taken away.
+const DRIVER_NOISE = /GL Driver Message|GPU stall|CONTEXT_LOST_WEBGL/;
 
 export const kicksFixture = (name) => readFileSync(`tests/fixtures/kicks/${name}`);
 

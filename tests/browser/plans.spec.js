@@ -34,7 +34,7 @@ test('Pro lasts across a restart, and shows the design from the top and the heel
   await app.tap('design-menu');
   await app.button('Preview').tap();
   await app.tap('preview-top');
-  await expect(app.id('preview-shoe').locator('img')).toHaveCount(1);
+  await expect(app.id('preview-shoe').locator('canvas')).toHaveCount(1);
   await expect(app.id('locked-view')).toHaveCount(0);
 });
 

@@ -1,15 +1,14 @@
 // The tests draw on CanvasKit, whose wrapper has methods that the phone's doesn't. This holds our calls against the C++.
 import { readdirSync, readFileSync } from 'node:fs';
-import { MATERIALS } from '../../src/catalog/materials';
 import { createDesign } from '../../src/design/design';
 import { loadArtwork } from '../../src/rendering/artwork';
 import { panelAt } from '../../src/rendering/editor/hitTest';
 import { createScene } from '../../src/rendering/editor/scene';
 import { drawStoryCard } from '../../src/rendering/exports/storyCard';
-import { drawPng } from '../../src/rendering/offscreen';
-import { paintSample } from '../../src/rendering/sample';
+import { drawPng } from '../../src/rendering/surfaces/offscreen';
 import { readQr } from '../../src/services/incoming/readQr';
 import { busyPanels } from '../support/busyPanels';
+import { frameOf, settle } from '../support/painting';
 import { QUARTER, scribbles } from '../support/samples';
 
 const LIBRARY = `${process.cwd()}/node_modules/@shopify/react-native-skia`;
@@ -61,14 +60,20 @@ test('every Skia method that the app calls exists on phones', async () => {
   const art = await loadArtwork('runnerA');
   await readQr(await drawStoryCard(design, { backdrop: 'tint', watermark: true }));
   await drawPng({ width: 160, height: 100 }, (canvas) => {
-    const scene = createScene(art, 1, () => {});
-    for (const scale of [0.1, 0.2]) scene.sharpen(art.bounds, scale);
-    scene.showLive(scribbles([art.panelsById.quarter], 1, 60)[0]);
-    for (const count of [99, 100, 99]) scene.advance({ ...design, strokes: design.strokes.slice(0, count) }, Infinity);
-    scene.paint(canvas, { x: 0, y: 0, scale: 0.2 }, panelAt(art, { x: 500, y: 500 }));
+    const scene = createScene(art, { size: { width: 160, height: 100 }, pixelRatio: 1, wholeScale: 0.1 });
+    const picture = {
+      ...design,
+      transform: { x: 0, y: 0, scale: 0.2 },
+      outlined: [panelAt(art, { x: 500, y: 500 }), 'collar'],
+    };
+    for (const count of [99, 100, 99]) settle(scene, { ...picture, strokes: design.strokes.slice(0, count) });
+    frameOf(scene, {
+      ...picture,
+      panels: busyPanels('runnerA', 2),
+      liveStroke: { ...design.strokes[0], tip: [0.3, 0.4] },
+    });
+    scene.paint(canvas);
     scene.dispose();
-    for (const { id } of MATERIALS)
-      paintSample(canvas, art.surfaces, { ...design.panels[0], materialId: id }, 'smooth', 40);
   });
 
   expect(calls.names.size).toBeGreaterThan(50);

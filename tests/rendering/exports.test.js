@@ -11,7 +11,7 @@ import { createStroke } from '../../src/design/strokes';
 import { loadArtwork } from '../../src/rendering/artwork';
 import { drawProductShot, shotBox } from '../../src/rendering/exports/productShot';
 import { drawStoryCard } from '../../src/rendering/exports/storyCard';
-import { withImage } from '../../src/rendering/offscreen';
+import { withImage } from '../../src/rendering/surfaces/offscreen';
 import { readQr } from '../../src/services/incoming/readQr';
 import { writeSpecSheet } from '../../src/services/outgoing/specSheet';
 import { fitInto } from '../../src/utils/rects';

@@ -7,7 +7,8 @@ import { findView } from '../../src/catalog/views';
 import { ARTBOARD } from '../../src/constants/artboard';
 import { completePanels } from '../../src/design/design';
 import { loadArtwork } from '../../src/rendering/artwork';
-import { paintBase, paintFinish, paintShoe } from '../../src/rendering/paintShoe';
+import { paintShoe } from '../../src/rendering/paintShoe';
+import { makeCpuSurface } from '../../src/rendering/surfaces/cpu';
 
 extend([labPlugin]);
 
@@ -19,7 +20,7 @@ const SHOES = SILHOUETTES.map(({ id }) => id);
 const VIEWS = SHOES.flatMap((id) => ['side', 'top', 'heel'].map((view) => [id, view]));
 
 function render(draw) {
-  const surface = Skia.Surface.Make(WIDTH, HEIGHT);
+  const surface = makeCpuSurface(WIDTH, HEIGHT);
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color('transparent'));
   canvas.scale(SCALE, SCALE);
@@ -54,6 +55,12 @@ function offsetsInside(path) {
   return offsetsWhere((at) => mask[at + 3] === 255);
 }
 
+/** Clear of the pixel along its edge, which a neighbour's smoothing shares. */
+function offsetsWellInside(path) {
+  const inside = new Set(offsetsInside(path));
+  return [...inside].filter((at) => [-1, 1, -WIDTH, WIDTH].every((step) => inside.has(at + 4 * step)));
+}
+
 const difference = (first, second, at) =>
   Math.max(
     Math.abs(first[at] - second[at]),
@@ -78,7 +85,8 @@ const allIn = (art, colorHex, materialId = null) =>
     patternScale: 100,
   }));
 
-const renderShoe = (art, panels) => render((canvas) => paintShoe(canvas, art, panels));
+const renderShoe = (art, panels, brushwork) =>
+  render((canvas) => paintShoe(canvas, art, panels, { scale: SCALE, brushwork }));
 
 describe.each(SILHOUETTES)('$id from the side', ({ id, panels }) => {
   test('shows all 18 panels, each with room to see its colour', async () => {
@@ -114,10 +122,9 @@ describe.each(SILHOUETTES)('$id from the side', ({ id, panels }) => {
   test.each(['#FFFFFF', '#000000'])('red paint on a %s panel stays red and takes the light', async (hex) => {
     const art = await loadArtwork(id);
     const { path } = art.panels.find(({ panelId }) => panelId === 'heelCounter');
-    const pixels = render((canvas) => {
-      paintBase(canvas, art, allIn(art, hex));
-      fill(canvas, path, '#D02020');
-      paintFinish(canvas, art, allIn(art, hex));
+    const pixels = renderShoe(art, allIn(art, hex), {
+      shader: Skia.Shader.MakeColor(Skia.Color('#D02020')),
+      panelIds: new Set(['heelCounter']),
     });
     const inside = offsetsInside(path);
     const reds = Uint8Array.from(inside, (at) => pixels[at]).sort();
@@ -131,7 +138,7 @@ describe.each(VIEWS)('%s, %s view', (id, view) => {
     const art = await loadArtwork(id, view);
     const plain = allIn(art, '#E8E8E8');
     const before = renderShoe(art, plain);
-    const insides = art.panels.map(({ path }) => offsetsInside(path));
+    const insides = art.panels.map(({ path }) => offsetsWellInside(path));
     art.panels.forEach(({ panelId }, index) => {
       const after = renderShoe(
         art,

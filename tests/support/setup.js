@@ -2,8 +2,9 @@ jest.mock('@shopify/react-native-skia', () => ({
   ...require('../../scripts/headless/skia'),
   Canvas: require('react-native').View,
   Picture: () => null,
+  Image: () => null,
 }));
-jest.mock('../../src/rendering/editor/layerSurface', () => require('../../src/rendering/editor/layerSurface.web'));
+jest.mock('../../src/rendering/surfaces/cpu', () => require('../../src/rendering/surfaces/cpu.web'));
 jest.mock('expo-crypto', () => require('../../scripts/headless/crypto'));
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('../../scripts/headless/sqlite'));
 jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () =>

@@ -1,17 +1,25 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, space, TOUCH_TARGET } from '../../constants/theme';
 import { useThumbnail } from '../../hooks/useThumbnail';
+import { PICTURE_ASPECT } from '../../rendering/shoePicture';
 import { selectToday } from '../../store/plan/planSlice';
 import { formatMoment } from '../../utils/dates';
 import { IconButton } from '../controls/Button';
 import { layout } from '../controls/layout';
 import { Touchable } from '../controls/Touchable';
 import { Txt } from '../controls/Txt';
-import { PictureFrame, ShoePicture } from './ShoePicture';
+import { ShoePicture } from './ShoePicture';
 
-const Thumbnail = ({ summary }) => <PictureFrame uri={useThumbnail(summary)} />;
+function Thumbnail({ summary }) {
+  const uri = useThumbnail(summary);
+  return (
+    <View style={styles.thumbnail}>
+      {uri && <Image source={{ uri }} alt="" aria-hidden fadeDuration={0} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
 
 /** One cell of a grid of designs. With `onMenu`, it has a button for the design's actions. */
 export const DesignCard = memo(function DesignCard({ summary, columns = 2, testID, onOpen, onMenu }) {
@@ -54,6 +62,7 @@ export const CELL_MARGIN = 6;
 const styles = StyleSheet.create({
   cell: { padding: CELL_MARGIN },
   stage: { backgroundColor: colors.stage, paddingTop: space.sm },
+  thumbnail: { aspectRatio: PICTURE_ASPECT },
   caption: { padding: space.md, paddingTop: space.sm },
   besideMenu: { paddingRight: TOUCH_TARGET - space.md },
   menu: { position: 'absolute', right: -space.xs, bottom: space.xs },

@@ -1,5 +1,6 @@
-import { strokeReaches } from '../../design/strokeGeometry';
+import { strokeBounds, strokeReaches } from '../../design/strokeGeometry';
 import { ringAround } from '../../utils/points';
+import { enclosing, overlaps, rectAround } from '../../utils/rects';
 
 const RINGS = 6;
 
@@ -27,8 +28,18 @@ export function marksPanel(art, panelId, points, halfWidth) {
   return points.some((point) => coversNear(art.panelsById[panelId], point, halfWidth));
 }
 
-/** The strokes that show within `reach` of a point, bottom first. */
-export function strokesAt(art, strokes, point, reach) {
-  const panelIds = art.panels.filter((panel) => coversNear(panel, point, reach)).map(({ panelId }) => panelId);
-  return strokes.filter((stroke) => panelIds.includes(stroke.panelId) && strokeReaches(stroke, point, reach));
+/** The strokes that show within `reach` of any of the `points`, bottom first. */
+export function strokesAt(art, strokes, points, reach) {
+  const swept = points.map((point) => rectAround(point, reach)).reduce(enclosing);
+  const pointsOn = Object.fromEntries(
+    art.panels.map((panel) => [panel.panelId, points.filter((point) => coversNear(panel, point, reach))]),
+  );
+  return strokes.filter((stroke) => {
+    const near = pointsOn[stroke.panelId];
+    return (
+      near.length > 0 &&
+      overlaps(strokeBounds(stroke), swept) &&
+      near.some((point) => strokeReaches(stroke, point, reach))
+    );
+  });
 }

@@ -1,106 +1,126 @@
-import { ClipOp, PaintStyle, Skia, StrokeJoin } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { colors } from '../../constants/theme';
-import { enclosing, overlap } from '../../utils/rects';
-import { createShoeRaster } from './shoeRaster';
+import { enclosing, overlap, scaleRect } from '../../utils/rects';
+import { isGpuBusy } from '../surfaces/gpu';
+import { drawOutline } from './outline';
+import { createShoeLayer } from './shoeLayer';
 
-// A white ring inside a blue one shows between any two colours. Widths are in screen points.
-const OUTLINE = [
-  [colors.action, 5.5],
-  [colors.card, 2],
-];
+// Milliseconds of stillness before a new view is sharpened, and before an edit goes into the kept pixels.
+const CAMERA_REST = 100;
+const DESIGN_REST = 250;
 // Shrunk further than this, a close-up's grain would shimmer.
 const MOST_SHRINKAGE = 2;
 
-/** Only its outer half, or it would hide the colour of eyelets and laces. */
-function paintOutline(canvas, path, unitsPerPoint) {
-  canvas.clipPath(path, ClipOp.Difference, true);
-  const paint = Skia.Paint();
-  paint.setStyle(PaintStyle.Stroke);
-  paint.setStrokeJoin(StrokeJoin.Round);
-  for (const [color, width] of OUTLINE) {
-    paint.setColor(Skia.Color(color));
-    paint.setStrokeWidth(width * unitsPerPoint);
-    canvas.drawPath(path, paint);
-  }
-  paint.dispose();
-}
-
 /**
- * What the Editor's canvas shows: the whole shoe as pixels, and over it a sharp close-up of what is in view whenever
- * the camera rests at another scale. A moving camera only stretches them. Scales are in screen points.
+ * What the Editor's canvas shows: the whole shoe, and over it a sharp close-up of what is in view whenever the camera
+ * rests at another scale. A moving camera only stretches them. `size` and every scale are in screen points.
  */
-export function createScene(art, pixelRatio, onShown) {
+export function createScene(art, { size, pixelRatio, wholeScale }) {
   const extent = art.panels.map(({ reach }) => reach).reduce(enclosing, art.shadowFrame);
-  let whole = null;
+  const whole = createShoeLayer(art, extent, wholeScale * pixelRatio);
   let closeUp = null;
   let nextCloseUp = null;
-  let hasMoved = true;
-  let liveStroke = null;
+  let outline = null;
+  let hasChanged = false;
+  let isSharp = false;
+  let shown = {};
+  let movedAt = 0;
+  let editedAt = 0;
 
-  // The one on top comes first, and so has first call on a frame's time.
-  const rasters = () => [nextCloseUp, closeUp, whole].filter(Boolean);
+  // From the bottom up.
+  const inSight = () =>
+    [
+      !(isSharp && closeUp) && whole,
+      closeUp?.scale < MOST_SHRINKAGE * shown.transform.scale * pixelRatio && closeUp,
+    ].filter(Boolean);
 
-  function rasterOf(region, scale) {
-    const raster = createShoeRaster(art, region, scale * pixelRatio, onShown);
-    raster.showLive(liveStroke);
-    return raster;
+  function regionInView() {
+    const { x, y, scale } = shown.transform;
+    return scaleRect({ x: -x, y: -y, ...size }, 1 / scale);
   }
 
-  function stopSharpening() {
+  function redrawOutline() {
+    const panels = art.panels.filter(({ panelId }) => shown.outlined?.includes(panelId));
+    outline?.dispose();
+    outline = drawOutline(panels, regionInView(), shown.transform.scale, pixelRatio);
+    hasChanged = true;
+  }
+
+  function takeIn(next, now) {
+    const last = shown;
+    shown = next;
+    if (next.panels !== last.panels || next.strokes !== last.strokes) editedAt = now;
+    if (next.outlined !== last.outlined) redrawOutline();
+    if (next.transform === last.transform) return;
     nextCloseUp?.dispose();
-    nextCloseUp = null;
-    hasMoved = true;
+    [nextCloseUp, isSharp, movedAt, hasChanged] = [null, false, now, true];
+  }
+
+  /** Null where the whole shoe is sharp already. */
+  function closeUpOfView() {
+    const { scale } = shown.transform;
+    const region = overlap(regionInView(), extent);
+    return region && scale !== wholeScale ? createShoeLayer(art, region, scale * pixelRatio) : null;
   }
 
   function showNextCloseUp() {
+    if (closeUp !== nextCloseUp) redrawOutline();
     closeUp?.dispose();
-    closeUp = nextCloseUp;
-    nextCloseUp = null;
-    hasMoved = false;
-    onShown();
+    [closeUp, nextCloseUp, isSharp] = [nextCloseUp, null, true];
   }
 
   return {
-    stopSharpening,
+    /**
+     * Works towards `{ panels, strokes, isPreview, liveStroke, transform, outlined }` until the `deadline`. Says whether
+     * the picture `hasChanged`, whether what shows `isBehind` the design, and whether it `isAtRest`, with all done.
+     */
+    advance(next, now, deadline) {
+      hasChanged = false;
+      takeIn(next, now);
+      const shouldSharpen = !isSharp && now - movedAt >= CAMERA_REST;
+      if (shouldSharpen) nextCloseUp ??= closeUpOfView();
 
-    /** Says which `region` is in view at what `scale`. The first call sets the scale of the whole shoe. */
-    sharpen(region, scale) {
-      stopSharpening();
-      whole ??= rasterOf(extent, scale);
-      const inView = overlap(region, extent);
-      if (inView && scale * pixelRatio !== whole.scale) nextCloseUp = rasterOf(inView, scale);
-      else if (closeUp) showNextCloseUp();
+      // A preview is about to change again, so it is worth keeping only for a camera that moves over it.
+      const isStill = now - editedAt >= DESIGN_REST;
+      const isSettled = isStill && !(next.isPreview && movedAt < editedAt);
+      const wasGpuIdle = !isGpuBusy();
+      const wantsKeeping = (layer) => !layer.isKept() && (isSettled || !layer.isReady());
+      // One step at a time, so that a touch never waits behind a queue. Nothing comes before the first picture.
+      const hasRoom = () =>
+        performance.now() < deadline && (!whole.isReady() || (isStill && wasGpuIdle && !isGpuBusy()));
+
+      // Those in sight have first call on the frame's time. The hidden one waits until the user pauses.
+      const visible = inSight().reverse();
+      let isBehind = false;
+      let isAtRest = isStill;
+      for (const layer of new Set([...visible, nextCloseUp, isSettled && !next.liveStroke && whole].filter(Boolean))) {
+        const progress = layer.follow(next, deadline);
+        const wasKept = layer.isKept();
+        while (!progress.isBehind && wantsKeeping(layer) && hasRoom()) layer.keepMore();
+        isAtRest &&= !progress.isBehind && !wantsKeeping(layer);
+        if (!visible.includes(layer)) continue;
+        hasChanged ||= progress.hasChanged || layer.isKept() !== wasKept;
+        isBehind ||= progress.isBehind;
+      }
+
+      if (shouldSharpen && (!nextCloseUp || nextCloseUp.isReady())) showNextCloseUp();
+      return { hasChanged, isBehind, isAtRest: isAtRest && isSharp };
     },
 
-    showLive(stroke) {
-      liveStroke = stroke;
-      rasters().forEach((raster) => raster.showLive(stroke));
-    },
-
-    advance(design, deadline) {
-      const progress = rasters().map((raster) => raster.advance(design, deadline));
-      if (nextCloseUp?.isReady()) showNextCloseUp();
-      return progress.every(Boolean);
-    },
-
-    paint(canvas, { x, y, scale }, selectedPanelId) {
-      const pixelScale = scale * pixelRatio;
+    paint(canvas) {
+      const { x, y, scale } = shown.transform;
       // On whole pixels, the tiles are copied rather than resampled.
       const snap = (offset) => Math.round(offset * pixelRatio) / pixelRatio;
-      canvas.drawColor(Skia.Color(colors.stage));
+      canvas.clear(Skia.Color(colors.stage));
+      if (!whole.isReady()) return;
       canvas.save();
       canvas.translate(snap(x), snap(y));
       canvas.scale(scale, scale);
-      if (hasMoved || !closeUp) whole.paint(canvas, pixelScale);
-      if (closeUp?.scale < MOST_SHRINKAGE * pixelScale) closeUp.paint(canvas, pixelScale);
-      const selected = art.panelsById[selectedPanelId];
-      if (selected) paintOutline(canvas, selected.path, 1 / scale);
+      for (const layer of inSight()) layer.paint(canvas, scale * pixelRatio);
+      outline?.paint(canvas);
       canvas.restore();
     },
 
-    dispose() {
-      rasters().forEach((raster) => raster.dispose());
-      whole = closeUp = nextCloseUp = null;
-    },
+    dispose: () => [whole, closeUp, nextCloseUp, outline].forEach((part) => part?.dispose()),
   };
 }

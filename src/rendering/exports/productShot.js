@@ -1,8 +1,8 @@
 import { findView } from '../../catalog/views';
 import { backdropFor } from '../../design/backdrops';
 import { scaleRect } from '../../utils/rects';
-import { drawPng } from '../offscreen';
 import { paintDesign } from '../shoePicture';
+import { drawPng } from '../surfaces/offscreen';
 import { loadTypesetter } from '../text';
 import { paintBackdrop } from './backdrop';
 import { paintWatermark } from './watermark';
@@ -19,7 +19,7 @@ export function shotBox({ width, height }, bounds) {
 }
 
 export const drawProductShot = (design, { size, backdrop, watermark }) =>
-  drawPng(size, async (canvas) => {
+  drawPng({ ...size, isOpaque: true }, async (canvas) => {
     const { width, height } = size;
     paintBackdrop(canvas, size, backdropFor(backdrop, design), height * 0.62);
     await paintDesign(canvas, design, shotBox(size, findView(design.silhouetteId, 'side').bounds));

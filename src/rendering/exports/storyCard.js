@@ -6,8 +6,8 @@ import { colorsIn } from '../../design/design';
 import { findExportKind } from '../../design/exportKinds';
 import { writeCode } from '../../design/formats/colorwayCode';
 import { qrOf } from '../../design/formats/qr';
-import { drawPng } from '../offscreen';
 import { paintDesign } from '../shoePicture';
+import { drawPng } from '../surfaces/offscreen';
 import { loadTypesetter, paintText } from '../text';
 import { paintBackdrop } from './backdrop';
 import { paintBox } from './shapes';
@@ -84,7 +84,7 @@ export async function drawStoryCard(design, { backdrop, watermark }) {
   const swatchesTop = ticket.y - 88;
   const centred = { color: tones.ink, align: 'Center' };
 
-  return drawPng(SIZE, async (canvas) => {
+  return drawPng({ ...SIZE, isOpaque: true }, async (canvas) => {
     paintBackdrop(canvas, SIZE, tones, swatchesTop - 160);
     const kicker = `${findSilhouette(design.silhouetteId).name} · custom colorway`.toUpperCase();
     paintText(canvas, typeset, kicker, { ...centred, family: fonts.medium, size: 24, spacing: 0.2 }, band(TOP, 34));

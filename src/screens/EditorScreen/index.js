@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../components/controls/layout';
 import { CrashBoundary } from '../../components/shell/CrashBoundary';
+import { useSize } from '../../hooks/useSize';
 import { Controls } from './components/Controls';
 import { EditorHeader } from './components/EditorHeader';
 import { Sheet } from './components/Sheet';
@@ -17,28 +18,22 @@ export function EditorScreen() {
   const sheets = useEditorSheets();
   const { sheet } = sheets;
   const [view, setView] = useState('side');
-  const [screenHeight, setScreenHeight] = useState(0);
-  const [controlsHeight, setControlsHeight] = useState(0);
-  const sheetHeight = Math.round(Math.min(SHEET_HEIGHT + bottom, screenHeight * SHEET_SHARE));
-
-  // A screen that another covers measures zero in a browser.
-  const keepHeight =
-    (setHeight) =>
-    ({ nativeEvent }) =>
-      nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height);
+  const [screen, measureScreen] = useSize();
+  const [controls, measureControls] = useSize();
+  const sheetHeight = Math.round(Math.min(SHEET_HEIGHT + bottom, (screen?.height ?? 0) * SHEET_SHARE));
 
   return (
-    <View style={layout.fill} onLayout={keepHeight(setScreenHeight)}>
+    <View style={layout.fill} onLayout={measureScreen}>
       <EditorHeader view={view} />
       <CrashBoundary>
         <Stage
           view={view}
           onViewChange={setView}
           sheetName={sheet?.name}
-          covered={sheet ? Math.max(0, sheetHeight - controlsHeight) : 0}
+          covered={sheet ? Math.max(0, sheetHeight - (controls?.height ?? 0)) : 0}
         />
       </CrashBoundary>
-      <Controls sheets={sheets} isCovered={Boolean(sheet)} onLayout={keepHeight(setControlsHeight)} />
+      <Controls sheets={sheets} isCovered={Boolean(sheet)} onLayout={measureControls} />
       {sheet && (
         <Sheet height={sheetHeight} onClose={sheets.close}>
           {sheet.name === 'mixer' && <Mixer job={sheet.job} onDone={sheets.finish} />}

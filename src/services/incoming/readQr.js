@@ -3,7 +3,7 @@ import { imageDimensionsFromData } from 'image-dimensions';
 import { decodeQR } from 'qr/decode.js';
 import { PICTURE_MEGAPIXELS } from '../../constants/limits';
 import { ImportError } from '../../design/formats/importRules';
-import { withImage } from '../../rendering/offscreen';
+import { withImage } from '../../rendering/surfaces/offscreen';
 
 // Longest sides to try, in pixels. The first suits story cards and screenshots; the others, a QR small or large in a photo.
 const SIZES = [1920, 2880, 1280];

@@ -13,10 +13,14 @@ export const undone = createAction('openDesign/undone', () => stamped());
 export const redone = createAction('openDesign/redone', () => stamped());
 export const renamed = createAction('openDesign/renamed', stamped);
 
-const initialState = { design: null, past: [], future: [], strokeBytes: 0 };
+/** `{ panels, strokes }` to show in place of the design's while a finger or a sheet is deciding, or null. */
+export const previewed = createAction('openDesign/previewed');
+
+const initialState = { design: null, preview: null, past: [], future: [], strokeBytes: 0 };
 
 const step = (state, diff, { at }, history) => ({
   design: { ...applyDiff(state.design, diff), updatedAt: at },
+  preview: null,
   strokeBytes: state.strokeBytes + strokeBytes(diff.added) - strokeBytes(diff.removed),
   ...history,
 });
@@ -37,6 +41,8 @@ export function designReducer(state = initialState, { type, payload, meta }) {
     case redone.type:
       if (future.length === 0) return state;
       return step(state, future[0], meta, { past: [future[0], ...past], future: future.slice(1) });
+    case previewed.type:
+      return payload === state.preview ? state : { ...state, preview: payload };
     case renamed.type:
       return payload === design.name ? state : { ...state, design: { ...design, name: payload, updatedAt: meta.at } };
     default:
@@ -45,3 +51,6 @@ export function designReducer(state = initialState, { type, payload, meta }) {
 }
 
 export const selectDesign = (state) => state.openDesign.design;
+
+/** The `{ panels, strokes }` that the canvas shows. */
+export const selectShown = ({ openDesign }) => openDesign.preview ?? openDesign.design;

@@ -5,8 +5,8 @@ import { diffDesigns, isEmptyDiff } from '../../design/diff';
 import { addStroke, restylePanel, restylePanels } from '../../design/edits';
 import { strokeBytes } from '../../design/strokes';
 import { timestamp } from '../../utils/dates';
-import { changed, selectDesign } from './designSlice';
-import { colorChosen, colorRemembered, panelFilled, panelSelected, previewed, toolChosen } from './toolsSlice';
+import { changed, previewed, selectDesign } from './designSlice';
+import { colorChosen, colorRemembered, panelFilled, panelSelected, toolChosen } from './toolsSlice';
 
 /** Applies an edit from design/edits.js to the open design, as one undo entry if it changes anything. */
 export const edit = (change) => (dispatch, getState) => {
@@ -15,9 +15,9 @@ export const edit = (change) => (dispatch, getState) => {
   if (!isEmptyDiff(diff)) dispatch(changed(diff));
 };
 
-/** Shows what an edit would do to the panels, without making it. Null ends the preview. */
+/** Shows what an edit would do, without making it. Null ends the preview, and so does any change to the design. */
 export const preview = (change) => (dispatch, getState) =>
-  dispatch(previewed(change && change({ ...selectDesign(getState()), strokes: [] }).panels));
+  dispatch(previewed(change && change(selectDesign(getState()))));
 
 export const rememberColor =
   (hex) =>

@@ -11,8 +11,6 @@ const forNewDesign = {
   lastPanelId: null,
   // With no panel selected, a loaded bucket fills whatever is tapped.
   isBucketLoaded: false,
-  // Panel styles that the canvas shows in place of the design's, while a slider or the mixer is in use.
-  previewPanels: null,
 };
 
 const slice = createSlice({
@@ -50,23 +48,12 @@ const slice = createSlice({
     widthChosen(state, { payload: width }) {
       state.widths[state.tool] = width;
     },
-    previewed(state, { payload: panels }) {
-      state.previewPanels = panels;
-    },
   },
   extraReducers: (builder) => builder.addCase(opened, (state) => ({ ...state, ...forNewDesign })),
 });
 
 export const toolsReducer = slice.reducer;
-export const {
-  toolChosen,
-  panelSelected,
-  panelFilled,
-  colorChosen,
-  colorRemembered,
-  recentColorsLoaded,
-  widthChosen,
-  previewed,
-} = slice.actions;
+export const { toolChosen, panelSelected, panelFilled, colorChosen, colorRemembered, recentColorsLoaded, widthChosen } =
+  slice.actions;
 
 export const selectTool = (state) => findTool(state.tools.tool);

@@ -1,32 +1,34 @@
-import { Canvas, Picture } from '@shopify/react-native-skia';
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'react-redux';
-import { Chip } from '../../../components/controls/Chip';
 import { colors, space } from '../../../constants/theme';
 import { useWithoutFling } from '../../../hooks/useWithoutFling';
+import { Display } from './Display';
+import { FitChip } from './FitChip';
 import { TOOL_GESTURES } from './toolGestures';
 import { createTouchTracker } from './touchTracker';
 import { useBrowserControls } from './useBrowserControls';
-import { useViewport } from './useViewport';
+import { useScene } from './useScene';
+import { createViewpoint } from './viewpoint';
 
-export function ShoeCanvas({ art, size, topInset, bottomInset, label, panels, strokes, selectedPanelId, gestureName }) {
+/** `selectPicture(state)` gives the `{ panels, strokes, outlined }` to show. */
+export function ShoeCanvas({ art, size, topInset, bottomInset, label, selectPicture, gestureName }) {
   const store = useStore();
   const element = useRef(null);
-  const { viewport, picture, zoom, isBusy } = useViewport(art, size);
-  useBrowserControls(element, viewport);
+  const viewpoint = useMemo(() => createViewpoint(art), [art]);
+  useLayoutEffect(
+    () => viewpoint.setStage({ x: 0, y: topInset, width: size.width, height: size.height - topInset - bottomInset }),
+    [viewpoint, size, topInset, bottomInset],
+  );
+  const { display, canvas, isSlow } = useScene({ art, size, viewpoint, selectPicture });
+  useBrowserControls(element, viewpoint);
   useWithoutFling(element);
-
-  // Before the next frame, so that a committed stroke takes over from the live one with no flicker.
-  useLayoutEffect(() => viewport.show({ panels, strokes }), [viewport, panels, strokes]);
-  useLayoutEffect(() => viewport.outline(selectedPanelId), [viewport, selectedPanelId]);
-  useLayoutEffect(() => viewport.setInsets(topInset, bottomInset), [viewport, topInset, bottomInset]);
 
   const gesture = useMemo(() => {
     const tracker = createTouchTracker({
-      startGesture: (point) => TOOL_GESTURES[gestureName]({ viewport, store }, point),
-      moveCamera: viewport.move,
+      startGesture: (point) => TOOL_GESTURES[gestureName]({ canvas, store }, point),
+      moveCamera: canvas.viewpoint.move,
     });
     // One recogniser reports every finger, since a separate pinch loses its start and can't cancel a stroke on iOS.
     return Gesture.Pan()
@@ -37,10 +39,7 @@ export function ShoeCanvas({ art, size, topInset, bottomInset, label, panels, st
       .onTouchesUp(({ changedTouches }) => tracker.up(changedTouches))
       .onTouchesCancelled(() => tracker.reset(false))
       .onFinalize((_event, succeeded) => tracker.reset(succeeded));
-  }, [viewport, store, gestureName]);
-
-  // A canvas draws again whenever its children are new.
-  const frames = useMemo(() => <Picture picture={picture} />, [picture]);
+  }, [canvas, store, gestureName]);
 
   return (
     <>
@@ -54,25 +53,18 @@ export function ShoeCanvas({ art, size, topInset, bottomInset, label, panels, st
           testID="editor-canvas"
           style={StyleSheet.absoluteFill}
         >
-          <Canvas colorSpace="srgb" style={styles.canvas}>
-            {frames}
-          </Canvas>
+          <Display ref={display} size={size} />
         </View>
       </GestureDetector>
-      {isBusy && (
+      {isSlow && (
         <ActivityIndicator aria-label="Painting" color={colors.muted} style={[styles.busy, { top: topInset }]} />
       )}
-      {zoom > 1.01 && (
-        <View style={[styles.fit, { top: topInset }]}>
-          <Chip testID="fit" icon="fit-to-screen-outline" title={`${zoom.toFixed(1)}× · Fit`} onPress={viewport.fit} />
-        </View>
-      )}
+      <FitChip viewpoint={viewpoint} style={[styles.fit, { top: topInset }]} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   busy: { position: 'absolute', left: space.lg, marginTop: space.md },
   fit: { position: 'absolute', right: space.sm },
 });

@@ -1,2 +1,2 @@
 /** Phones have no wheel and no undo keys. */
-export function useBrowserControls(_canvasRef, _viewport) {}
+export function useBrowserControls(_canvasRef, _viewpoint) {}

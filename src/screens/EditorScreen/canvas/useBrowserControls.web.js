@@ -6,7 +6,7 @@ import { redone, undone } from '../../../store/openDesign/designSlice';
 const ZOOM_PER_WHEEL_PIXEL = 0.002;
 
 /** The wheel zooms about the pointer. Ctrl/Cmd+Z undoes, and with Shift (or Ctrl+Y) redoes. */
-export function useBrowserControls(canvasRef, viewport) {
+export function useBrowserControls(canvasRef, viewpoint) {
   const dispatch = useDispatch();
 
   useFocusEffect(
@@ -17,7 +17,7 @@ export function useBrowserControls(canvasRef, viewport) {
         event.preventDefault();
         const { left, top } = element.getBoundingClientRect();
         const from = { x: event.clientX - left, y: event.clientY - top };
-        viewport.move({ from, factor: Math.exp(-event.deltaY * ZOOM_PER_WHEEL_PIXEL) });
+        viewpoint.move({ from, factor: Math.exp(-event.deltaY * ZOOM_PER_WHEEL_PIXEL) });
       }
 
       function stepHistory(event) {
@@ -31,6 +31,6 @@ export function useBrowserControls(canvasRef, viewport) {
       element.addEventListener('wheel', zoom, { passive: false, signal: stop.signal });
       window.addEventListener('keydown', stepHistory, { signal: stop.signal });
       return () => stop.abort();
-    }, [canvasRef, viewport, dispatch]),
+    }, [canvasRef, viewpoint, dispatch]),
   );
 }

@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { findPanel, findSilhouette } from '../../../catalog/silhouettes';
@@ -10,9 +11,10 @@ import { BAR_FONT_SCALE, colors, radius, space } from '../../../constants/theme'
 import { VIEW_NAMES } from '../../../constants/views';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useResolved } from '../../../hooks/useResolved';
+import { useSize } from '../../../hooks/useSize';
 import { useViewedDesign } from '../../../hooks/useViewedDesign';
 import { loadArtwork } from '../../../rendering/artwork';
-import { redone, selectDesign, undone } from '../../../store/openDesign/designSlice';
+import { redone, selectDesign, selectShown, undone } from '../../../store/openDesign/designSlice';
 import { selectTool } from '../../../store/openDesign/toolsSlice';
 import { ShoeCanvas } from '../canvas/ShoeCanvas';
 import { STAGE_BAR_HEIGHT, STAGE_INSETS } from '../constants';
@@ -52,15 +54,25 @@ function gestureFor(tool, view, sheetName) {
 export function Stage({ view, onViewChange, sheetName, covered }) {
   const { design, isLocked } = useViewedDesign(useSelector(selectDesign), view);
   const tool = useSelector(selectTool);
-  const { panelId, isBucketLoaded, previewPanels } = useSelector((state) => state.tools);
+  const { panelId, isBucketLoaded } = useSelector((state) => state.tools);
   const { silhouetteId, strokes } = design;
   const art = useResolved(useCallback(() => loadArtwork(silhouetteId, view), [silhouetteId, view]));
-  const [size, setSize] = useState(null);
-
-  const measure = ({ nativeEvent: { layout } }) => {
-    const { width, height } = layout;
-    if (width > 0 && height > 0 && (width !== size?.width || height !== size?.height)) setSize({ width, height });
-  };
+  const [size, measure] = useSize();
+  const blank = isLocked ? design.panels : null;
+  const selectPicture = useMemo(
+    () =>
+      createSelector(
+        [selectShown, selectDesign, (state) => state.tools.panelId],
+        (shown, kept, selected) =>
+          shown && {
+            panels: blank ?? shown.panels,
+            strokes: view === 'side' ? shown.strokes : NO_STROKES,
+            isPreview: shown !== kept,
+            outlined: blank ? null : [selected],
+          },
+      ),
+    [blank, view],
+  );
   const panelName = panelId && findPanel(silhouetteId, panelId).name;
 
   return (
@@ -72,9 +84,7 @@ export function Stage({ view, onViewChange, sheetName, covered }) {
           topInset={STAGE_INSETS.top}
           bottomInset={sheetName ? covered : STAGE_INSETS.bottom}
           label={`${findSilhouette(silhouetteId).name}, ${VIEW_NAMES[view]} view`}
-          panels={(!isLocked && previewPanels) || design.panels}
-          strokes={view === 'side' ? strokes : NO_STROKES}
-          selectedPanelId={isLocked ? null : panelId}
+          selectPicture={selectPicture}
           gestureName={gestureFor(tool, view, sheetName)}
         />
       )}

@@ -1,35 +1,21 @@
-import { useCallback } from 'react';
-import { Image, PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SAMPLES } from '../../../catalog/baked/samples';
 import { Icon } from '../../../components/controls/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Txt } from '../../../components/controls/Txt';
 import { BAR_FONT_SCALE, colors, radius, space } from '../../../constants/theme';
-import { takenOff } from '../../../design/panelStyle';
-import { useLoaded } from '../../../hooks/useLoaded';
-import { drawPngUri } from '../../../rendering/offscreen';
-import { paintSample } from '../../../rendering/sample';
-import { loadSurfaces } from '../../../rendering/surfaces';
+import { tintOf } from '../../../design/panelStyle';
 import { clamp } from '../../../utils/numbers';
 
-const SAMPLE_SIZE = Math.min(168, PixelRatio.getPixelSizeForLayoutSize(80));
 // Room for the longest name.
 const NARROWEST_TILE = 76;
 
-function useSample({ colorHex, materialId = null, patternId = null, patternTintHex = null }, finish) {
-  const draw = useCallback(
-    (signal) => {
-      const style = { ...takenOff('patternId'), colorHex, materialId, patternId, patternTintHex };
-      const paint = async (canvas) => paintSample(canvas, await loadSurfaces(), style, finish, SAMPLE_SIZE);
-      return drawPngUri({ width: SAMPLE_SIZE, height: SAMPLE_SIZE, signal }, paint);
-    },
-    [colorHex, materialId, patternId, patternTintHex, finish],
-  );
-  return useLoaded(draw).value;
-}
+const Layer = ({ id, ...props }) => (
+  <Image source={SAMPLES[id]} alt="" aria-hidden fadeDuration={0} {...props} style={styles.layer} />
+);
 
 /** A material or pattern, magnified, in the panel's colour. */
 export function ItemTile({ name, label = name, sample, finish, isLocked, selected, ...props }) {
-  const uri = useSample(sample, finish);
   const { width, fontScale } = useWindowDimensions();
   const columns = clamp(Math.floor(width / NARROWEST_TILE / clamp(fontScale, 1, BAR_FONT_SCALE)), 3, 7);
   return (
@@ -41,7 +27,8 @@ export function ItemTile({ name, label = name, sample, finish, isLocked, selecte
     >
       <View style={[styles.ring, selected && styles.selected]}>
         <View style={[styles.sample, { backgroundColor: sample.colorHex }]}>
-          {uri && <Image source={{ uri }} alt="" aria-hidden fadeDuration={0} style={StyleSheet.absoluteFill} />}
+          {sample.patternId && <Layer id={sample.patternId} tintColor={tintOf(sample)} />}
+          <Layer id={sample.materialId ?? finish} />
         </View>
         {isLocked && (
           <View style={styles.lock}>
@@ -73,6 +60,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     overflow: 'hidden',
   },
+  layer: { position: 'absolute', width: '100%', height: '100%' },
   lock: {
     position: 'absolute',
     top: 5,

@@ -7,16 +7,19 @@ import { Row } from '../../../components/controls/layout';
 import { Slider } from '../../../components/controls/Slider';
 import { PATTERN_SCALE } from '../../../constants/limits';
 import { colors, space } from '../../../constants/theme';
+import { styleOf } from '../../../design/design';
 import { restylePanel } from '../../../design/edits';
+import { tintOf } from '../../../design/panelStyle';
+import { selectShown } from '../../../store/openDesign/designSlice';
 import { edit, preview } from '../../../store/openDesign/editThunks';
 import { standoutTint } from '../../../utils/color';
 import { RowTitle, SwatchRow } from '../components/SwatchRow';
 
-export function PatternControls({ style: { panelId, colorHex, patternTintHex, patternScale }, onMixTint }) {
+export function PatternControls({ style, onMixTint }) {
+  const { panelId, colorHex } = style;
   const dispatch = useDispatch();
-  const previewed = useSelector((state) => state.tools.previewPanels?.find((style) => style.panelId === panelId));
-  const scale = previewed?.patternScale ?? patternScale;
-  const tint = patternTintHex ?? standoutTint(colorHex);
+  const scale = useSelector((state) => styleOf(selectShown(state), panelId).patternScale);
+  const tint = tintOf(style);
   const tints = useMemo(() => {
     const suggested = standoutTint(colorHex);
     return [{ name: 'Suggested', hex: suggested }, ...[...NEUTRALS, ...STAPLES].filter(({ hex }) => hex !== suggested)];

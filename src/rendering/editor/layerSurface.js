@@ -1,2 +1,0 @@
-// A phone's surfaces are premultiplied already.
-export { makeSurface as makeLayerSurface } from '../offscreen';
