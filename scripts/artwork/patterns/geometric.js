@@ -8,9 +8,46 @@ const solid = (shapes) => ({ strength: 1, d: shapes.join('') });
 const block = (columns, rows, motif) =>
   times(columns * rows, (index) => motif(index % columns, Math.floor(index / columns)));
 
+/**
+ * An awning stripe: each is [width, the gap after it, strength]. No stripe is like its neighbours, because a few equal
+ * bars on the side of a shoe are a trademark.
+ */
+const AWNING = [
+  [21, 3, 1],
+  [2.5, 9, 1],
+  [8, 0, 0.45],
+  [5, 14, 1],
+  [2, 4, 1],
+  [15, 0, 0.45],
+  [11, 5, 1],
+  [3, 12, 0.45],
+  [3.5, 3, 1],
+  [7, 0, 1],
+  [24, 0, 0.45],
+  [2, 8, 1],
+  [14, 4, 1],
+  [5, 3, 0.45],
+  [4, 16, 1],
+  [10, 3, 0.45],
+  [2, 5, 1],
+  [8, 11, 1],
+  [3, 5, 0.45],
+];
+
 export function stripes() {
-  const stripe = (index) => rectangle(30 * index + 8, 0, 13, 300);
-  return { width: 180, height: 300, angle: 34, layers: [solid(times(6, stripe))] };
+  const height = 300;
+  let width = 0;
+  const bars = AWNING.map(([breadth, gap, strength]) => {
+    // Started off the repeat's edge, so that no stripe's side lies on the join.
+    const d = rectangle(width - 10, 0, breadth, height);
+    width += breadth + gap;
+    return { strength, d };
+  });
+  const layer = (strength) => ({
+    strength,
+    d: bars.flatMap((bar) => (bar.strength === strength ? bar.d : [])).join(''),
+  });
+  return { width, height, angle: 98, layers: [layer(0.45), layer(1)] };
 }
 
 export function dots() {
