@@ -55,8 +55,8 @@ export const MATERIALS = [
     name: 'Suede',
     isPro: false,
     textureAsset: suede,
-    grain: { span: 340, angle: -20, onWhite: 0.55 },
-    sheen: 0.3,
+    grain: { span: 380, angle: -20, onWhite: 0.4 },
+    sheen: 0.25,
     takesPunch: true,
     specNote:
       'Short-nap suede. Dry-brush and mask the edges. Use suede dye, as paint stiffens the nap; dye only darkens, so ' +
@@ -101,7 +101,7 @@ export const MATERIALS = [
     name: 'Carbon',
     isPro: true,
     textureAsset: carbon,
-    grain: { span: 124, angle: 0, onWhite: 0.8 },
+    grain: { span: 66, angle: 0, onWhite: 0.8 },
     sheen: 1.1,
     specNote:
       '2×2 twill, best on panels that do not flex. Scuff with 800 grit and add adhesion promoter. Lay a dark base, ' +

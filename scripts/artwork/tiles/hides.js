@@ -15,30 +15,36 @@ export function leather(random) {
   return { relief, hollow: 9, shine: 0.28, contrast: 0.052 };
 }
 
-/** Suede: a pile of short fibres, paler where a hand has brushed it the other way. */
+/** Suede: fibres that clump into tufts, with pale and dark tracks where fingers have turned the nap. */
 export function suede(random) {
   const size = 768;
-  const [sweeps, streaks, tufts, frayX, frayY] = [[4, 6], [11, 24], [130], [70], [70]].map((counts) =>
-    noise(random, ...counts),
-  );
+  const [sweeps, tracks, flecks, clumps, tufts, frayX, frayY] = [
+    [3, 5],
+    [6, 17],
+    [20, 56],
+    [70, 110],
+    [130, 180],
+    [70],
+    [70],
+  ].map((counts) => noise(random, ...counts));
   const brushed = (u, v) => {
-    const [x, y] = [u + 0.008 * frayX(u, v), v + 0.008 * frayY(u, v)];
-    return smoothstep(-0.7, 0.8, sweeps(x, y) + 0.5 * streaks(x, y));
+    const [x, y] = [u + 0.012 * frayX(u, v), v + 0.012 * frayY(u, v) + 0.02 * sweeps(v, u)];
+    return smoothstep(-0.45, 0.7, 0.6 * sweeps(x, y) + 0.7 * tracks(x, y) + 0.42 * flecks(x, y));
   };
-  const relief = makeRelief(size, (u, v) => [0.7 + 0.35 * tufts(u, v), 0.94 + 0.13 * brushed(u, v)]);
-  times(160_000, () => {
+  const relief = makeRelief(size, (u, v) => [0.6, 0.88 + 0.11 * brushed(u, v)]);
+  times(130_000, () => {
     const [u, v] = [random(), random()];
-    const [nap, tuft] = [brushed(u, v), tufts(u, v)];
-    const heading = TURN * (0.1 + 0.25 * nap + random.spread(0.2));
-    const [length, z] = [random.between(2, 5.5), 0.35 * tuft + random.spread(0.2)];
+    const [nap, tuft] = [brushed(u, v), 0.7 * tufts(u, v) + 0.55 * clumps(u, v)];
+    const heading = TURN * (0.15 + 0.12 * frayX(u, v) + random.spread(0.1));
+    const [length, z] = [random.between(3, 9), 0.3 * tuft + random.spread(0.1)];
     const course = (t) => [
       u * size + length * t * Math.cos(heading),
       v * size + length * t * Math.sin(heading),
-      z + 0.3 * t,
+      z + 0.22 * t,
     ];
-    layFibre(relief, course, { length, radius: 1, shade: 0.9 + 0.13 * nap + 0.07 * tuft + random.spread(0.07) });
+    layFibre(relief, course, { length, radius: 1, shade: 0.84 + 0.12 * nap + 0.05 * tuft + 0.14 * random() ** 1.5 });
   });
-  return { relief, hollow: 5, shine: 0, contrast: 0.05, dim: 0.1 };
+  return { relief, hollow: 5, shine: 0, contrast: 0.072, dim: 0.5, deepest: 2 };
 }
 
 /** Foil on leather: brushed one way, with flakes that glint. */

@@ -56,13 +56,15 @@ export function lightRelief(relief, { hollow, shine }) {
 /**
  * Grey levels around the neutral 128 of a hard-light tile. `contrast` is their standard deviation, out of 1. Only
  * shade shows on a white panel, so `dim` lowers them by part of a deviation to keep the modelling of raised yarn.
+ * A pile scatters light into its own shadows, so its darks can be eased towards a limit of `deepest` deviations.
  */
-export function centreOnGrey(values, { contrast, dim = 0 }) {
+export function centreOnGrey(values, { contrast, dim = 0, deepest }) {
   const average = (list) => list.reduce((sum, value) => sum + value, 0) / list.length;
   const mean = average(values);
   const gain = contrast / Math.sqrt(average(values.map((value) => (value - mean) ** 2)));
+  const eased = (dark) => (deepest ? deepest * contrast * Math.tanh(dark / (deepest * contrast)) : dark);
   return Uint8ClampedArray.from(values, (value) => {
     const offset = (value - mean) * gain - dim * contrast;
-    return 127.5 + 255 * offset * (offset > 0 ? HIGHLIGHT_GAIN : 1);
+    return 127.5 + 255 * (offset > 0 ? offset * HIGHLIGHT_GAIN : eased(offset));
   });
 }
