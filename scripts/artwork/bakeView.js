@@ -4,7 +4,8 @@ import { pathOf, svgOf } from './geometry/paths';
 import { sew } from './geometry/seams';
 import { deepestPoint } from './lighting/fields';
 import { bakeGloss } from './lighting/glossMap';
-import { bakeGroundShadow, bakeLight } from './lighting/lightMap';
+import { bakeGroundShadow } from './lighting/groundShadow';
+import { bakeLight } from './lighting/lightMap';
 import { addRelief, exposePanel, lightMeter } from './lighting/modelling';
 import { bleed, coverageOf, frameAround } from './lighting/raster';
 import { slopesOf } from './lighting/relief';
@@ -32,17 +33,6 @@ function panelOf(panelId, pieces, lightAt) {
   return { panelId, path, anchor, seams: seamsOf(own, lightAt) };
 }
 
-function shadowFrameOf(marks) {
-  const reaches = marks.map(({ area, blur, drop }) => {
-    const { x, y, width, height } = pathOf(area).computeTightBounds();
-    return frameAround({ x, y: y + drop, width, height }, 2.5 * blur);
-  });
-  const [x, y] = ['x', 'y'].map((axis) => Math.min(...reaches.map((reach) => reach[axis])));
-  const width = Math.max(...reaches.map((reach) => reach.x + reach.width)) - x;
-  const height = Math.max(...reaches.map((reach) => reach.y + reach.height)) - y;
-  return { x, y, width, height };
-}
-
 /** An authored view as the catalogue's geometry and the pixels of its three maps. `hollows` keep all their shade. */
 export function bakeView(view, hollows) {
   const assembled = assemble(view);
@@ -50,7 +40,7 @@ export function bakeView(view, hollows) {
   const { pieces, outline } = shoe;
   const tight = outline.computeTightBounds();
   const lightFrame = frameAround(tight, BLEED);
-  const shadowFrame = shadowFrameOf(view.groundShadow);
+  const shadow = bakeGroundShadow(view, outline);
   const light = bakeLight(lightFrame, shoe, view.light);
   const slopes = slopesOf(lightFrame, shoe);
   addRelief(light, slopes);
@@ -68,13 +58,13 @@ export function bakeView(view, hollows) {
       svgPath: svgOf(outline),
       bounds: frameAround(tight, 0),
       lightFrame,
-      shadowFrame,
+      shadowFrame: shadow.frame,
       panels,
     },
     maps: {
       light: { frame: lightFrame, pixels: bleed(light, lightFrame, BLEED) },
       gloss: { frame: lightFrame, pixels: bleed(gloss, lightFrame, BLEED) },
-      shadow: { frame: shadowFrame, pixels: bakeGroundShadow(shadowFrame, view.groundShadow) },
+      shadow,
     },
   };
 }

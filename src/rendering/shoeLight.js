@@ -19,7 +19,7 @@ export function dyeOf(hex) {
 /** Tonal thread, a little lighter than the panel. */
 export function threadOf(dye) {
   const highlight = towardsWhite(hueOf(dye), 0.55);
-  return dye.map((value, channel) => value + (highlight[channel] - value) * 0.36);
+  return dye.map((value, channel) => value + (highlight[channel] - value) * 0.4);
 }
 
 /** The dark inside a hole or under an edge. Light has bounced there, so it is richer than the panel. */
@@ -27,7 +27,11 @@ export const creviceOf = (dye) => hueOf(dye).map((hue, channel) => 0.2 * hue * d
 
 /** Each response gives one colour channel's weights for a map's red, green and blue, then a constant. */
 const MIRRORS = {
-  patent: ({ shadow, value }) => [-shadow, 1.05 - 0.7 * value ** 3, 0, -0.09 * shadow],
+  patent: ({ shadow, value, brightest }) => {
+    // A clear coat scatters no light, so its blacks are deeper than any matte black.
+    const depth = 0.36 * (1 - brightest) ** 6;
+    return [-shadow * (1 - depth), 1.05 - 0.7 * value ** 3 + 1.3 * depth, 0, -0.09 * shadow - depth];
+  },
   metallic: ({ shadow, hue, value }) => {
     const unlit = shadow * (0.16 + 0.46 * Math.sqrt(value));
     return [-0.7 * shadow, 0, unlit + 0.26 + 0.5 * hue - 0.6 * value ** 4, -unlit];
@@ -38,7 +42,9 @@ const matte =
   (sheen) =>
   ({ shadow, hue, value }) => {
     const headroom = 1 - 0.7 * value ** 3;
-    return [-shadow, headroom * sheen * (0.55 + 0.6 * hue), headroom * (0.6 + 0.35 * hue), 0];
+    // A finish mirrors the lamp's white; fibres return it in their own colour.
+    const highlight = 1.15 * hue + 0.55 * sheen * (1 - hue);
+    return [-shadow, headroom * sheen * highlight, headroom * (0.6 + 0.35 * hue), 0];
   };
 
 /**
@@ -46,14 +52,15 @@ const matte =
  * Shadows spare the colour's strongest channel, so they deepen its hue and don't turn it grey.
  */
 export function lightFor(textureId, dye, fillLight) {
+  const brightest = Math.max(...dye);
   // Fill light would only grey a black and flatten a white.
-  const fill = fillLight * Math.min(1, 4 * Math.max(...dye) ** 2) * (1 - 0.8 * Math.min(...dye) ** 3);
+  const fill = fillLight * Math.min(1, 4 * brightest ** 2) * (1 - 0.8 * Math.min(...dye) ** 3);
   const respond = MIRRORS[textureId] ?? matte(findTexture(textureId).sheen);
   const rows = hueOf(dye).flatMap((hue, channel) => {
     const value = dye[channel];
     const shadow = 1 - COOL_SHADOW[channel] * hue ** 5 + 0.3 * (1 - value);
-    const [red, green, blue, constant] = respond({ shadow, hue, value });
-    return [red / 2, green / 2, blue / 2, 0, (1 + constant + fill * shadow) / 2];
+    const [red, green, blue, constant] = respond({ shadow, hue, value, brightest });
+    return [red / 2, green / 2, blue / 2, 0, (1 + constant + fill * shadow * (0.6 + 0.4 * hue)) / 2];
   });
   return { map: MIRRORS[textureId] ? 'gloss' : 'light', matrix: [...rows, 0, 0, 0, 1, 0] };
 }

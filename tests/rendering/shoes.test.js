@@ -2,6 +2,7 @@ import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { colord, extend } from 'colord';
 import labPlugin from 'colord/plugins/lab';
 
+import { findPattern } from '../../src/catalog/patterns';
 import { SILHOUETTES } from '../../src/catalog/silhouettes';
 import { findView } from '../../src/catalog/views';
 import { ARTBOARD } from '../../src/constants/artboard';
@@ -131,6 +132,64 @@ describe.each(SILHOUETTES)('$id from the side', ({ id, panels }) => {
     expect(100 * medianColor(pixels, inside).delta('#D02020')).toBeLessThan(7);
     expect(reds[Math.floor(reds.length * 0.9)] - reds[Math.floor(reds.length * 0.1)]).toBeGreaterThan(30);
   });
+});
+
+describe('perforations', () => {
+  /** The colour in one of the holes of the high-top's quarter, and that of the material beside it. */
+  async function holeAndGround(hex, materialId) {
+    const art = await loadArtwork('highTop');
+    const zoom = 4;
+    const pixels = render((canvas) => {
+      canvas.scale(zoom / SCALE, zoom / SCALE);
+      canvas.translate(-620, -390);
+      paintShoe(canvas, art, allIn(art, hex, materialId));
+    });
+    const within = (radius) => (at) =>
+      Math.hypot(((at / 4) % WIDTH) / zoom - 26, Math.floor(at / 4 / WIDTH) / zoom - 31.4) < radius;
+    return [1.5, 10].map((radius) => medianColor(pixels, offsetsWhere(within(radius))));
+  }
+
+  test.each([null, 'leather', 'suede', 'patent', 'metallic'])('in %s are dark, in the panel’s hue', async (id) => {
+    const [hole, ground] = await holeAndGround('#E67E22', id);
+    expect(hole.brightness()).toBeLessThan(0.5 * ground.brightness());
+    expect(Math.abs(hole.hue() - ground.hue())).toBeLessThan(15);
+    expect(hole.toHsv().s).toBeGreaterThan(60);
+  });
+
+  test.each(['canvas', 'mesh', 'knit', 'carbon'])('are left out of %s', async (id) => {
+    const [hole, ground] = await holeAndGround('#E67E22', id);
+    expect(hole.brightness()).toBeGreaterThan(0.5 * ground.brightness());
+  });
+});
+
+test.each(SHOES)('black patent on the mudguard of %s mirrors the softbox, and stays black beside it', async (id) => {
+  const art = await loadArtwork(id);
+  const pixels = renderShoe(art, allIn(art, '#141414', 'patent'));
+  const inside = offsetsInside(art.panelsById.mudguard.path);
+  expect(inside.filter((at) => pixels[at] > 130).length / inside.length).toBeGreaterThan(0.06);
+  expect(medianColor(pixels, inside).brightness()).toBeLessThan(0.22);
+});
+
+test('the floor is dark under the runner’s arch, and lighter under its raised toe', async () => {
+  const art = await loadArtwork('runnerB');
+  const pixels = renderShoe(art, allIn(art, '#FFFFFF'));
+  const darknessAt = (x, y) => pixels[4 * (y * SCALE * WIDTH + x * SCALE) + 3] / 255;
+  expect(art.outline.contains(700, 775)).toBe(false);
+  expect(darknessAt(700, 775)).toBeGreaterThan(0.4);
+  expect(darknessAt(1420, 775)).toBeLessThan(0.2);
+});
+
+test('no three neighbours in the stripes pattern are alike, with or without its half-tones', () => {
+  const { width, layers } = findPattern('stripes').overlayAsset;
+  const bars = layers.flatMap(({ strength, d }) =>
+    [...d.matchAll(/M(\S+) 0L(\S+) 0/g)].map(([, left, right]) => ({ left: +left, breadth: right - left, strength })),
+  );
+  bars.sort((first, second) => first.left - second.left);
+  expect(bars.length).toBeGreaterThan(width / 20);
+  for (const row of [bars, bars.filter(({ strength }) => strength === 1)]) {
+    const trios = row.map((_, index) => [0, 1, 2].map((step) => row[(index + step) % row.length].breadth));
+    expect(trios.filter((trio) => Math.max(...trio) < 2 * Math.min(...trio))).toEqual([]);
+  }
 });
 
 describe.each(VIEWS)('%s, %s view', (id, view) => {

@@ -1,6 +1,6 @@
 // Soft marks of shadow and light that model a form. `blur` is the Gaussian's sigma.
 import { taper } from './figures';
-import { knot, shape, stationsAlong } from './spline';
+import { knot, stationsAlong } from './spline';
 
 export const shade = (area, opacity, blur, drop = 0) => ({ ink: 'shade', area, opacity, blur, drop });
 
@@ -20,9 +20,8 @@ export const gathers = (seam, count, length) =>
     );
   });
 
-/** The shadow under a side view whose sole touches the ground from x = `heel` to x = `ball`. */
-export const sideGroundShadow = (heel, ball) => [
-  shade(taper('70,802 800,808 1520,798', 60), 0.2, 18),
-  shade(shape(`${heel - 70},800! ${heel},792! ${ball},792! ${ball + 260},800! ${ball},812! ${heel},812!`), 0.42, 7),
-  shade(shape(`${heel - 30},800! ${heel},795! ${ball},795! ${ball + 70},800! ${ball},804! ${heel},804!`), 0.75, 2.2),
-];
+/** A broad rise in the height field, for a piece's `folds`. It turns a low panel up far enough to mirror the softbox. */
+export const swell = (spine, width, height) => ({ area: taper(spine, width), blur: 0.3 * width, height });
+
+/** The light that a sole loses near the floor. */
+export const floorShade = (floorY) => shade(taper(`-100,${floorY + 6} 1500,${floorY + 6}`, 44), 0.42, 12);

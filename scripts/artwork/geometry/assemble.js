@@ -3,6 +3,7 @@ import { overlap, pathOf, subtract, unite } from './paths';
 const PIECE_DEFAULTS = {
   group: 'upper',
   thickness: 1,
+  lift: 1,
   padding: 0,
   stitchRows: [],
   stitchLines: '',

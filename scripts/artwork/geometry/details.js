@@ -10,7 +10,7 @@ const TOWARDS_LIGHT = { x: -0.41, y: -0.91 };
 const FAINTEST_CHANNEL = 0.6;
 const THINNEST_SLIVER = 0.25;
 const SLIVER_TAPER = 4;
-const THREAD_WIDTH = 2.1;
+const THREAD_WIDTH = 2.5;
 
 /** A band inside each run of edge, as wide as `widthAt(point)` and broken where that is next to nothing. */
 function sliversAlong(edges, widthAt) {
@@ -57,7 +57,7 @@ export const shadedEdgesOf = (piece) =>
 export function threadsOf({ stitches }, lightAt) {
   const lens = ({ from, to }) => {
     const [dx, dy] = [to.x - from.x, to.y - from.y];
-    const bulge = (THREAD_WIDTH * (0.45 + 0.55 * lightAt(from))) / Math.hypot(dx, dy);
+    const bulge = (THREAD_WIDTH * (0.62 + 0.38 * lightAt(from))) / Math.hypot(dx, dy);
     const side = (way) => `q${[dx / 2 - dy * bulge, dy / 2 + dx * bulge, dx, dy].map((part) => way * part).join(' ')}`;
     return `M${from.x} ${from.y}${side(1)}${side(-1)}z`;
   };

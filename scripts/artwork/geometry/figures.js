@@ -44,7 +44,7 @@ export const ticks = (spine, count, from, to, lean = 0) =>
       .join('|'),
   );
 
-/** Points, not SVG data: `profile`, a list of [ahead, left], repeated along a spine. For treads and pinked edges. */
+/** Points, not SVG data: `profile`, a list of [ahead, left], repeated along a spine. For treads. */
 export const teeth = (spine, count, profile, corner = '!') =>
   stationsAlong(spine, count)
     .flatMap(({ at }) => profile.map((offset) => knot(at(...offset), corner)))

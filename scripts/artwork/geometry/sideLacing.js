@@ -1,93 +1,101 @@
 // Criss-cross lacing from the side. Each eyelet sends a flat strand over the tongue's ridge,
 // and the strand from the far side comes down beneath it and goes under the eyestay.
-import { glow, shade } from './airbrush';
-import { circle, taper } from './figures';
+import { shade } from './airbrush';
+import { circle } from './figures';
 import { between, distance } from './hobby';
-import { knot, line, shape, stationsAlong } from './spline';
+import { laceRun, rungsAlong } from './laceRun';
+import { stationsAlong } from './spline';
 
-const HOLE_RADIUS = 9;
-const RING_RADIUS = 15;
+const HOLE_RADIUS = 10.5;
+const RING_RADIUS = 16;
 
-/** No two strands are pulled alike: a repeatable number from -1 to 1. */
-const slack = (index, salt) => Math.sin(index * 2.4 + salt * 1.7);
-
-const spine = (points) => points.map((point) => knot(point)).join(' ');
-
+/** The point of the ridge that is `reach` ahead of an eyelet. */
 function crestOf(ridge, eyelet, reach) {
   const miss = ({ x, y }) => Math.abs((x - eyelet.x) * eyelet.dx + (y - eyelet.y) * eyelet.dy - reach);
-  const crest = ridge.reduce((best, candidate) => (miss(candidate) < miss(best) ? candidate : best));
-  return { crest, rise: (crest.x - eyelet.x) * eyelet.dy - (crest.y - eyelet.y) * eyelet.dx };
+  return ridge.reduce((best, candidate) => (miss(candidate) < miss(best) ? candidate : best));
 }
 
-/** Bunched in its eyelet, the strand opens out flat and is seen edge-on where it crosses the ridge. */
-function overStrand(eyelet, ridge, { reach, width, proud }) {
-  const { crest, rise } = crestOf(ridge, eyelet, reach);
-  const half = (width / 2) * Math.hypot(1, reach / rise);
-  const across = (progress, side) => eyelet.at(reach * progress ** 1.25 + side * half, rise * progress);
-  const back = [eyelet.at(-8, 1), across(0.32, -0.95), across(0.72, -1.02), crest.at(-0.95 * half, proud)];
-  const front = [eyelet.at(6, -6), across(0.2, 0.8), across(0.62, 1.04), crest.at(1.15 * half, proud - 2)];
-  const lengthways = (share) => back.map((point, index) => between(point, front[index], share));
-  const outline = [
-    knot(back[0], '!5'),
-    spine(back.slice(1, 3)),
-    knot(back[3], '!13'),
-    knot(crest.at(0.15 * half, proud + 1)),
-    knot(front[3], '!6'),
-    spine([front[2], front[1]]),
-    knot(front[0], '!5'),
-    knot(eyelet.at(-3, -6.5)),
-  ];
-  return {
-    panelId: 'laces',
-    group: 'lace',
-    shape: shape(outline.join(' ')),
-    thickness: 0.8,
-    grooves: [{ along: line(`${spine(lengthways(0.17))}|${spine(lengthways(0.83))}`), width: 1, strength: 0.22 }],
-    airbrush: [
-      glow(circle(...across(0.66, -0.2), 11), 0.55, 7),
-      shade(circle(...eyelet.at(-3, -4), 8), 0.75, 4),
-      shade(taper(spine([eyelet.at(-3, -6), across(0.2, 0.05), across(0.5, 0.15)]), 5), 0.3, 1.6),
-      shade(taper(spine([crest.at(-2 * half, proud + 2), crest.at(2.6 * half, proud - 1)]), 12), 0.3, 3.5),
-    ],
-  };
+/** Gives the point `travel` units from `from` towards `to`, and `aside` to the right of that course. */
+function courseOf(from, to) {
+  const [dx, dy] = [0, 1].map((axis) => (to[axis] - from[axis]) / distance(from, to));
+  return (travel, aside = 0) => [from[0] + dx * travel - dy * aside, from[1] + dy * travel + dx * aside];
 }
 
-function underStrand(eyelet, ridge, { reach, width }) {
-  const { crest, rise } = crestOf(ridge, eyelet, reach);
-  const half = 0.52 * width;
-  const across = (progress, side) => eyelet.at(reach * progress + side * half, rise * progress);
-  const outline = [
-    knot(across(0.2, -0.8), '!'),
-    knot(across(0.65, -1.1)),
-    knot(crest.at(-1.2 * half, 2), '!6'),
-    knot(crest.at(0.8 * half, 2), '!9'),
-    knot(across(0.65, 1)),
-    knot(across(0.2, 0.8), '!'),
-  ];
-  return {
-    panelId: 'laces',
-    group: 'lace',
-    shape: shape(outline.join(' ')),
-    thickness: 0.8,
-    airbrush: [shade(circle(...across(0.35, 0), 22), 0.55, 10)],
-  };
+/** The last rung of a strand lies along the ridge, where the lace is seen edge-on. */
+const ridgeRung = (crest, width, [backSlack, frontSlack]) => ({
+  left: crest.at(-width / 2, backSlack),
+  right: crest.at(width / 2, frontSlack),
+  tone: -0.2,
+});
+
+function overStrand(eyelet, ridge, { reach, width, slack, belly, isTwisted }) {
+  const crest = crestOf(ridge, eyelet, reach);
+  const [hole, top] = [eyelet.at(0, 0), crest.at(0, slack)];
+  const [along, length] = [courseOf(hole, top), distance(hole, top)];
+  const middle = isTwisted
+    ? [
+        [along(16, 0.4 * belly), 0.68 * width, 0.5],
+        [along(0.47 * length, belly), 0.6 * width, 0, true],
+        [along(0.76 * length, 0.6 * belly), 0.9 * width, 0.25],
+      ]
+    : [
+        [along(18, 0.4 * belly), 0.86 * width, 0.5],
+        [along(0.52 * length, belly), width, -0.09],
+        [along(0.78 * length, 0.7 * belly - 2), width, 0.45],
+      ];
+  const rungs = rungsAlong([[along(-8), 12, -0.7], [along(2), 19, -0.1], ...middle, [top, width]]).slice(0, -1);
+  const last = ridgeRung(crest, width * (1.05 + 0.35 * (reach / length) ** 2), [slack, slack - 2]);
+  // The rung before it turns part of the way, or the shorter edge would double back.
+  const shoulder = rungs.at(-1);
+  for (const side of ['left', 'right']) {
+    shoulder[side] = between(shoulder[side], between(rungs.at(-2)[side], last[side], 0.56), 0.55);
+  }
+  return laceRun([...rungs, last], { corners: [6, 12, 10, 6], airbrush: [shade(circle(...along(-12), 14), 1, 2.6)] });
 }
 
-/** `under` goes before the eyestay in a view's pieces and `over` after it. */
-export function sideLacing({ eyeletLine, ridgeLine, count, width }) {
-  const eyelets = stationsAlong(eyeletLine, count);
+function underStrand(eyelet, ridge, { reach, width, slack, belly }) {
+  const crest = crestOf(ridge, eyelet, reach);
+  const [hole, top] = [eyelet.at(-4, 8), crest.at(0, slack)];
+  const [along, length] = [courseOf(hole, top), distance(hole, top)];
+  const rungs = rungsAlong([
+    [along(12), 0.74 * width, -0.7],
+    [along(0.42 * length, belly), 0.8 * width, -0.5],
+    [along(0.68 * length, belly), 0.78 * width, -0.16],
+    [top, width],
+  ]).slice(0, -1);
+  return laceRun([...rungs, ridgeRung(crest, 1.2 * width, [slack, 1])], { corners: [2, 4, 12, 2] });
+}
+
+/**
+ * `pulls` has one entry for each eyelet, from the ankle down: how far its strand leans towards the next eyelet (0–1),
+ * how far it lifts off the tongue and bellies forwards, and whether it is twisted.
+ * `under` goes before the eyestay in a view's pieces; `eyelets`, given a panel, and `over` go after it.
+ */
+export function sideLacing({ eyeletLine, ridgeLine, width, pulls }) {
+  const eyelets = stationsAlong(eyeletLine, pulls.length);
   const ridge = stationsAlong(ridgeLine, 400);
   const pitch = distance(eyelets[0].at(0, 0), eyelets[1].at(0, 0));
-  const over = eyelets.map((eyelet, index) =>
-    overStrand(eyelet, ridge, {
-      reach: index === count - 1 ? 5 : 0.44 * pitch + 3 * slack(index, 0),
-      width: width + 1.2 * slack(index, 1),
-      proud: 5 + 1.5 * slack(index, 2),
+  const over = pulls.map(({ lean, ...pull }, index) =>
+    overStrand(eyelets[index], ridge, { ...pull, reach: lean * pitch, width }),
+  );
+  const under = pulls.slice(0, -1).map(({ lean, slack, belly }, index) =>
+    underStrand(eyelets[index + 1], ridge, {
+      reach: (lean - 0.84) * pitch,
+      width,
+      slack: slack - 2,
+      belly: 5 - 0.4 * belly,
     }),
   );
-  const under = eyelets
-    .slice(1)
-    .map((eyelet, index) => underStrand(eyelet, ridge, { reach: -0.4 * pitch + 2 * slack(index, 3), width }));
   const circles = (radius) => eyelets.map(({ x, y }) => circle(x, y, radius)).join('');
-  return { over, under, holes: circles(HOLE_RADIUS), rings: circles(RING_RADIUS) };
+  const rims = circles(RING_RADIUS - 1) + circles(HOLE_RADIUS + 1);
+  return {
+    under,
+    over,
+    eyelets: {
+      shape: circles(RING_RADIUS),
+      holes: circles(HOLE_RADIUS),
+      thickness: 0.4,
+      folds: [{ area: rims, blur: 2, height: 5 }],
+    },
+  };
 }

@@ -11,11 +11,16 @@ const reflectionOf = (across, down) => ({
 });
 
 function patentHighlight({ bearing, elevation }) {
-  const softbox = band(elevation, 30, 58, 3) * band(bearing, -75, 75, 20) * (0.5 + 0.5 * smoothstep(28, 56, elevation));
+  const softbox = band(elevation, 32, 56, 2) * band(bearing, -75, 75, 20) * (0.5 + 0.5 * smoothstep(28, 56, elevation));
   const strip = band(bearing, -82, -58, 4) * band(elevation, -30, 40, 14);
+  const overhead = band(elevation, 92, 108, 2) * smoothstep(80, 108, elevation);
   const ceiling = smoothstep(-2, 4, elevation) * (0.03 + 0.2 * smoothstep(0, 130, elevation));
-  const floor = 0.12 * smoothstep(-45, -80, elevation);
-  return Math.min(1, Math.max(0.9 * softbox, 0.6 * strip) + ceiling + floor);
+  // The lit table is all that a panel low on the side can mirror. Its far edge is sharp, and it dims towards the shoe.
+  const floor =
+    smoothstep(-9, -14, elevation) *
+    (0.08 + 0.34 * smoothstep(-46, -12, elevation)) *
+    (0.35 + 0.65 * band(bearing, -30, 30, 22));
+  return Math.min(1, Math.max(0.9 * softbox, 0.6 * strip, 0.3 * overhead) + ceiling + floor);
 }
 
 function metalBrightness({ bearing, elevation }) {

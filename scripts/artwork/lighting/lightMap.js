@@ -27,12 +27,16 @@ const FORM_LIGHT = {
   },
 };
 
-function castShadow(canvas, { path, group, parent, thickness }) {
-  if (group === 'lace') return spray(canvas, path, 'shade', 0.5, { dx: 1, dy: 5, blur: 4 });
+function castShadow(canvas, { path, group, parent, thickness, lift }) {
+  if (group === 'lace') {
+    spray(canvas, path, 'shade', 0.4, { dx: 3 * lift, dy: 5 * lift, blur: 3 + 1.5 * lift });
+    spray(canvas, path, 'shade', 0.36, { dx: 0.5, dy: 1.5, blur: 1.8 });
+    return;
+  }
   const drop = group === 'sole' && !parent ? -2 : 4;
   spray(canvas, path, 'shade', 0.3, { dx: 2, dy: 1.4 * drop * thickness, blur: 6 * thickness });
-  spray(canvas, path, 'shade', 0.44, { dx: thickness, dy: 0.7 * drop * thickness, blur: 1.6 });
-  spray(canvas, path, 'shade', 0.4, { width: 3.4, blur: 1.7 });
+  spray(canvas, path, 'shade', 0.36, { dx: thickness, dy: 0.7 * drop * thickness, blur: 1.6 });
+  spray(canvas, path, 'shade', 0.48, { width: 3.6, blur: 1.7 });
 }
 
 function pad(canvas, { path, padding }) {
@@ -72,9 +76,9 @@ function groove(canvas, { along, width, strength = 1 }) {
 function sink(canvas, { furrows, stitches }) {
   const path = pathOf(furrows);
   spray(canvas, path, 'shade', 0.07, { width: 6, blur: 2.5, dy: -1 });
-  spray(canvas, path, 'shade', 0.2, { width: 2.4, blur: 0.6, dx: 0.2, dy: 0.6 });
+  spray(canvas, path, 'shade', 0.18, { width: 2.8, blur: 0.6, dx: 0.3, dy: 0.7 });
   const needleHoles = stitches.map(({ needleHole: { x, y } }) => `M${x} ${y}h0.1`).join('');
-  if (needleHoles) spray(canvas, pathOf(needleHoles), 'shade', 0.34, { width: 2.2 });
+  if (needleHoles) spray(canvas, pathOf(needleHoles), 'shade', 0.24, { width: 2.2 });
 }
 
 function modelPiece(canvas, piece) {
@@ -95,7 +99,7 @@ function modelPiece(canvas, piece) {
   if (furrows) sink(canvas, piece);
 }
 
-export function bakeLight(frame, { pieces, forms }, groupMarks) {
+export function bakeLight(frame, { pieces, forms, outline }, groupMarks) {
   const formLight = Object.fromEntries(
     Object.keys(forms).map((group) => [
       group,
@@ -114,13 +118,9 @@ export function bakeLight(frame, { pieces, forms }, groupMarks) {
         modelPiece(canvas, piece);
       });
     }
+    // Every surface darkens as it turns out of sight, which is all that parts a white shoe from a white page.
+    spray(canvas, outline, 'shade', 0.24, { width: 4, blur: 1.8 });
   });
   Object.values(formLight).forEach((image) => image.dispose());
   return pixels;
 }
-
-export const bakeGroundShadow = (frame, marks) =>
-  pixelsOf(frame, (canvas) => {
-    for (const { area, opacity, blur, drop } of marks)
-      spray(canvas, pathOf(area), 'none', opacity, { ...OVER, blur, dy: drop });
-  });

@@ -31,7 +31,7 @@ export function addRelief(light, { across, down }) {
 export function lightMeter(light, frame) {
   const shades = Float32Array.from({ length: light.length / 4 }, (_, index) => light[index * 4] / 255);
   const around = blurred(shades, frame, 2);
-  return ({ x, y }) => smoothstep(0.62, 0.2, around[Math.floor(y - frame.y) * frame.width + Math.floor(x - frame.x)]);
+  return ({ x, y }) => smoothstep(0.54, 0.14, around[Math.floor(y - frame.y) * frame.width + Math.floor(x - frame.x)]);
 }
 
 const quantile = (share, levels) => Float32Array.from(levels).sort()[Math.floor(share * levels.length)] / 255;

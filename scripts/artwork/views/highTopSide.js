@@ -1,13 +1,35 @@
-import { crease, gathers, glow, shade, sideGroundShadow } from '../geometry/airbrush';
+import { crease, floorShade, gathers, glow, shade, swell } from '../geometry/airbrush';
 import { dots, ribbon, taper, ticks } from '../geometry/figures';
+import { laceKnot } from '../geometry/laceKnot';
 import { sideLacing } from '../geometry/sideLacing';
 import { line, shape } from '../geometry/spline';
+
+const FLOOR_Y = 800;
+const LACE_WIDTH = 27;
 
 const lacing = sideLacing({
   eyeletLine: '622,196 694,316 836,428 1008,504',
   ridgeLine: '668,96 692,176 754,270 868,368 980,426 1090,472',
-  count: 8,
-  width: 29,
+  width: LACE_WIDTH,
+  pulls: [
+    { lean: 0.5, slack: 6, belly: -2 },
+    { lean: 0.44, slack: 7, belly: 2 },
+    { lean: 0.32, slack: 11, belly: -4 },
+    { lean: 0.46, slack: 6, belly: 0, isTwisted: true },
+    { lean: 0.34, slack: 10, belly: -3 },
+    { lean: 0.44, slack: 5, belly: 2 },
+    { lean: 0.3, slack: 9, belly: -4 },
+    { lean: 0.06, slack: 7, belly: -1 },
+  ],
+});
+
+const tie = laceKnot({
+  seat: '686,146 702,186',
+  width: LACE_WIDTH,
+  ends: [
+    { course: '692,166 648,160 602,184 582,246', hang: 'flat' },
+    { course: '696,168 686,222 680,280 660,346', hang: 'twisted' },
+  ],
 });
 
 const QUILTING = ['140,330 290,322 430,274 590,238', '130,386 290,378 430,326 600,280'];
@@ -22,7 +44,7 @@ export default {
   last: shape(
     '146,720! 124,630 126,540 156,436 184,340 184,262 178,216 204,190 262,196 340,176 430,140 530,122 596,122 626,144 654,200 722,298 846,396 960,452 1034,480!6 1052,455!8 1104,479 1190,511 1330,540 1424,562 1472,606 1476,700! 1200,750 600,750',
   ),
-  groundShadow: sideGroundShadow(160, 1180),
+  floorY: FLOOR_Y,
   pieces: [
     {
       panelId: 'lining',
@@ -111,11 +133,13 @@ export default {
     {
       panelId: 'mudguard',
       stitchRows: [8, 15],
+      folds: [swell('420,730 880,658 1400,704', 80, 36)],
       shape: shape('640,760! 836,594!50 1060,610 1220,626 1340,630! 1400,760!'),
     },
     {
       panelId: 'toe',
       stitchRows: [8, 15],
+      folds: [swell('860,720 1240,672 1500,640', 76, 24)],
       shape: shape('1392,490! 1384,560 1344,598 1260,612 1170,614!30 1030,730! 1560,760! 1560,490!'),
     },
     {
@@ -123,8 +147,9 @@ export default {
       stitchRows: [8],
       shape: shape('740,250! 640,318!12 690,388 780,460 900,520 1030,560 1086,544 1114,502 1116,440! 900,200!'),
     },
-    { panelId: 'eyelets', thickness: 0.5, shape: lacing.rings, holes: lacing.holes },
+    { panelId: 'eyelets', ...lacing.eyelets },
     ...lacing.over,
+    ...tie,
     {
       panelId: 'midsole',
       group: 'sole',
@@ -159,6 +184,7 @@ export default {
       glow(taper('1090,510 1280,560 1470,600', 44), 0.42, 12),
     ],
     sole: [
+      floorShade(FLOOR_Y),
       shade(taper('110,560 98,700 120,840', 110), 0.3, 26),
       shade(taper('420,760 650,750 900,780', 70), 0.1, 24),
       shade(taper('1490,600 1500,700 1460,800', 80), 0.26, 20),

@@ -1,13 +1,33 @@
-import { crease, gathers, glow, shade, sideGroundShadow } from '../geometry/airbrush';
+import { crease, floorShade, gathers, glow, shade, swell } from '../geometry/airbrush';
 import { dots, taper, teeth } from '../geometry/figures';
+import { laceKnot } from '../geometry/laceKnot';
 import { sideLacing } from '../geometry/sideLacing';
 import { line, shape } from '../geometry/spline';
+
+const FLOOR_Y = 800;
+const LACE_WIDTH = 27;
 
 const lacing = sideLacing({
   eyeletLine: '640,318 820,416 990,492',
   ridgeLine: '560,190 660,256 780,324 900,384 1070,462',
-  count: 6,
-  width: 29,
+  width: LACE_WIDTH,
+  pulls: [
+    { lean: 0.5, slack: 6, belly: -2 },
+    { lean: 0.36, slack: 11, belly: -5 },
+    { lean: 0.46, slack: 6, belly: 1, isTwisted: true },
+    { lean: 0.3, slack: 9, belly: -3 },
+    { lean: 0.42, slack: 5, belly: 3 },
+    { lean: 0.06, slack: 8, belly: -2 },
+  ],
+});
+
+const tie = laceKnot({
+  seat: '660,246 700,270',
+  width: LACE_WIDTH,
+  ends: [
+    { course: '678,258 634,272 606,320 596,384', hang: 'flat' },
+    { course: '680,260 676,310 660,366 664,424', hang: 'twisted' },
+  ],
 });
 
 const lugs = teeth(
@@ -21,16 +41,12 @@ const lugs = teeth(
   ],
   '!2',
 );
-const pinking = teeth('700,400 630,500 530,600 400,690', 31, [
-  [0, -4],
-  [7, 4],
-]);
 
 export default {
   last: shape(
     '146,700! 124,620 124,540 150,440 176,366 178,304 196,272 234,276 284,322 346,364 420,374 494,344 554,294 598,274 636,284 770,362 910,428 1016,468!6 1034,446!8 1090,472 1180,503 1320,530 1424,550 1476,590 1474,670! 1200,745 600,735',
   ),
-  groundShadow: sideGroundShadow(190, 1100),
+  floorY: FLOOR_Y,
   pieces: [
     {
       panelId: 'lining',
@@ -75,7 +91,12 @@ export default {
       stitchRows: [7],
       shape: shape('150,200! 640,200! 610,330! 530,392 420,428 310,416 150,350!'),
     },
-    { panelId: 'sideUnderlay', thickness: 0.6, shape: shape(`${pinking} 600,740! 800,420!`) },
+    {
+      panelId: 'sideUnderlay',
+      thickness: 0.6,
+      stitchRows: [7],
+      shape: shape('706,390! 630,500 530,600 400,690! 600,740! 800,420!'),
+    },
     {
       panelId: 'sideOverlay',
       stitchRows: [8, 15],
@@ -95,6 +116,7 @@ export default {
     {
       panelId: 'mudguard',
       stitchRows: [8, 15],
+      folds: [swell('640,670 1000,668 1400,700', 80, 30)],
       shape: shape('790,760! 850,650 930,562 990,510! 1060,520! 1030,572 1050,606 1170,620 1340,620! 1400,760!'),
     },
     {
@@ -105,12 +127,13 @@ export default {
     {
       panelId: 'eyestay',
       stitchRows: [7],
-      holes: lacing.holes,
       shape: shape(
         '590,240! 580,300 584,356!22 700,420!12 730,412!12 790,448 876,490!12 904,484!12 960,520 1030,540 1078,524 1102,486 1104,440! 900,300!',
       ),
     },
+    { panelId: 'eyestay', ...lacing.eyelets },
     ...lacing.over,
+    ...tie,
     {
       panelId: 'midsole',
       group: 'sole',
@@ -159,6 +182,7 @@ export default {
       glow(taper('1080,505 1280,555 1470,590', 44), 0.42, 12),
     ],
     sole: [
+      floorShade(FLOOR_Y),
       shade(taper('110,560 96,700 120,840', 110), 0.3, 26),
       shade(taper('420,760 650,750 900,780', 70), 0.12, 24),
       shade(taper('1480,560 1490,640 1420,740', 60), 0.2, 18),

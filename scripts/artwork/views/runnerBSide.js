@@ -1,13 +1,32 @@
-import { crease, gathers, glow, shade, sideGroundShadow } from '../geometry/airbrush';
+import { crease, floorShade, gathers, glow, shade, swell } from '../geometry/airbrush';
 import { taper, teeth } from '../geometry/figures';
+import { laceKnot } from '../geometry/laceKnot';
 import { sideLacing } from '../geometry/sideLacing';
 import { knot, line, shape } from '../geometry/spline';
+
+const FLOOR_Y = 800;
+const LACE_WIDTH = 27;
 
 const lacing = sideLacing({
   eyeletLine: '676,284 846,376 1002,444',
   ridgeLine: '590,150 694,222 800,284 930,348 1090,420',
-  count: 5,
-  width: 28,
+  width: LACE_WIDTH,
+  pulls: [
+    { lean: 0.5, slack: 6, belly: -2 },
+    { lean: 0.42, slack: 7, belly: 1, isTwisted: true },
+    { lean: 0.32, slack: 12, belly: -5 },
+    { lean: 0.44, slack: 6, belly: 2 },
+    { lean: 0.05, slack: 9, belly: -3 },
+  ],
+});
+
+const tie = laceKnot({
+  seat: '698,216 738,240',
+  width: LACE_WIDTH,
+  ends: [
+    { course: '716,228 672,244 640,286 616,340', hang: 'flat' },
+    { course: '718,230 716,280 704,336 716,392', hang: 'twisted' },
+  ],
 });
 
 const tread = (spine, count) =>
@@ -63,7 +82,7 @@ export default {
   last: shape(
     '180,660! 156,560 164,470 196,380 208,304 196,236 210,208 246,220 304,280 374,322 456,328 530,298 590,254 634,238 672,250 806,326 936,386 1030,422!6 1050,402!8 1104,425 1190,453 1330,482 1432,506 1484,552 1480,620! 1200,700 600,700',
   ),
-  groundShadow: sideGroundShadow(310, 1060),
+  floorY: FLOOR_Y,
   pieces: [
     {
       panelId: 'pullLoop',
@@ -125,6 +144,7 @@ export default {
     {
       panelId: 'mudguard',
       stitchRows: [7],
+      folds: [swell('800,680 1040,612 1380,640', 70, 24)],
       shape: shape('780,690! 890,600 990,546 1080,538 1210,562 1380,546! 1400,700!'),
     },
     {
@@ -137,10 +157,11 @@ export default {
       panelId: 'eyestay',
       thickness: 0.8,
       stitchRows: [7],
-      holes: lacing.holes,
       shape: shape('636,200! 622,262 596,336!22 690,352 780,394 900,452 1010,490 1074,484 1118,448 1128,390! 900,250!'),
     },
+    { panelId: 'eyestay', ...lacing.eyelets },
     ...lacing.over,
+    ...tie,
     {
       panelId: 'midsole',
       group: 'sole',
@@ -185,6 +206,8 @@ export default {
       glow(taper('1090,455 1280,508 1470,550', 44), 0.42, 12),
     ],
     sole: [
+      floorShade(FLOOR_Y),
+      shade(taper('530,790 700,764 870,794', 40), 0.4, 10),
       shade(taper('150,500 72,680 130,840', 100), 0.28, 26),
       shade(taper('480,770 700,730 900,780', 70), 0.14, 22),
       shade(taper('1490,520 1500,610 1420,720', 60), 0.2, 18),
