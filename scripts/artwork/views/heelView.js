@@ -1,6 +1,6 @@
 // What the Heel views share. A point is "offset,y": the offset from the centre line, and y as in the Side view.
 // The eye is a little above the sole, so level lines dip towards the middle.
-import { glow, shade } from '../geometry/airbrush';
+import { crease, glow, shade } from '../geometry/airbrush';
 import { taper } from '../geometry/figures';
 import { line, shape } from '../geometry/spline';
 import { mirrorOf } from './mirror';
@@ -12,30 +12,54 @@ export const { placed, paired, whole, spanning } = mirrorOf({
   place: ([offset, y]) => [CENTRE_X + offset, y],
 });
 
-/** What shows over the heel: the far ends of the collar, their lining, and the back of the tongue. */
-export function beyondHeel({ collar, lining, tongue, tongueStitchRows, shadeY }) {
-  const depths = taper(spanning(`0,${shadeY} 170,${shadeY + 40}`), 110);
+const depthsBelow = (y) => taper(spanning(`0,${y} 190,${y + 30}`), 110);
+
+/**
+ * The tongue from inside the shoe: an `outline` that is bound over its padded `face`, which is cupped round the
+ * instep and sewn along `seams`. These are points on the artboard, because no tongue stands quite straight.
+ */
+export function tongueFromBehind({ outline, face, seams, shadeY }) {
+  const channels = seams.split('|');
   return [
-    { panelId: 'collar', group: 'back', padding: 10, shape: shape(whole(collar)) },
-    {
-      panelId: 'lining',
-      group: 'back',
-      thickness: 0.4,
-      padding: 8,
-      shape: shape(whole(lining)),
-      airbrush: [shade(depths, 0.3, 20)],
-    },
     {
       panelId: 'tongue',
-      group: 'back',
-      thickness: 1.6,
-      padding: 16,
-      stitchRows: tongueStitchRows,
-      shape: shape(whole(tongue)),
-      airbrush: [shade(depths, 0.7, 20)],
+      group: 'tongue',
+      padding: 6,
+      stitchRows: [9],
+      shape: shape(outline),
+      airbrush: [shade(shape(face), 0.6, 3), shade(depthsBelow(shadeY + 20), 0.6, 16)],
+    },
+    {
+      panelId: 'lining',
+      group: 'tongue',
+      within: 'tongue',
+      thickness: 0,
+      padding: 12,
+      shape: shape(face),
+      folds: channels.map((seam) => crease(seam, 12, 7)),
+      airbrush: [
+        glow(taper(placed(`44,${shadeY - 130} 36,${shadeY}`), 44), 0.36, 12),
+        shade(taper(placed(`-84,${shadeY - 170} -62,${shadeY + 60}`), 70), 0.44, 16),
+        ...channels.map((seam) => shade(taper(seam, 6), 0.34, 2.4)),
+        shade(shape(`${outline} | ${face}`), 0.6, 2.5, 2),
+        shade(depthsBelow(shadeY), 0.86, 20),
+      ],
     },
   ];
 }
+
+/** The far ends of the collar, which curl in over the tongue's edges, and their lining. */
+export const collarWings = ({ collar, lining, shadeY }) => [
+  { panelId: 'collar', group: 'back', thickness: 1.4, padding: 8, shape: shape(paired(collar)) },
+  {
+    panelId: 'lining',
+    group: 'back',
+    thickness: 0.6,
+    padding: 9,
+    shape: shape(paired(lining)),
+    airbrush: [shade(taper(spanning(`0,${shadeY} 130,${shadeY + 30}`), 110), 0.7, 14)],
+  },
+];
 
 /** The lining where it rolls over the top of the heel. */
 export const liningRoll = (half) => ({

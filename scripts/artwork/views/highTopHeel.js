@@ -3,12 +3,14 @@ import { ribbon, taper } from '../geometry/figures';
 import { line, shape } from '../geometry/spline';
 import {
   backSeam,
-  beyondHeel,
+  collarWings,
   heelGroundShadow,
   heelLight,
   liningRoll,
   paired,
+  placed,
   spanning,
+  tongueFromBehind,
   treadNotches,
   whole,
 } from './heelView';
@@ -23,12 +25,16 @@ export default {
   ),
   groundShadow: heelGroundShadow(198),
   pieces: [
-    ...beyondHeel({
-      collar: '70,114! 108,122 134,152 140,220!',
-      lining: '66,122! 102,129 123,154 127,210!',
-      tongue: '0,54 52,61 84,88 90,138 72,230!',
-      tongueStitchRows: [10],
-      shadeY: 190,
+    ...tongueFromBehind({
+      outline: placed('-66,230! -86,140 -102,66!40 -48,56 0,60 50,60 106,74!40 88,144 66,230!'),
+      face: placed('-54,240! -71,140 -85,78!26 -47,71 0,75 49,75 89,85!26 73,144 54,240!'),
+      seams: placed('-34,60 -27,150 -22,230|34,64 27,150 22,230'),
+      shadeY: 204,
+    }),
+    ...collarWings({
+      collar: '62,150! 72,112!14 110,121 135,152 140,220! 70,220!',
+      lining: '44,214! 54,162 72,128!14 104,136 123,160 127,210!',
+      shadeY: 208,
     }),
     liningRoll('0,192 50,189 98,176 130,166!8 110,236!'),
     {

@@ -2,25 +2,46 @@ import { taper } from '../geometry/figures';
 import { line, shape } from '../geometry/spline';
 import {
   backSeam,
-  beyondHeel,
+  collarWings,
   heelGroundShadow,
   heelLight,
   liningRoll,
+  paired,
+  placed,
   spanning,
-  treadNotches,
+  tongueFromBehind,
   whole,
 } from './heelView';
+
+/** The tread's lower edge from the outside in. Its gaps, at [offset, y, width], narrow as the heel turns away. */
+const LUGS = [
+  [174, 786, 9],
+  [138, 793, 12],
+  [88, 798, 15],
+  [30, 800, 16],
+]
+  .map(([offset, y, width]) => {
+    const [outer, inner] = [offset + width / 2, offset - width / 2];
+    return `${outer},${y - 1}!2 ${outer - 2},${y - 11}!2 ${inner + 2},${y - 10}!2 ${inner},${y}!2`;
+  })
+  .join(' ');
+
+const light = heelLight({ top: 280, bulgeY: 510, soleHalfWidth: 204 });
 
 export default {
   last: shape(whole('0,274 38,279 70,302 102,334 134,352!18 140,410 160,484 174,560 170,620 156,680!')),
   groundShadow: heelGroundShadow(204),
   pieces: [
-    ...beyondHeel({
-      collar: '70,264! 102,274 126,312 133,390!',
-      lining: '66,271! 96,280 116,314 121,380!',
-      tongue: '0,192 48,199 80,226 88,276 70,370!',
-      tongueStitchRows: [10],
-      shadeY: 300,
+    ...tongueFromBehind({
+      outline: placed('-72,370! -84,280 -93,212!36 -40,195 14,197 56,203 100,220!34 86,284 72,370!'),
+      face: placed('-60,380! -70,280 -79,222!24 -38,209 13,211 54,217 85,229!22 72,284 60,380!'),
+      seams: placed('-42,204 -33,250 -30,310|38,210 30,252 27,310'),
+      shadeY: 304,
+    }),
+    ...collarWings({
+      collar: '62,300! 70,262!12 102,272 126,310 133,390! 70,390!',
+      lining: '50,340! 58,296 70,275!10 98,285 116,316 121,380! 60,380!',
+      shadeY: 330,
     }),
     liningRoll('0,267 41,272 75,296 106,327 128,348! 100,396!'),
     { panelId: 'quarter', thickness: 0.6, shape: shape(whole('220,200! 220,740!')) },
@@ -38,40 +59,41 @@ export default {
       shape: shape(whole('0,456 80,463 140,486 204,550! 204,760!')),
     },
     {
+      panelId: 'heelClip',
+      group: 'clip',
+      thickness: 1.2,
+      padding: 4,
+      shape: shape(whole('0,598 64,602 120,616 158,636!6 150,680!')),
+      scoops: [{ area: taper(spanning('0,620 60,623 118,636'), 15), depth: 5 }],
+    },
+    {
       panelId: 'midsole',
       group: 'sole',
-      shape: shape(whole('0,654 100,650 177,634!14 193,694 202,758!10 110,778 0,782')),
-      grooves: [{ along: line(spanning('0,672 104,667 186,650')), width: 1.5, strength: 0.4 }],
+      padding: 7,
+      shape: shape(whole('0,648 96,646 150,637 172,626!12 186,664 198,716 202,762!14 110,782 0,786')),
     },
     {
       panelId: 'wedge',
       group: 'sole',
       within: 'midsole',
-      thickness: 0.35,
-      shape: shape(whole('0,700 104,695 220,670! 224,714! 110,739 0,744')),
-    },
-    {
-      panelId: 'heelClip',
-      group: 'sole',
-      thickness: 0.8,
-      shape: shape(whole('0,620 100,616 174,602!8 178,638!6 100,654 0,659')),
-      scoops: [{ area: taper(spanning('0,639 90,636 166,622'), 15), depth: 4 }],
+      thickness: 0,
+      shape: shape(whole('0,684 80,687 150,696 224,710! 224,726! 150,739 80,742 0,742')),
     },
     {
       panelId: 'outsole',
       group: 'sole',
-      thickness: 0.6,
-      shape: shape(whole('0,769 110,764 204,744!6 204,776!20 110,796 0,800')),
+      thickness: 0.9,
+      padding: 4,
+      shape: shape(whole(`0,728 56,729!20 92,765!22 150,762 205,746!6 205,776!10 ${LUGS} 0,800`)),
+      scoops: [{ area: shape(whole('0,744 46,745!8 64,772!8 0,774')), depth: 5, strength: 0.8 }],
       grooves: [
-        treadNotches([
-          [24, 800],
-          [72, 798],
-          [116, 795],
-          [152, 789],
-          [180, 783],
-        ]),
+        {
+          along: line([6, 18, 30, 42].map((offset) => paired(`${offset},750 ${1.2 * offset},769`)).join('|')),
+          width: 2.4,
+          strength: 0.6,
+        },
       ],
     },
   ],
-  light: heelLight({ top: 280, bulgeY: 510, soleHalfWidth: 204 }),
+  light: { ...light, clip: light.upper },
 };

@@ -1,7 +1,18 @@
 import { glow, shade } from '../geometry/airbrush';
 import { taper } from '../geometry/figures';
 import { line, shape } from '../geometry/spline';
-import { beyondHeel, heelGroundShadow, heelLight, liningRoll, paired, spanning, treadNotches, whole } from './heelView';
+import {
+  collarWings,
+  heelGroundShadow,
+  heelLight,
+  liningRoll,
+  paired,
+  placed,
+  spanning,
+  tongueFromBehind,
+  treadNotches,
+  whole,
+} from './heelView';
 
 const acrossWebbing = (y, width) => taper(spanning(`0,${y} 60,${y}`), width);
 
@@ -20,12 +31,16 @@ export default {
       shape: shape(whole('19,118!10 19,200!')),
       airbrush: [shade(acrossWebbing(156, 30), 0.5, 8)],
     },
-    ...beyondHeel({
-      collar: '68,226! 98,236 122,272 129,350!',
-      lining: '64,233! 92,242 112,274 117,340!',
-      tongue: '0,150 46,158 78,188 86,238 68,330!',
-      tongueStitchRows: [],
-      shadeY: 256,
+    ...tongueFromBehind({
+      outline: placed('-70,330! -92,214!30 -76,180 -48,148!24 0,155 50,150!24 78,183 93,217!30 70,330!'),
+      face: placed('-58,340! -77,216!24 -63,187 -42,164!16 0,169 44,166!16 65,190 78,219!24 58,340!'),
+      seams: placed('-34,160 -46,210 -44,270|36,162 47,212 44,270'),
+      shadeY: 266,
+    }),
+    ...collarWings({
+      collar: '60,262! 68,224!12 98,234 122,270 129,350! 68,350!',
+      lining: '48,300! 56,258 68,237!10 94,247 112,277 117,340! 58,340!',
+      shadeY: 288,
     }),
     liningRoll('0,202 39,208 71,237 102,277 124,303! 96,356!'),
     { panelId: 'quarter', thickness: 0.6, shape: shape(whole('220,150! 220,700!')) },
