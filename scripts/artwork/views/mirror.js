@@ -3,7 +3,7 @@ import { knot } from '../geometry/spline';
 
 const POINT = /(-?[\d.]+),(-?[\d.]+)/g;
 
-const moved = (points, move) => points.replace(POINT, (_, first, second) => knot(move([+first, +second])));
+export const moved = (points, move) => points.replace(POINT, (_, first, second) => knot(move([+first, +second])));
 
 const wordsOf = (points) => points.trim().split(/\s+/);
 

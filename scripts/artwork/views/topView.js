@@ -1,7 +1,6 @@
 // What the Top views share. A point is "x,offset": x as in the Side view, and the offset from the centre line.
 import { crease, glow, shade } from '../geometry/airbrush';
 import { circle, taper } from '../geometry/figures';
-import { shape } from '../geometry/spline';
 import { mirrorOf } from './mirror';
 
 const CENTRE_Y = 500;
@@ -15,10 +14,12 @@ export function onFoot([x, offset]) {
   return [x, CENTRE_Y + offset + lean + swell * (offset / 220) ** 2];
 }
 
-export const { placed, paired, whole, spanning } = mirrorOf({ reflect: ([x, offset]) => [x, -offset], place: onFoot });
+export const mirroredOn = (place) => mirrorOf({ reflect: ([x, offset]) => [x, -offset], place });
 
-export const pairedTapers = (spine, width) =>
-  paired(spine)
+export const { placed, paired, whole, spanning } = mirroredOn(onFoot);
+
+export const pairedTapers = (spine, width, pair = paired) =>
+  pair(spine)
     .split('|')
     .map((side) => taper(side, width))
     .join('');
@@ -37,28 +38,8 @@ export const pairedHoles = (positions, radius) =>
     .map((position) => circle(...onFoot(position), radius))
     .join('');
 
-/** The padded rim of the ankle opening and, sunk inside it, the footbed. */
-export function ankleOpening({ rim, footbed }) {
-  const bed = shape(whole(footbed));
-  const lining = { panelId: 'lining', group: 'opening' };
-  return [
-    { ...lining, shape: shape(whole(rim)), thickness: 0.4, padding: 7, airbrush: [shade(bed, 0.9, 9)] },
-    {
-      ...lining,
-      shape: bed,
-      thickness: 0,
-      airbrush: [
-        shade(bed, 0.3, 1),
-        shade(taper(placed('300,110 250,10 290,-60 420,-78 700,-56'), 76), 0.96, 17),
-        shade(taper(placed('244,-30 268,54 400,84 680,58'), 36), 0.9, 11),
-        shade(taper(placed('570,-150 540,0 570,150'), 150), 0.96, 30),
-      ],
-    },
-  ];
-}
-
 /** The shade on a tongue where it sinks under the eyestay. */
-export const tongueShade = (from) => [shade(pairedTapers(`${from},62 840,56 1120,44`, 40), 0.6, 9)];
+export const tongueShade = (from, pair) => [shade(pairedTapers(`${from},62 840,56 1120,44`, 40, pair), 0.6, 9)];
 
 /** The folds where the vamp bends, starting at `x`. */
 export const flexCreases = (x) => [
