@@ -52,8 +52,8 @@ const passage = (tape) => [
   glow(band(tape, 19, 12), 0.45, 4),
   shade(taper(through([tape.on(-6, 0.1), tape.on(14, 0.22), tape.on(38, 0.36)]), 3.6), 0.36, 1.2),
   shade(taper(through([tape.on(-6, -0.3), tape.on(10, -0.4), tape.on(25, -0.46)]), 2.8), 0.28, 1),
-  shade(band(tape, -2, 20), 0.5, 4),
-  shade(band(tape, -6, 14), 1, 2),
+  shade(band(tape, -2, 20), 0.6, 4),
+  shade(band(tape, -5, 15), 1, 2),
 ];
 
 /** In a half turn, one edge crosses over to the other side, and the face beyond it starts in shade. */

@@ -1,4 +1,4 @@
-import { crease, gathers, glow, shade } from '../geometry/airbrush';
+import { crease, gathers, shade } from '../geometry/airbrush';
 import { taper } from '../geometry/figures';
 import { line, shape } from '../geometry/spline';
 import { smoothstep } from '../lighting/fields';
@@ -38,9 +38,9 @@ const lacing = topLacing({
     [948, 86],
     [1008, 84],
   ],
-  widthAt: (x) => 25 + 3 * smoothstep(860, 600, x),
+  widthAt: (x) => 24 + 3 * smoothstep(860, 600, x),
   twisted: [[4, 1]],
-  ends: ['-2,8 -24,60 -22,124 14,176', '2,-8 -12,-52 -20,-104 6,-150'],
+  ends: ['-2,8 -24,60 -22,124 14,176', '2,-8 -16,-54 -14,-108 34,-138'],
   place: upInstep,
 });
 
@@ -163,7 +163,7 @@ export default {
         [
           `${instep.placed(`572,${THROAT}!22 640,${THROAT} 706,${THROAT + 1}!`)} ${placed('700,116! 570,156 440,180 300,196! 320,170! 440,146 516,104!20 524,50!14')}`,
           instep.placed(
-            `572,-${THROAT}!22 640,-${THROAT} 706,-${THROAT + 1}! 700,-138! 610,-146 520,-150!12 526,-104!14`,
+            `572,-${THROAT}!22 640,-${THROAT} 706,-${THROAT + 1}! 700,-132! 610,-132 526,-124!18 532,-92!14`,
           ),
         ].join('|'),
       ),
@@ -182,7 +182,6 @@ export default {
       ...TOP_LIGHT.upper,
       shade(shape(collarOutline), 0.5, 9, 12),
       shade(taper(placed('420,160 640,150 900,190'), 110), 0.26, 26),
-      glow(taper(instep.placed('520,-130 620,-120 800,-116'), 50), 0.3, 12),
     ],
   },
 };

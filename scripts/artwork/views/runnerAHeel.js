@@ -63,8 +63,8 @@ export default {
       group: 'clip',
       thickness: 1.2,
       padding: 4,
-      shape: shape(whole('0,598 64,602 120,616 158,636!6 150,680!')),
-      scoops: [{ area: taper(spanning('0,620 60,623 118,636'), 15), depth: 5 }],
+      shape: shape(whole('0,598 66,601 124,611 164,624!8 160,680!')),
+      scoops: [{ area: taper(spanning('0,621 64,622 130,629'), 15), depth: 5 }],
     },
     {
       panelId: 'midsole',

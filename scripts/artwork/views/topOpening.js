@@ -1,5 +1,4 @@
 // The inside of a shoe from above. All of it is the lining panel, so only light tells its parts apart.
-// Its seams are grooves, because stitches are drawn over the light and would shine in the dark.
 import { gathers, glow, shade } from '../geometry/airbrush';
 import { ribbon, taper } from '../geometry/figures';
 import { line, shape } from '../geometry/spline';

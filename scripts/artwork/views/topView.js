@@ -38,8 +38,11 @@ export const pairedHoles = (positions, radius) =>
     .map((position) => circle(...onFoot(position), radius))
     .join('');
 
-/** The shade on a tongue where it sinks under the eyestay. */
-export const tongueShade = (from, pair) => [shade(pairedTapers(`${from},62 840,56 1120,44`, 40, pair), 0.6, 9)];
+/** The shade on a tongue under the laces, and where it sinks under the eyestay. */
+export const tongueShade = (from, pair) => [
+  shade(pairedTapers(`${from},62 840,56 1120,44`, 40, pair), 0.6, 9),
+  shade(pairedTapers(`${from},28 840,28 1160,28`, 54, pair), 0.26, 12),
+];
 
 /** The folds where the vamp bends, starting at `x`. */
 export const flexCreases = (x) => [
