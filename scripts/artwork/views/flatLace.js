@@ -6,7 +6,7 @@ import { knot, line, shape, stationsAlong } from '../geometry/spline';
 import { smoothstep } from '../lighting/fields';
 
 const SAMPLES = 200;
-const BANK_SPACING = 13;
+const BANK_SPACING = 17;
 const GATHER_LENGTH = 27;
 const GATHERED_SHARE = 0.58;
 const TWIST_REACH = 30;
@@ -73,14 +73,13 @@ function halfTurn(tape, along) {
 export function flatLace(spine, width, { tipWidth, endsInEyelet, twistAt, crestAt = 0.5, dipAt }) {
   const tape = tapeOf(spine, width, { twistAt, tipWidth: endsInEyelet ? GATHERED_SHARE * width : tipWidth });
   const twist = twistAt ? halfTurn(tape, twistAt * tape.length) : { grooves: [], airbrush: [] };
-  const selvedges = [-0.72, 0.72].map((across) => through(lengthways(tape, across))).join('|');
   return {
     panelId: 'laces',
     group: 'lace',
     spine,
     shape: outlineOf(tape),
     thickness: 0.6,
-    grooves: [{ along: line(selvedges), width: 1, strength: 0.2 }, ...twist.grooves],
+    grooves: twist.grooves,
     airbrush: [
       glow(band(tape, crestAt * tape.length, 30), 0.3, 10),
       ...passage(tape),

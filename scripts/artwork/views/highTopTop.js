@@ -52,7 +52,6 @@ const opening = ankleOpening({
   mouth: top.whole('164,0 177,42 226,80 316,100 418,99 502,84 580,54!'),
   depth: 128,
   tongueX: 500,
-  puckers: top.paired('206,84 320,110 480,98'),
   wallSeams: [
     atHeight(0.7).spanning('198,0 211,42 256,76 332,93 430,92 540,76'),
     atHeight(0.28).spanning('234,0 245,36 284,66 348,80 430,78 540,66'),
@@ -69,7 +68,7 @@ const QUILTING = [
   placed('130,20 170,90 240,133 330,154 440,148 560,120'),
 ];
 
-const ankleShadow = shape(placed('170,120! 270,236 470,274 660,250 860,170!'));
+const ankleShadow = shape(placed('170,120! 270,226 470,260 660,242 860,170!'));
 
 const sole = shape(
   whole('104,0 122,92 192,160 320,190 480,196 660,206 860,232 1060,248 1240,237 1390,182 1475,94 1498,0'),
@@ -86,7 +85,7 @@ const quarterPerforations = [...perforations(640, 157, 6, [20, -0.6]), ...perfor
 
 export default {
   last: shape(whole('122,0 139,84 204,146 324,175 480,182 660,192 860,218 1060,233 1236,222 1380,169 1458,87 1480,0')),
-  groundShadow: [...topGroundShadow(sole), shade(shape(collarOutline), 0.26, 14, 6), shade(ankleShadow, 0.24, 22)],
+  groundShadow: [...topGroundShadow(sole), shade(ankleShadow, 0.24, 22)],
   pieces: [
     { panelId: 'midsole', group: 'base', padding: 6, shape: sole },
     {
@@ -161,9 +160,9 @@ export default {
       stitchRows: [7],
       shape: shape(
         [
-          `${instep.placed(`572,${THROAT}!22 640,${THROAT} 706,${THROAT + 1}!`)} ${placed('700,116! 570,156 440,180 300,196! 320,170! 440,146 516,104!20 524,50!14')}`,
+          `${instep.placed(`572,${THROAT}!16 640,${THROAT} 706,${THROAT + 1}!`)} ${placed('700,116! 570,156 440,180 300,196! 320,170! 440,146 516,104!20 524,50!14')}`,
           instep.placed(
-            `572,-${THROAT}!22 640,-${THROAT} 706,-${THROAT + 1}! 700,-132! 610,-132 526,-124!18 532,-92!14`,
+            `572,-${THROAT}!16 640,-${THROAT} 706,-${THROAT + 1}! 700,-132! 610,-132 526,-124!18 532,-92!14`,
           ),
         ].join('|'),
       ),

@@ -39,7 +39,6 @@ const opening = ankleOpening({
   mouth: whole('222,0 231,32 272,68 338,95 420,104 506,95 580,74 650,46!'),
   depth: 62,
   tongueX: 534,
-  puckers: paired('272,76 420,112 540,94'),
   wallSeams: [placed('216,0 256,4'), ...paired('340,100 350,82 362,60').split('|')],
   footbed: {
     outline: placed('250,5 270,-42 336,-72 410,-72 480,-56 560,-50 680,-60! 680,92! 500,90 350,80 274,52'),

@@ -61,8 +61,8 @@ function bottomBar({ eyelets, widthAt, place }) {
 function tie({ eyelets: [[x, offset]], widthAt, place }, side) {
   const spine = [
     [x - 10, side * 8],
-    [x - 12, side * THROAT],
-    [x - 8, side * offset],
+    [x - 5, side * THROAT],
+    [x, side * offset],
   ];
   return tucked(flatLace(pointsOf(spine, place), widthAt(x), {}), x, side, place);
 }
@@ -95,5 +95,5 @@ export function topLacing({ eyelets, widthAt, twisted, ends, place = onFoot }) {
 /** Points of an eyestay's inner edge, from `from` to the tip of the throat. */
 export function throatEdge(from, tip) {
   const straight = [0.2, 0.4, 0.6, 0.8].map((share) => knot([from + share * (tip - 56 - from), THROAT])).join(' ');
-  return `${from},${THROAT}!26 ${straight} ${tip - 56},${THROAT}! ${tip - 16},${0.7 * THROAT} ${tip},0`;
+  return `${from},${THROAT}!18 ${straight} ${tip - 56},${THROAT}! ${tip - 16},${0.7 * THROAT} ${tip},0`;
 }

@@ -1,5 +1,5 @@
 // The inside of a shoe from above. All of it is the lining panel, so only light tells its parts apart.
-import { gathers, glow, shade } from '../geometry/airbrush';
+import { glow, shade } from '../geometry/airbrush';
 import { ribbon, taper } from '../geometry/figures';
 import { line, shape } from '../geometry/spline';
 import { moved } from './mirror';
@@ -18,8 +18,8 @@ const collarShadow = (mouth, opacity, reach) =>
 
 const darkBeyond = (x) =>
   shade(
-    ribbon(`${x + 40},250 ${x + 58},500 ${x + 40},750`, () => 170),
-    0.96,
+    ribbon(`${x + 10},250 ${x + 36},500 ${x + 10},750`, () => 170),
+    1,
     28,
   );
 
@@ -29,7 +29,7 @@ const innerWall = ({ seam, mouth, depth, tongueX, wallSeams, footbed }) => ({
   shape: shape(shifted(seam, 1, 1)),
   grooves: [{ along: line(wallSeams.join('|')), width: 1.6, strength: 0.6 }],
   airbrush: [
-    shade(shape(seam), 0.3, 1),
+    shade(shape(ARTBOARD), 0.3, 0),
     ...wallSeams.flatMap((spine) => [
       glow(taper(shifted(spine, 8, 10), 12), 0.3, 4),
       shade(taper(spine, 12), 0.4, 4, -3),
@@ -37,7 +37,7 @@ const innerWall = ({ seam, mouth, depth, tongueX, wallSeams, footbed }) => ({
     shade(shape(footbed.outline), 1, 0.36 * depth),
     shade(shape(footbed.outline), 1, 9),
     shade(shape(footbed.outline), 1, 3),
-    collarShadow(mouth, 0.36, 16),
+    collarShadow(mouth, 0.46, 16),
     darkBeyond(tongueX),
   ],
 });
@@ -49,28 +49,26 @@ const footbedOf = ({ mouth, depth, tongueX, footbed: { outline, channel, heelCup
   grooves: [{ along: line(channel), width: 1.6, strength: 0.6 }],
   scoops: heelCup ? [{ area: shape(heelCup), depth: 9, strength: 0.4 }] : [],
   airbrush: [
-    glow(shape(outline), 0.4, 8),
-    shade(shape(outline), 0.1 + depth / 700, 1),
-    shade(allBut(outline), 0.16, 8),
-    collarShadow(mouth, 0.4, depth),
+    glow(shape(ARTBOARD), 0.34, 0),
+    shade(shape(ARTBOARD), 0.17 + depth / 1000, 0),
+    collarShadow(mouth, 0.48, depth),
     shade(allBut(mouth), 0.7, 8),
     darkBeyond(tongueX),
   ],
 });
 
-const liningRoll = ({ seam, mouth, puckers }) => ({
+const liningRoll = ({ seam, mouth }) => ({
   panelId: 'lining',
   group: 'roll',
   shape: shape(`${seam} | ${mouth}`),
   thickness: 0.6,
   padding: 6,
-  folds: puckers.split('|').flatMap((side) => gathers(side, 7, 16)),
 });
 
 /**
- * The inner wall, the footbed, and the lining's padded roll, which lies between `seam` and `mouth` and gathers along
- * `puckers`. All are points on the artboard. `depth` is how far the collar's shadow falls across the footbed, and the
- * tongue starts at `tongueX`. The collar goes after these pieces, as a ring that covers `seam`.
+ * The inner wall, the footbed, and the lining's padded roll, which lies between `seam` and `mouth`. Outlines are points
+ * on the artboard. `depth` is how far the collar's shadow falls across the footbed, and the tongue starts at `tongueX`.
+ * The collar goes after these pieces, as a ring that covers `seam`.
  */
 export const ankleOpening = (opening) => [innerWall(opening), footbedOf(opening), liningRoll(opening)];
 
