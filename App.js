@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ICON_FONT } from './src/components/controls/Icon';
+import { TapShield } from './src/components/controls/TapShield';
 import { StandInVideo } from './src/components/paywall/StandInVideo';
 import { NoticeHost } from './src/components/shell/NoticeHost';
 import { FONT_FILES } from './src/constants/fontFiles';
@@ -40,6 +41,7 @@ export function createApp() {
             </Provider>
           )}
           <NoticeHost />
+          <TapShield />
         </GestureHandlerRootView>
       </SafeAreaProvider>
     );

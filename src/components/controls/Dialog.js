@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { layout } from './layout';
+import { TapShield } from './TapShield';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
@@ -32,7 +33,9 @@ export function Dialog({ title, message, closeTitle = 'Cancel', onClose, closesO
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        {closesOnScrim && <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />}
+        {closesOnScrim && (
+          <Touchable role="none" aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        )}
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.box} contentContainerStyle={styles.content}>
           <Txt role="heading" variant="title">
             {title}
@@ -42,6 +45,7 @@ export function Dialog({ title, message, closeTitle = 'Cancel', onClose, closesO
           <Button kind="quiet" title={closeTitle} onPress={onClose} />
         </ScrollView>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

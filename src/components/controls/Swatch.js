@@ -9,6 +9,7 @@ export const Swatch = memo(function Swatch({ hex, name, selected, onPick }) {
   return (
     <Touchable
       label={name ? `${name}, ${hex}` : hex}
+      repeats
       selected={selected}
       onPress={() => onPick(hex)}
       style={[styles.target, selected && styles.selected]}

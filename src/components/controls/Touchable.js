@@ -1,5 +1,6 @@
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/theme';
+import { shieldTap } from './TapShield';
 
 function selectionState(role, selected) {
   if (selected === undefined) return null;
@@ -8,8 +9,16 @@ function selectionState(role, selected) {
   return role === 'button' && Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected };
 }
 
-/** The base of every control: a full-size target that announces itself and shows a press. */
-export function Touchable({ role = 'button', label, selected, disabled, style, ...props }) {
+/**
+ * The base of every control: a full-size target that announces itself and shows a press. A double tap presses it
+ * once, unless it `repeats`.
+ */
+export function Touchable({ role = 'button', label, selected, disabled, repeats, style, onPress, ...props }) {
+  function press(event) {
+    if (!repeats) shieldTap(event);
+    onPress();
+  }
+
   return (
     <Pressable
       role={role}
@@ -17,6 +26,7 @@ export function Touchable({ role = 'button', label, selected, disabled, style, .
       disabled={disabled}
       {...selectionState(role, selected)}
       {...props}
+      onPress={press}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

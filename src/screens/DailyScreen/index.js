@@ -24,6 +24,7 @@ function Inspiration({ daily }) {
             kind="secondary"
             icon="shuffle-variant"
             title="Shuffle"
+            repeats
             onPress={() => setShuffle(shuffle + 1)}
             style={layout.grow}
           />
