@@ -1,2 +1,2 @@
 /** Only a browser turns a flick into a fling. */
-export function useWithoutFling(_ref) {}
+export function useWithoutFling(_ref, _isDragging) {}

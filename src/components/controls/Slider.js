@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { colors, radius, TOUCH_TARGET } from '../../constants/theme';
-import { useWithoutFling } from '../../hooks/useWithoutFling';
+import { useDrag } from '../../hooks/useDrag';
 import { clamp } from '../../utils/numbers';
 
 const THUMB = 28;
@@ -12,26 +12,22 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Whole numbers. `onChange` follows the finger; `onCommit` comes once, when it lifts. */
 export function Slider({ label, value, min, max, gradient, thumbColor = colors.action, testID, onChange, onCommit }) {
-  const element = useRef(null);
-  useWithoutFling(element);
   const [travel, setTravel] = useState(1);
   const valueAt = ({ x }) => clamp(Math.round(min + ((x - THUMB / 2) / travel) * (max - min)), min, max);
   const settle = (next) => (onCommit ?? onChange)(next);
 
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin((touch) => onChange(valueAt(touch)))
-    .onUpdate((touch) => onChange(valueAt(touch)))
-    .onFinalize((touch) => settle(valueAt(touch)));
+  const { element, detector } = useDrag({
+    isSideways: true,
+    onMove: (touch) => onChange(valueAt(touch)),
+    onEnd: (touch) => settle(valueAt(touch)),
+  });
 
   const nudge = (steps) => settle(clamp(value + steps, min, max));
   // A screen reader crosses any range in about twenty swipes.
   const swipe = Math.ceil((max - min) / 20);
 
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector {...detector}>
       <View
         ref={element}
         accessible
