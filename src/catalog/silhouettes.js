@@ -90,3 +90,13 @@ export const findSilhouette = (id) => SILHOUETTES.find((silhouette) => silhouett
 
 export const findPanel = (silhouetteId, panelId) =>
   findSilhouette(silhouetteId).panels.find((candidate) => candidate.panelId === panelId);
+
+const group = (id, name, panelIds) => ({ id, name, panelIds: panelIds.split(' ') });
+
+/** Every panel of every shoe is in one of these. */
+export const PANEL_GROUPS = [
+  group('upper', 'Upper', 'vamp quarter anklePanel tongue collar'),
+  group('overlays', 'Overlays', 'toe mudguard sideOverlay sideUnderlay eyestay ankleStrap heelTab heelCounter'),
+  group('sole', 'Sole', 'heelClip midsole wedge lowerMidsole shank outsole'),
+  group('trim', 'Trim', 'laces eyelets tongueLabel tonguePull lining pullLoop'),
+];

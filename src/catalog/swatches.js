@@ -1,16 +1,16 @@
-const named = (entries) => Object.entries(entries).map(([name, hex]) => ({ name, hex }));
-
-export const NEUTRALS = named({ White: '#FFFFFF', Sail: '#F3EBD8', Grey: '#9A9DA1', Black: '#1A1A1C', Gum: '#B07A45' });
-
-export const MORE_NEUTRALS = named({ Stone: '#C9BFA6', Charcoal: '#45484D', Mocha: '#5E4334' });
-
-export const STAPLES = named({
+/** Those that most colorways use come first, where they show with no scrolling. */
+export const SWATCHES = Object.entries({
+  White: '#FFFFFF',
+  Black: '#1A1A1C',
   Red: '#C8202F',
-  Orange: '#F2702B',
   Gold: '#F2B632',
   Pine: '#24603F',
   Royal: '#1F4FB8',
+  Sail: '#F3EBD8',
+  Orange: '#F2702B',
   Navy: '#1C2745',
+  Grey: '#9A9DA1',
+  Gum: '#B07A45',
   Sky: '#8DBBE3',
   Teal: '#158C8C',
   Mint: '#A9DFC4',
@@ -20,4 +20,9 @@ export const STAPLES = named({
   Lilac: '#BCA8DE',
   Pink: '#F2A7BB',
   Burgundy: '#741C2D',
-});
+  Mocha: '#5E4334',
+  Stone: '#C9BFA6',
+  Charcoal: '#45484D',
+}).map(([name, hex]) => ({ name, hex }));
+
+export const FIRST_COLOR = SWATCHES.find(({ name }) => name === 'Red').hex;

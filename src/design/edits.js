@@ -1,26 +1,38 @@
 // Each edit is a function from a design to the design that it leaves.
-import { standoutTint } from '../utils/color';
-import { styleOf } from './design';
-import { recolorStyle, takenOff, withoutItems } from './panelStyle';
+import { recolorStyle, takenOff, withAutomaticTint, withoutItems } from './panelStyle';
 
 const mapPanels = (design, change) => ({ ...design, panels: design.panels.map(change) });
 
+/** Overlays each panel with what `changeFor(style)` gives, if anything. */
+const restyleWith = (changeFor) => (design) =>
+  mapPanels(design, (style) => {
+    const change = changeFor(style);
+    if (!change) return style;
+    const isRecolored = change.colorHex && change.colorHex !== style.colorHex;
+    return { ...(isRecolored ? withAutomaticTint(style) : style), ...change };
+  });
+
 /** Overlays each panel with the entry of `styles` that names it. */
-export const restylePanels = (styles) => (design) =>
-  mapPanels(design, (style) => ({ ...style, ...styles.find(({ panelId }) => panelId === style.panelId) }));
+export const restyleEach = (styles) => restyleWith((style) => styles.find(({ panelId }) => panelId === style.panelId));
 
-export const restylePanel = (panelId, change) => restylePanels([{ panelId, ...change }]);
+export const restylePanels = (panelIds, change) => restyleWith(({ panelId }) => panelIds.includes(panelId) && change);
 
-const setPattern = (panelId, patternId) => (design) => {
-  const { colorHex, patternTintHex } = styleOf(design, panelId);
-  const keepsTint = patternTintHex && patternTintHex !== colorHex;
-  const tint = keepsTint ? patternTintHex : standoutTint(colorHex);
-  return restylePanel(panelId, patternId ? { patternId, patternTintHex: tint } : takenOff('patternId'))(design);
-};
+export const restylePanel = (panelId, change) => restylePanels([panelId], change);
 
-/** `kind` is 'material' or 'pattern', and a null `id` takes it off. */
-export const setItem = (panelId, kind, id) =>
-  kind === 'material' ? restylePanel(panelId, { materialId: id }) : setPattern(panelId, id);
+/** Leaves out the panels that have no pattern. */
+export const restylePatterns = (panelIds, change) =>
+  restyleWith(({ panelId, patternId }) => patternId && panelIds.includes(panelId) && change);
+
+/** What a material or pattern changes on a panel. `kind` is 'material' or 'pattern', and a null `id` takes it off. */
+export function itemChange({ colorHex, patternTintHex }, kind, id) {
+  if (kind === 'material') return { materialId: id };
+  return id
+    ? { patternId: id, patternTintHex: patternTintHex === colorHex ? null : patternTintHex }
+    : takenOff('patternId');
+}
+
+export const setItem = (panelIds, kind, id) =>
+  restyleWith((style) => panelIds.includes(style.panelId) && itemChange(style, kind, id));
 
 export const addStroke = (stroke) => (design) => {
   const position = (design.strokes[design.strokes.length - 1]?.position ?? -1) + 1;

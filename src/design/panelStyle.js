@@ -73,14 +73,19 @@ export const isSameStyle = (a, b) =>
   a === b ||
   Object.keys({ ...a, ...b }).every((key) => a[key] === b[key] || JSON.stringify(a[key]) === JSON.stringify(b[key]));
 
-/** Passes each colour that shows on the panel through `change`. */
-export const recolorStyle = (style, change) => ({
-  ...style,
-  ...valuesFor(
-    COLORED_PROPERTIES.filter(({ key, partOf = key }) => style[key] && style[partOf]),
-    ({ key, mapColors }) => mapColors(style[key], change),
-  ),
-});
+/** Release 1.0 stored the automatic tint as if it had been chosen. */
+export const withAutomaticTint = (style) =>
+  style.patternTintHex && style.patternTintHex === standoutTint(style.colorHex)
+    ? { ...style, patternTintHex: null }
+    : style;
+
+/** Passes each colour that was chosen for the panel, and shows, through `change`. */
+export function recolorStyle(stored, change) {
+  const style = withAutomaticTint(stored);
+  const shown = COLORED_PROPERTIES.filter(({ key, partOf = key }) => style[key] && style[partOf]);
+  const recolored = { ...style, ...valuesFor(shown, ({ key, mapColors }) => mapColors(style[key], change)) };
+  return isSameStyle(style, recolored) ? stored : recolored;
+}
 
 export function colorsOfStyle(style) {
   const found = [];

@@ -32,7 +32,7 @@ export async function drive(page) {
     touch: (type, points = []) =>
       session.send('Input.dispatchTouchEvent', {
         type: `touch${type}`,
-        touchPoints: points.map((point, id) => ({ ...point, id })),
+        touchPoints: points.map((point, id) => ({ id, ...point })),
       }),
 
     /** Each path is one finger's, from its first point to its last in `steps` moves. */
@@ -45,6 +45,22 @@ export async function drive(page) {
     },
 
     tapAt: (point) => app.swipe([[point]], 0),
+
+    async holdAt(point) {
+      await app.touch('Start', [point]);
+      await page.waitForTimeout(900);
+      await app.touch('End');
+    },
+
+    /** The middle of a control, once it is in view and can be tapped. */
+    async middleOf(control) {
+      await control.hover({ trial: true });
+      const { x, y, width, height } = await control.boundingBox();
+      return { x: x + width / 2, y: y + height / 2 };
+    },
+
+    expectPressed: (testID, isPressed = true) =>
+      expect(app.id(testID)).toHaveAttribute('aria-pressed', String(isPressed)),
 
     async newDesign(silhouetteId = 'runnerA') {
       shoe = silhouetteId;

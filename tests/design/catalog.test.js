@@ -2,7 +2,7 @@ import { COLORWAYS } from '../../scripts/artwork/colorways';
 import { COLOR_BLOCKING, MATERIAL_SETS } from '../../src/catalog/dailySchemes';
 import { findFinish, findMaterial, MATERIALS } from '../../src/catalog/materials';
 import { PATTERNS } from '../../src/catalog/patterns';
-import { SILHOUETTES } from '../../src/catalog/silhouettes';
+import { PANEL_GROUPS, SILHOUETTES } from '../../src/catalog/silhouettes';
 import { findView } from '../../src/catalog/views';
 import { backdropFor } from '../../src/design/backdrops';
 import { HEX_COLOR } from '../../src/utils/color';
@@ -23,6 +23,12 @@ describe.each(SILHOUETTES)('the $name', ({ id, panels }) => {
     for (const scheme of COLOR_BLOCKING[id]) expect(listedIn(scheme)).toEqual(ids);
     expect(MATERIAL_SETS[id].length).toBeGreaterThan(0);
     for (const set of MATERIAL_SETS[id]) expect(ids).toEqual(expect.arrayContaining(listedIn(set)));
+  });
+
+  test('has each panel in one group', () => {
+    expect(PANEL_GROUPS.flatMap(({ panelIds }) => panelIds.filter((panelId) => ids.includes(panelId))).sort()).toEqual(
+      ids,
+    );
   });
 
   test('starts with known finishes and free materials', () => {

@@ -1,7 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { MATERIALS } from '../../src/catalog/materials';
 import { PATTERNS } from '../../src/catalog/patterns';
-import { STAPLES } from '../../src/catalog/swatches';
+import { SWATCHES } from '../../src/catalog/swatches';
 import { colors } from '../../src/constants/theme';
 import { createDesign } from '../../src/design/design';
 import { addStroke, removeStrokes, replaceColor, restylePanel, setItem } from '../../src/design/edits';
@@ -75,15 +75,15 @@ test.each([
   const supply = scribbles(art.panels, 300, 20);
   const versions = [designWith(supply.splice(0, 80))];
   const panel = () => random.pick(art.panels).panelId;
-  const color = () => random.pick(STAPLES).hex;
+  const color = () => random.pick(SWATCHES).hex;
   const edits = [
     () => addStroke(supply.shift()),
     () => addStroke(supply.shift()),
     () => removeStrokes(() => random() < 0.03),
     () => replaceColor(color(), color()),
     () => restylePanel(panel(), { colorHex: color() }),
-    () => setItem(panel(), 'material', random.pick(MATERIALS).id),
-    () => setItem(panel(), 'pattern', random.pick(PATTERNS).id),
+    () => setItem([panel()], 'material', random.pick(MATERIALS).id),
+    () => setItem([panel()], 'pattern', random.pick(PATTERNS).id),
   ];
   const picture = () => ({ ...versions.at(-1), transform });
   settle(scene, picture());
@@ -100,7 +100,7 @@ test.each([
 
 test('the live picture, the kept one and the export agree, closely enough to show a stale grain', async () => {
   const before = {
-    ...setItem('quarter', 'material', 'leather')(designWith(scribbles(art.panels, 30, 20))),
+    ...setItem(['quarter'], 'material', 'leather')(designWith(scribbles(art.panels, 30, 20))),
     transform: CLOSE,
   };
   const after = restylePanel('quarter', { materialId: 'suede' })(before);

@@ -15,7 +15,7 @@ const settle = (thunk, milliseconds = 20_000) =>
     app.dispatch(thunk).catch((error) => error),
     milliseconds,
   );
-const tryCamo = () => settle(tryItem('camo', setItem('toe', 'pattern', 'camo')));
+const tryCamo = () => settle(tryItem('camo', setItem(['toe'], 'pattern', 'camo')));
 
 async function allowedExports(design = app.design()) {
   const allowed = [];
@@ -159,7 +159,7 @@ describe('what a free plan allows', () => {
   });
 
   test('a trial that is earned after another design has opened leaves that one alone', async () => {
-    const trying = app.dispatch(tryItem('camo', setItem('toe', 'pattern', 'camo')));
+    const trying = app.dispatch(tryItem('camo', setItem(['toe'], 'pattern', 'camo')));
     await app.dispatch(startDesign({ silhouetteId: 'highTop' }));
     await whileTimePasses(trying, 20_000);
     expect([plan().trials.length, app.design().panels[0].patternId]).toEqual([1, null]);

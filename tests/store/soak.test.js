@@ -1,6 +1,6 @@
 import { faults } from '../../scripts/headless/sqlite';
 import { SILHOUETTES } from '../../src/catalog/silhouettes';
-import { STAPLES } from '../../src/catalog/swatches';
+import { SWATCHES } from '../../src/catalog/swatches';
 import { removeStrokes, replaceColor, setItem } from '../../src/design/edits';
 import { writeCode } from '../../src/design/formats/colorwayCode';
 import { importCode } from '../../src/store/library/importThunks';
@@ -63,9 +63,9 @@ test('2,000 random actions, with restarts, failed saves and date changes, lose n
     stroke,
     stroke,
     stroke,
-    () => app.restyle(random.pick(app.design().panels).panelId, { colorHex: random.pick(STAPLES).hex }),
+    () => app.restyle(random.pick(app.design().panels).panelId, { colorHex: random.pick(SWATCHES).hex }),
     () => app.dispatch(edit(removeStrokes(() => random() < 0.2))),
-    () => app.dispatch(edit(replaceColor(random.pick(STAPLES).hex, random.pick(STAPLES).hex))),
+    () => app.dispatch(edit(replaceColor(random.pick(SWATCHES).hex, random.pick(SWATCHES).hex))),
     () => app.dispatch(undone()),
     () => app.dispatch(redone()),
     () => app.dispatch(saveNow()),
@@ -73,7 +73,7 @@ test('2,000 random actions, with restarts, failed saves and date changes, lose n
     async () => app.dispatch(importCode(await writeCode(app.design()))),
     () =>
       whileTimePasses(
-        app.dispatch(random() < 0.2 ? tryItem('camo', setItem('toe', 'pattern', 'camo')) : earnReward()),
+        app.dispatch(random() < 0.2 ? tryItem('camo', setItem(['toe'], 'pattern', 'camo')) : earnReward()),
         1000,
       ),
     async () => {

@@ -1,5 +1,5 @@
 // Seeded strokes, shared by the tests and the benchmarks.
-import { STAPLES } from '../../src/catalog/swatches';
+import { SWATCHES } from '../../src/catalog/swatches';
 import { toStoredPoints } from '../../src/design/trail';
 
 export function seededRandom(seed) {
@@ -24,7 +24,7 @@ export function scribbles(panels, count, pointCount, seed = 1) {
       id: `${String(seed).padStart(8, '0')}-0000-4000-8000-${String(index).padStart(12, '0')}`,
       panelId,
       tool: isPencil ? 'pencil' : 'brush',
-      colorHex: random.pick(STAPLES).hex,
+      colorHex: random.pick(SWATCHES).hex,
       width: isPencil ? 1 + Math.floor(random() * 3) : 4 + Math.floor(random() * 37),
       points: toStoredPoints(trail),
     };

@@ -15,12 +15,12 @@ const Notice = ({ message }) => (
   </View>
 );
 
-/** Notices hang below the header, and let touches through. */
+/** Notices hang below the header and the Editor's bar, and let touches through. */
 export function NoticeHost() {
   const { top } = useSafeAreaInsets();
   return (
     <FlashMessage
-      position={{ top: top + 60, left: space.lg, right: space.lg }}
+      position={{ top: top + 112, left: space.lg, right: space.lg }}
       MessageComponent={Notice}
       animated={HAS_NATIVE_DRIVER}
     />

@@ -26,6 +26,8 @@ export function transformOf(camera, art, stage) {
 
 export const toArtboard = ({ x, y, scale }, point) => ({ x: (point.x - x) / scale, y: (point.y - y) / scale });
 
+export const toScreen = ({ x, y, scale }, point) => ({ x: x + point.x * scale, y: y + point.y * scale });
+
 const shoePoints = new WeakMap();
 
 function pointsOnShoe(art) {

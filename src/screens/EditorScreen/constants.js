@@ -1,6 +1,7 @@
 export const SAVE_STATES = {
   saved: { text: 'Saved', icon: 'content-save-check-outline', tone: 'muted' },
   saving: { text: 'Saving…', icon: 'content-save-outline', tone: 'muted' },
+  previewing: { text: 'Editing…', icon: 'content-save-outline', tone: 'muted' },
   failed: { text: 'Not saved', icon: 'content-save-alert-outline', tone: 'danger' },
 };
 

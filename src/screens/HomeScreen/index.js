@@ -61,7 +61,7 @@ export function HomeScreen({ navigation }) {
         <Button
           testID="open-import"
           kind="secondary"
-          icon="tray-arrow-down"
+          icon="import"
           title="Import"
           onPress={goTo('Import')}
           style={layout.grow}

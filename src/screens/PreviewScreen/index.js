@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -8,13 +8,17 @@ import { ViewTabs } from '../../components/designs/ViewTabs';
 import { LockedView } from '../../components/paywall/LockedView';
 import { colors, space } from '../../constants/theme';
 import { SIDE_ONLY_BRUSHWORK, VIEW_NAMES } from '../../constants/views';
-import { useViewedDesign } from '../../hooks/useViewedDesign';
+import { completePanels } from '../../design/design';
+import { decide } from '../../design/plan';
 import { selectDesign } from '../../store/openDesign/designSlice';
+import { selectPlan } from '../../store/plan/planSlice';
 
 export function PreviewScreen({ route }) {
   const { bottom } = useSafeAreaInsets();
   const [view, setView] = useState(route.params.view);
-  const { design, isLocked } = useViewedDesign(useSelector(selectDesign), view);
+  const design = useSelector(selectDesign);
+  const isLocked = !decide(useSelector(selectPlan), { view }).allowed;
+  const blank = useMemo(() => ({ ...design, panels: completePanels(design.silhouetteId) }), [design]);
   return (
     <View style={[styles.screen, { paddingBottom: bottom }]}>
       <ViewTabs view={view} testIDPrefix="preview" onChange={setView} />
@@ -22,7 +26,7 @@ export function PreviewScreen({ route }) {
         <ShoePicture
           key={view}
           testID="preview-shoe"
-          design={design}
+          design={isLocked ? blank : design}
           view={view}
           aspect={view === 'heel' ? 1 : undefined}
           label={`${VIEW_NAMES[view]} view`}

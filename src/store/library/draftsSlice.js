@@ -37,9 +37,10 @@ export function draftsReducer(drafts = {}, { type, payload }) {
 export const libraryVersionReducer = (version = 0, { type }) =>
   [saveSucceeded.type, saveFailed.type, designDeleted.type].includes(type) ? version + 1 : version;
 
-/** 'saved', 'saving' or 'failed', for the open design. */
+/** 'saved', 'saving' or 'failed' for the open design, or 'previewing' while the shoe shows something else. */
 export function selectSaveStatus({ drafts, openDesign }) {
   const draft = drafts[openDesign.design?.id];
-  if (!draft) return 'saved';
-  return draft.hasFailed ? 'failed' : 'saving';
+  if (draft?.hasFailed) return 'failed';
+  if (openDesign.preview) return 'previewing';
+  return draft ? 'saving' : 'saved';
 }

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { STAPLES } from '../../catalog/swatches';
+import { FIRST_COLOR } from '../../catalog/swatches';
 import { findTool, PENS, TOOLS } from '../../catalog/tools';
 import { RECENT_COLORS } from '../../constants/limits';
 import { opened } from './designSlice';
@@ -7,17 +7,25 @@ import { opened } from './designSlice';
 const forNewDesign = {
   tool: TOOLS[0].id,
   toolBeforeEyedropper: TOOLS[0].id,
-  panelId: null,
-  lastPanelId: null,
-  // With no panel selected, a loaded bucket fills whatever is tapped.
-  isBucketLoaded: false,
+  view: 'side',
+  // Its `name`, whether it `previews` until it is applied, and any sheet that it will `returnTo`.
+  sheet: null,
+  outlined: [],
+  // Those last outlined or filled.
+  lastPanelIds: [],
+  // Those last asked for by name, which the camera brings into view.
+  sought: [],
 };
+
+function fitOutlineToTool(state) {
+  if (state.outlined.length > findTool(state.tool).mostOutlined) state.outlined = [];
+}
 
 const slice = createSlice({
   name: 'tools',
   initialState: {
     ...forNewDesign,
-    colorHex: STAPLES[0].hex,
+    colorHex: FIRST_COLOR,
     widths: Object.fromEntries(PENS.map(({ id, widths }) => [id, widths.initial])),
     recentColors: [],
   },
@@ -25,19 +33,27 @@ const slice = createSlice({
     toolChosen(state, { payload: tool }) {
       if (state.tool !== 'eyedropper') state.toolBeforeEyedropper = state.tool;
       state.tool = tool;
-      if (tool === 'fill') state.isBucketLoaded = true;
+      fitOutlineToTool(state);
     },
-    panelSelected(state, { payload: panelId }) {
-      state.panelId = panelId;
-      state.lastPanelId = panelId ?? state.lastPanelId;
-      state.isBucketLoaded = false;
+    panelsOutlined(state, { payload: panelIds }) {
+      state.outlined = panelIds;
+      if (panelIds.length > 0) state.lastPanelIds = panelIds;
     },
-    panelFilled(state, { payload: panelId }) {
-      state.lastPanelId = panelId;
+    panelsFilled(state, { payload: panelIds }) {
+      state.lastPanelIds = panelIds;
+    },
+    panelsSought(state, { payload: panelIds }) {
+      state.sought = [...panelIds];
+    },
+    viewChosen(state, { payload: view }) {
+      state.view = view;
+    },
+    sheetShown(state, { payload: sheet }) {
+      state.sheet = sheet;
+      if (!sheet) fitOutlineToTool(state);
     },
     colorChosen(state, { payload: colorHex }) {
       state.colorHex = colorHex;
-      state.isBucketLoaded = true;
     },
     colorRemembered(state, { payload: hex }) {
       state.recentColors = [hex, ...state.recentColors.filter((other) => other !== hex)].slice(0, RECENT_COLORS);
@@ -53,7 +69,20 @@ const slice = createSlice({
 });
 
 export const toolsReducer = slice.reducer;
-export const { toolChosen, panelSelected, panelFilled, colorChosen, colorRemembered, recentColorsLoaded, widthChosen } =
-  slice.actions;
+export const {
+  toolChosen,
+  panelsOutlined,
+  panelsFilled,
+  panelsSought,
+  viewChosen,
+  sheetShown,
+  colorChosen,
+  colorRemembered,
+  recentColorsLoaded,
+  widthChosen,
+} = slice.actions;
 
 export const selectTool = (state) => findTool(state.tools.tool);
+export const selectView = (state) => state.tools.view;
+export const selectSheet = (state) => state.tools.sheet;
+export const selectOutlined = (state) => state.tools.outlined;

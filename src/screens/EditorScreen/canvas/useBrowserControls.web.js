@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
-import { redone, undone } from '../../../store/openDesign/designSlice';
+import { redo, undo } from '../../../store/openDesign/editThunks';
 
 const ZOOM_PER_WHEEL_PIXEL = 0.002;
 
@@ -24,7 +24,7 @@ export function useBrowserControls(canvasRef, viewpoint) {
         const key = event.key?.toLowerCase();
         if (!(event.ctrlKey || event.metaKey) || !['z', 'y'].includes(key) || event.target.matches('input')) return;
         event.preventDefault();
-        dispatch(key === 'y' || event.shiftKey ? redone() : undone());
+        dispatch(key === 'y' || event.shiftKey ? redo() : undo());
       }
 
       const stop = new AbortController();

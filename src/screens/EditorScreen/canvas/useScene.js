@@ -1,19 +1,23 @@
 import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import { PixelRatio } from 'react-native';
 import { useStore } from 'react-redux';
+import { panelAt } from '../../../rendering/editor/hitTest';
 import { createScene } from '../../../rendering/editor/scene';
 import { gpuLosses } from '../../../rendering/surfaces/gpu';
 import { createFrameLoop } from './frameLoop';
+import { selectPicture } from './selectPicture';
 
 // Milliseconds: of work in one frame, and of lagging behind the design before that counts as slow.
 const WORK_PER_FRAME = 10;
 const PATIENCE = 400;
+// In screen points.
+const NEAR_MISS = 24;
 
 /**
- * Keeps `display` showing `selectPicture(state)` from `viewpoint`, straight from the store and with no render.
+ * Keeps `display` showing the open design from `viewpoint`, straight from the store and with no render.
  * `canvas` is what a gesture may ask of it.
  */
-export function useScene({ art, size, viewpoint, selectPicture }) {
+export function useScene({ art, size, viewpoint }) {
   const store = useStore();
   const display = useRef(null);
   const liveStroke = useRef(null);
@@ -48,20 +52,21 @@ export function useScene({ art, size, viewpoint, selectPicture }) {
       scene.dispose,
     ];
     return () => stops.forEach((stop) => stop());
-  }, [art, size, viewpoint, selectPicture, store, loop, losses]);
+  }, [art, size, viewpoint, store, loop, losses]);
 
   const canvas = useMemo(
     () => ({
       art,
       viewpoint,
       beforeNextFrame: loop.beforeNextFrame,
+      panelNear: (point) => panelAt(art, viewpoint.toArtboard(point), viewpoint.toUnits(NEAR_MISS)),
       strokes: () => selectPicture(store.getState()).strokes,
       showLive(stroke) {
         liveStroke.current = stroke;
         loop.redraw();
       },
     }),
-    [art, viewpoint, selectPicture, store, loop],
+    [art, viewpoint, store, loop],
   );
 
   return { display, canvas, isSlow };

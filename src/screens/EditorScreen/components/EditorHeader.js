@@ -15,20 +15,29 @@ import { selectSaveStatus } from '../../../store/library/draftsSlice';
 import { continueInCopy } from '../../../store/library/libraryThunks';
 import { saveAndReport } from '../../../store/library/saveThunks';
 import { renamed, selectDesign } from '../../../store/openDesign/designSlice';
+import { keepWhatIsShown } from '../../../store/openDesign/editThunks';
+import { selectView } from '../../../store/openDesign/toolsSlice';
 import { SAVE_STATES } from '../constants';
 
-export function EditorHeader({ view }) {
+export function EditorHeader() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const name = useSelector((state) => selectDesign(state).name);
+  const view = useSelector(selectView);
   const status = SAVE_STATES[useSelector(selectSaveStatus)];
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
 
+  // These all act on the design, so it must be the one on the screen.
+  const asShown = (act) => () => {
+    dispatch(keepWhatIsShown());
+    act();
+  };
+
   const actions = [
     { title: 'Rename', icon: 'form-textbox', onPress: () => setDialog('rename') },
-    { title: 'Save as a copy', icon: 'content-copy', onPress: () => dispatch(continueInCopy()) },
-    { title: 'Preview', icon: 'eye-outline', onPress: () => navigation.navigate('Preview', { view }) },
+    { title: 'Save as a copy', icon: 'content-copy', onPress: asShown(() => dispatch(continueInCopy())) },
+    { title: 'Preview', icon: 'eye-outline', onPress: asShown(() => navigation.navigate('Preview', { view })) },
   ];
 
   return (
@@ -55,14 +64,19 @@ export function EditorHeader({ view }) {
           {status.text}
         </Txt>
       </Touchable>
-      <IconButton testID="save" icon={status.icon} label="Save" onPress={() => dispatch(saveAndReport())} />
-      <IconButton testID="open-share" icon="qrcode" label="Share" onPress={() => navigation.navigate('Share')} />
+      <IconButton testID="save" icon={status.icon} label="Save" onPress={asShown(() => dispatch(saveAndReport()))} />
+      <IconButton
+        testID="open-share"
+        icon="share-variant-outline"
+        label="Share"
+        onPress={asShown(() => navigation.navigate('Share'))}
+      />
       <IconButton
         testID="open-export"
-        icon="tray-arrow-up"
+        icon="download"
         tone="brand"
         label="Export"
-        onPress={() => navigation.navigate('Export')}
+        onPress={asShown(() => navigation.navigate('Export'))}
       />
       {dialog === 'menu' && <ActionMenu title={name} actions={actions} onClose={closeDialog} />}
       {dialog === 'rename' && (

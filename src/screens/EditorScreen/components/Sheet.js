@@ -22,7 +22,14 @@ export function Sheet({ height, onClose, children }) {
   const { top, bottom } = useSafeAreaInsets();
   const snapPoints = useMemo(() => [height], [height]);
   const [hasOpened, setHasOpened] = useState(false);
+  const [dismissals, setDismissals] = useState(0);
   useBackButton(onClose);
+
+  // If that only returns to other contents, they slide up afresh.
+  function dismiss() {
+    setDismissals(dismissals + 1);
+    onClose();
+  }
 
   // On Android, a sheet that mounts during heavy work can stay invisible until it is told to open.
   useEffect(() => {
@@ -33,6 +40,7 @@ export function Sheet({ height, onClose, children }) {
 
   return (
     <BottomSheet
+      key={dismissals}
       ref={sheet}
       snapPoints={snapPoints}
       topInset={top}
@@ -48,8 +56,8 @@ export function Sheet({ height, onClose, children }) {
       keyboardBlurBehavior="restore"
       handleComponent={Grip}
       backgroundComponent={Background}
-      onChange={() => setHasOpened(true)}
-      onClose={onClose}
+      onChange={(index) => setHasOpened(index === 0)}
+      onClose={dismiss}
     >
       <View style={[styles.content, !hasOpened && styles.sliding, { paddingBottom: bottom }]}>{children}</View>
     </BottomSheet>

@@ -1,8 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { findPanel, findSilhouette } from '../../../catalog/silhouettes';
+import { findSilhouette } from '../../../catalog/silhouettes';
 import { IconButton } from '../../../components/controls/Button';
 import { Txt } from '../../../components/controls/Txt';
 import { ViewTabs } from '../../../components/designs/ViewTabs';
@@ -12,68 +11,48 @@ import { VIEW_NAMES } from '../../../constants/views';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useResolved } from '../../../hooks/useResolved';
 import { useSize } from '../../../hooks/useSize';
-import { useViewedDesign } from '../../../hooks/useViewedDesign';
 import { loadArtwork } from '../../../rendering/artwork';
-import { redone, selectDesign, selectShown, undone } from '../../../store/openDesign/designSlice';
-import { selectTool } from '../../../store/openDesign/toolsSlice';
+import { selectDesign } from '../../../store/openDesign/designSlice';
+import { redo, undo } from '../../../store/openDesign/editThunks';
+import { selectSheet, selectTool, selectView } from '../../../store/openDesign/toolsSlice';
+import { chooseView, selectIsViewLocked } from '../../../store/openDesign/viewThunks';
 import { ShoeCanvas } from '../canvas/ShoeCanvas';
 import { STAGE_BAR_HEIGHT, STAGE_INSETS } from '../constants';
 import { hintFor } from '../hint';
 
-const NO_STROKES = [];
-
 function History() {
   const dispatch = useDispatch();
-  const canUndo = useSelector((state) => state.openDesign.past.length > 0);
-  const canRedo = useSelector((state) => state.openDesign.future.length > 0);
+  const canUndo = useSelector(({ openDesign }) => openDesign.past.length > 0 || openDesign.preview !== null);
+  const canRedo = useSelector(({ openDesign }) => openDesign.future.length > 0 && openDesign.preview === null);
   return (
     <View style={styles.history}>
-      <IconButton testID="undo" icon="undo" label="Undo" disabled={!canUndo} onPress={() => dispatch(undone())} />
-      <IconButton testID="redo" icon="redo" label="Redo" disabled={!canRedo} onPress={() => dispatch(redone())} />
+      <IconButton testID="undo" repeats icon="undo" label="Undo" disabled={!canUndo} onPress={() => dispatch(undo())} />
+      <IconButton testID="redo" repeats icon="redo" label="Redo" disabled={!canRedo} onPress={() => dispatch(redo())} />
     </View>
   );
 }
 
-function Hint({ text }) {
+function Hint() {
+  const text = useSelector((state) => hintFor(selectDesign(state), selectTool(state), state.tools));
   useAnnouncement(text);
   return (
     <View style={styles.hint}>
-      <Txt testID="hint" role="status" variant="caption" tone="muted" maxFontSizeMultiplier={BAR_FONT_SCALE}>
+      <Txt testID="hint" role="status" variant="caption" tone="muted" center maxFontSizeMultiplier={BAR_FONT_SCALE}>
         {text}
       </Txt>
     </View>
   );
 }
 
-function gestureFor(tool, view, sheetName) {
-  if (sheetName) return sheetName === 'picker' ? 'select' : 'look';
-  return view !== 'side' && tool.isForStrokes ? 'select' : tool.gesture;
-}
-
 /** The shoe, and what floats over it. `covered` is how much of it an open sheet hides. */
-export function Stage({ view, onViewChange, sheetName, covered }) {
-  const { design, isLocked } = useViewedDesign(useSelector(selectDesign), view);
-  const tool = useSelector(selectTool);
-  const { panelId, isBucketLoaded } = useSelector((state) => state.tools);
-  const { silhouetteId, strokes } = design;
+export function Stage({ covered, fingerWatch }) {
+  const dispatch = useDispatch();
+  const silhouetteId = useSelector((state) => selectDesign(state).silhouetteId);
+  const view = useSelector(selectView);
+  const isLocked = useSelector(selectIsViewLocked);
+  const hasSheet = useSelector(selectSheet) !== null;
   const art = useResolved(useCallback(() => loadArtwork(silhouetteId, view), [silhouetteId, view]));
   const [size, measure] = useSize();
-  const blank = isLocked ? design.panels : null;
-  const selectPicture = useMemo(
-    () =>
-      createSelector(
-        [selectShown, selectDesign, (state) => state.tools.panelId],
-        (shown, kept, selected) =>
-          shown && {
-            panels: blank ?? shown.panels,
-            strokes: view === 'side' ? shown.strokes : NO_STROKES,
-            isPreview: shown !== kept,
-            outlined: blank ? null : [selected],
-          },
-      ),
-    [blank, view],
-  );
-  const panelName = panelId && findPanel(silhouetteId, panelId).name;
 
   return (
     <View style={styles.stage} onLayout={measure}>
@@ -82,20 +61,17 @@ export function Stage({ view, onViewChange, sheetName, covered }) {
           art={art}
           size={size}
           topInset={STAGE_INSETS.top}
-          bottomInset={sheetName ? covered : STAGE_INSETS.bottom}
+          bottomInset={hasSheet ? covered : STAGE_INSETS.bottom}
           label={`${findSilhouette(silhouetteId).name}, ${VIEW_NAMES[view]} view`}
-          selectPicture={selectPicture}
-          gestureName={gestureFor(tool, view, sheetName)}
+          fingerWatch={fingerWatch}
         />
       )}
       {isLocked && <LockedView />}
       <View style={styles.bar}>
         <History />
-        <ViewTabs view={view} testIDPrefix="view" onChange={onViewChange} />
+        <ViewTabs view={view} testIDPrefix="view" onChange={(next) => dispatch(chooseView(next))} />
       </View>
-      {!sheetName && !isLocked && (
-        <Hint text={hintFor({ tool, isBucketLoaded, panelName, view, hasStrokes: strokes.length > 0 })} />
-      )}
+      {!hasSheet && !isLocked && <Hint />}
     </View>
   );
 }

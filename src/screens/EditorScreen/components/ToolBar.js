@@ -1,47 +1,57 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { TOOLS } from '../../../catalog/tools';
 import { Icon } from '../../../components/controls/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Txt } from '../../../components/controls/Txt';
 import { colors, radius, space } from '../../../constants/theme';
+import { toolChosen } from '../../../store/openDesign/toolsSlice';
+import { openPicker } from '../../../store/openDesign/toolThunks';
 
-function ToolButton({ title, icon, selected, ...props }) {
-  const tone = selected ? 'selected' : 'muted';
+/** An icon over a word. */
+export function BarButton({ title, icon, selected, ink = selected ? colors.selected : colors.muted, style, ...props }) {
   return (
-    <Touchable selected={selected} {...props} style={[styles.tool, selected && styles.selected]}>
-      <Icon name={icon} size={22} tone={tone} />
-      <Txt variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1}>
+    <Touchable selected={selected} {...props} style={[styles.button, selected && styles.selected, style]}>
+      <Icon name={icon} size={22} color={ink} />
+      <Txt variant="tag" numberOfLines={1} maxFontSizeMultiplier={1} style={{ color: ink }}>
         {title}
       </Txt>
     </Touchable>
   );
 }
 
-export function ToolBar({ tool, onChoose, onOpenPicker }) {
+export const ToolButton = memo(function ToolButton({ tool: { id, title, label, icon } }) {
+  const dispatch = useDispatch();
+  const selected = useSelector((state) => state.tools.tool === id);
+  return (
+    <BarButton
+      testID={`tool-${id}`}
+      repeats
+      {...{ title, label, icon, selected }}
+      onPress={() => dispatch(toolChosen(id))}
+    />
+  );
+});
+
+export const ToolBar = memo(function ToolBar() {
+  const dispatch = useDispatch();
   return (
     <View style={styles.bar}>
-      {TOOLS.map(({ id, title, label, icon }) => (
-        <ToolButton
-          key={id}
-          testID={`tool-${id}`}
-          {...{ title, label, icon }}
-          selected={id === tool}
-          onPress={() => onChoose(id)}
-        />
-      ))}
-      <ToolButton
+      {TOOLS.map((tool) => !tool.isBesideMix && <ToolButton key={tool.id} tool={tool} />)}
+      <BarButton
         testID="open-picker"
         title="Material"
         label="Material and pattern"
         icon="texture-box"
-        onPress={onOpenPicker}
+        onPress={() => dispatch(openPicker())}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', padding: space.xs, borderTopWidth: 1, borderTopColor: colors.divider },
-  tool: { flex: 1, height: 48, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radius.tile },
+  bar: { height: 57, flexDirection: 'row', padding: space.xs, borderTopWidth: 1, borderTopColor: colors.divider },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radius.tile },
   selected: { backgroundColor: colors.actionWash },
 });

@@ -1,25 +1,23 @@
-import { useMemo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, IconButton } from '../../../components/controls/Button';
-import { Dialog } from '../../../components/controls/Dialog';
-import { layout, Row } from '../../../components/controls/layout';
+import { Button } from '../../../components/controls/Button';
+import { Row } from '../../../components/controls/layout';
 import { Slider } from '../../../components/controls/Slider';
-import { Swatch } from '../../../components/controls/Swatch';
-import { colors, radius, TOUCH_TARGET } from '../../../constants/theme';
-import { colorsIn } from '../../../design/design';
+import { colors, radius, space, TOUCH_TARGET } from '../../../constants/theme';
 import { clearPanel } from '../../../design/edits';
 import { selectDesign } from '../../../store/openDesign/designSlice';
 import { edit } from '../../../store/openDesign/editThunks';
-import { widthChosen } from '../../../store/openDesign/toolsSlice';
-import { COLORS_LISTED } from '../constants';
-import { asSwatches, RowTitle, SwatchRow } from './SwatchRow';
+import { selectOutlined, selectTool, selectView, widthChosen } from '../../../store/openDesign/toolsSlice';
+import { GroupChips } from './GroupChips';
+import { RowTitle } from './SwatchRow';
 
-function StrokeSize({ tool, colorHex }) {
+function StrokeSize({ tool }) {
   const dispatch = useDispatch();
+  const colorHex = useSelector((state) => state.tools.colorHex);
   const width = useSelector((state) => state.tools.widths[tool.id]);
   return (
-    <Row>
+    <Row style={styles.size}>
       <RowTitle>{width} px</RowTitle>
       <Slider
         testID="stroke-size"
@@ -37,9 +35,9 @@ function StrokeSize({ tool, colorHex }) {
 
 function ClearPanel() {
   const dispatch = useDispatch();
-  const panelId = useSelector((state) => state.tools.panelId);
+  const [panelId] = useSelector(selectOutlined);
   const { strokes } = useSelector(selectDesign);
-  const hasStrokes = strokes.some((stroke) => stroke.panelId === panelId);
+  const hasStrokes = useSelector(selectView) === 'side' && strokes.some((stroke) => stroke.panelId === panelId);
   return (
     <Button
       testID="clear-panel"
@@ -52,49 +50,17 @@ function ClearPanel() {
   );
 }
 
-function ShoeColors({ colorHex, onPick, onReplace }) {
-  const design = useSelector(selectDesign);
-  const hexes = useMemo(() => colorsIn(design).slice(0, COLORS_LISTED), [design]);
-  const [isChoosing, setIsChoosing] = useState(false);
-  const replace = (hex) => {
-    setIsChoosing(false);
-    onReplace(hex);
-  };
-  return (
-    <SwatchRow testID="shoe-colors" title="In shoe" swatches={asSwatches(hexes)} current={colorHex} onPick={onPick}>
-      <IconButton
-        testID="replace-color"
-        icon="swap-horizontal"
-        tone="action"
-        label="Replace a colour everywhere"
-        onPress={() => setIsChoosing(true)}
-      />
-      {isChoosing && (
-        <Dialog
-          title="Colours in this shoe"
-          message="Pick one to replace everywhere."
-          onClose={() => setIsChoosing(false)}
-        >
-          <Row style={layout.wrap}>
-            {hexes.map((hex) => (
-              <Swatch key={hex} hex={hex} onPick={replace} />
-            ))}
-          </Row>
-        </Dialog>
-      )}
-    </SwatchRow>
-  );
-}
-
-const ROWS = { colors: ShoeColors, width: StrokeSize, clear: ClearPanel };
+const ROWS = { groups: GroupChips, width: StrokeSize, clear: ClearPanel };
 
 /** The one row that changes with the tool. */
-export function ToolOptions(props) {
-  const Options = ROWS[props.tool.options];
-  return <Options {...props} />;
-}
+export const ToolOptions = memo(function ToolOptions() {
+  const tool = useSelector(selectTool);
+  const Options = ROWS[tool.options];
+  return <Options tool={tool} />;
+});
 
 const styles = StyleSheet.create({
+  size: { paddingLeft: space.md, paddingRight: space.sm },
   sizeWell: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

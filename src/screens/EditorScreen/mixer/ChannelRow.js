@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Input } from '../../../components/controls/Field';
+import { ErrorText, Input } from '../../../components/controls/Field';
 import { Row } from '../../../components/controls/layout';
 import { Slider } from '../../../components/controls/Slider';
 import { Txt } from '../../../components/controls/Txt';
 import { BAR_FONT_SCALE, space } from '../../../constants/theme';
+import { readNumberText } from '../../../design/typedColor';
 import { hexOf } from '../../../utils/color';
-import { clamp } from '../../../utils/numbers';
 import { SheetInput } from './SheetInput';
 
 export const CHANNELS = {
@@ -21,42 +21,46 @@ export function ChannelRow({ channel, hsl, onChange }) {
   const colorAt = (value) => hexOf({ ...hsl, ...fixed, [channel]: value });
   const value = hsl[channel];
   const [typed, setTyped] = useState(null);
+  const shown = typed?.value === value ? typed : null;
 
   function type(text) {
-    const number = Number.parseFloat(text);
-    const next = Number.isNaN(number) ? value : clamp(Math.round(number), 0, max);
-    setTyped({ text, value: next });
+    const { value: next = value, error } = readNumberText(text, name, max);
+    setTyped({ text, value: next, error });
     onChange(channel, next);
   }
 
   return (
-    <Row>
-      <Txt aria-hidden variant="label" tone="muted" maxFontSizeMultiplier={BAR_FONT_SCALE} style={styles.letter}>
-        {name[0]}
-      </Txt>
-      <Slider
-        testID={`slider-${channel}`}
-        label={name}
-        value={value}
-        min={0}
-        max={max}
-        gradient={stops.map(colorAt)}
-        thumbColor={colorAt(value)}
-        onChange={(next) => onChange(channel, next)}
-      />
-      <Input
-        as={SheetInput}
-        testID={`mixer-${channel}`}
-        label={`${name}, 0 to ${max}`}
-        inputMode="numeric"
-        selectTextOnFocus
-        maxFontSizeMultiplier={BAR_FONT_SCALE}
-        value={typed?.value === value ? typed.text : String(value)}
-        onChangeText={type}
-        onBlur={() => setTyped(null)}
-        style={styles.number}
-      />
-    </Row>
+    <>
+      <Row>
+        <Txt aria-hidden variant="label" tone="muted" maxFontSizeMultiplier={BAR_FONT_SCALE} style={styles.letter}>
+          {name[0]}
+        </Txt>
+        <Slider
+          testID={`slider-${channel}`}
+          label={name}
+          value={value}
+          min={0}
+          max={max}
+          gradient={stops.map(colorAt)}
+          thumbColor={colorAt(value)}
+          onChange={(next) => onChange(channel, next)}
+        />
+        <Input
+          as={SheetInput}
+          testID={`mixer-${channel}`}
+          label={`${name}, 0 to ${max}`}
+          inputMode="numeric"
+          selectTextOnFocus
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
+          invalid={Boolean(shown?.error)}
+          value={shown?.text ?? String(value)}
+          onChangeText={type}
+          onBlur={() => setTyped(null)}
+          style={styles.number}
+        />
+      </Row>
+      <ErrorText>{shown?.error}</ErrorText>
+    </>
   );
 }
 

@@ -1,35 +1,37 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Button, IconButton } from '../../../components/controls/Button';
+import { Button } from '../../../components/controls/Button';
 import { ErrorText, Input } from '../../../components/controls/Field';
 import { Row } from '../../../components/controls/layout';
 import { BAR_FONT_SCALE, colors, fonts, radius, space, TOUCH_TARGET } from '../../../constants/theme';
-import { preview, rememberColor } from '../../../store/openDesign/editThunks';
+import { rememberColor } from '../../../store/openDesign/editThunks';
+import { SheetHeader } from '../components/SheetHeader';
 import { ChannelRow, CHANNELS } from './ChannelRow';
 import { SheetInput } from './SheetInput';
 import { Suggestions } from './Suggestions';
 import { useMixedColor } from './useMixedColor';
 
-export function Mixer({ job, onDone }) {
+/** The memoised `onChange(hex)` follows the colour as it is mixed. With `onWearDaily`, today's row offers "Use all". */
+export function Mixer({ title, initialHex, onChange, onApply, onWearDaily, onClose }) {
   const dispatch = useDispatch();
-  const color = useMixedColor(job.colorHex);
+  const color = useMixedColor(initialHex);
   const { hex } = color;
 
-  useEffect(() => {
-    dispatch(preview(job.editFor?.(hex) ?? null));
-    return () => dispatch(preview(null));
-  }, [dispatch, job, hex]);
+  useLayoutEffect(() => {
+    onChange(hex);
+  }, [onChange, hex]);
 
   function apply() {
     if (!color.isValid) return color.finishText();
-    dispatch(job.apply(hex));
+    onApply(hex);
     dispatch(rememberColor(hex));
-    onDone();
+    onClose();
   }
 
   return (
     <>
+      <SheetHeader title={title} onClose={onClose} />
       <View style={styles.header}>
         <Row>
           <View testID="mixer-color" style={[styles.current, { backgroundColor: hex }]} />
@@ -47,15 +49,7 @@ export function Mixer({ job, onDone }) {
             onSubmitEditing={apply}
             style={styles.hex}
           />
-          <Button testID="mixer-apply" title={job.title ?? 'Apply'} label={job.label} onPress={apply} />
-          <IconButton
-            testID="close-sheet"
-            icon="close"
-            tone="muted"
-            label="Close without changing"
-            onPress={onDone}
-            style={styles.close}
-          />
+          <Button testID="mixer-apply" title="Apply" onPress={apply} />
         </Row>
         <ErrorText>{color.error}</ErrorText>
       </View>
@@ -63,7 +57,7 @@ export function Mixer({ job, onDone }) {
         {Object.keys(CHANNELS).map((channel) => (
           <ChannelRow key={channel} channel={channel} hsl={color.hsl} onChange={color.setChannel} />
         ))}
-        <Suggestions hex={hex} onPick={color.setHex} onDone={onDone} />
+        <Suggestions hex={hex} onPick={color.setHex} onWearDaily={onWearDaily} />
       </ScrollView>
     </>
   );
@@ -79,6 +73,5 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
   },
   hex: { flex: 1, minWidth: 0, paddingHorizontal: space.sm, fontFamily: fonts.mono },
-  close: { marginHorizontal: -space.sm },
-  body: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: space.xs },
+  body: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: 2 },
 });

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Chip } from '../../../components/controls/Chip';
 import { Strip } from '../../../components/controls/layout';
 import { space } from '../../../constants/theme';
 import { HARMONIES, harmonize } from '../../../design/harmony';
 import { useDaily } from '../../../hooks/useDaily';
-import { wearDailyPalette } from '../../../store/openDesign/editThunks';
 import { asSwatches, SwatchRow } from '../components/SwatchRow';
 
-export function Suggestions({ hex, onPick, onDone }) {
-  const dispatch = useDispatch();
+export function Suggestions({ hex, onPick, onWearDaily }) {
   const daily = useDaily();
   const recent = useSelector((state) => state.tools.recentColors);
   const [harmony, setHarmony] = useState(HARMONIES[0]);
@@ -22,10 +20,6 @@ export function Suggestions({ hex, onPick, onDone }) {
     setTried({ hex: suggestion, root });
     onPick(suggestion);
   };
-  const wear = () => {
-    dispatch(wearDailyPalette(daily));
-    onDone();
-  };
 
   return (
     <>
@@ -34,7 +28,14 @@ export function Suggestions({ hex, onPick, onDone }) {
       )}
       {daily && (
         <SwatchRow testID="daily-colors" title="Today" swatches={daily.palette} current={hex} onPick={onPick}>
-          <Chip testID="wear-daily" title="Use all" label="Lay today’s palette on this shoe" onPress={wear} />
+          {onWearDaily && (
+            <Chip
+              testID="wear-daily"
+              title="Use all"
+              label="Lay today’s palette on this shoe"
+              onPress={() => onWearDaily(daily)}
+            />
+          )}
         </SwatchRow>
       )}
       <SwatchRow

@@ -1,8 +1,11 @@
 import { useCallback, useState } from 'react';
-import { readHexText } from '../../../design/hexText';
+import { readColorText } from '../../../design/typedColor';
 import { hexOf, hslOf } from '../../../utils/color';
 
 const fromHex = (hex) => ({ hex, hsl: hslOf(hex), text: hex });
+
+/** A key changes one character, or replaces them all with one. */
+const isPasted = (text, before) => text.length > 1 && Math.abs(text.length - before.length) > 1;
 
 /**
  * Holds the colour as both hex and HSL. Whichever the user set is kept as they set it, because whole-number HSL can't
@@ -10,7 +13,7 @@ const fromHex = (hex) => ({ hex, hsl: hslOf(hex), text: hex });
  */
 export function useMixedColor(initialHex) {
   const [color, setColor] = useState(() => fromHex(initialHex));
-  const { error, isUnfinished } = readHexText(color.text);
+  const { error, isUnfinished } = readColorText(color.text);
 
   return {
     ...color,
@@ -20,8 +23,12 @@ export function useMixedColor(initialHex) {
     finishText: () => setColor((now) => ({ ...now, isFinished: true })),
 
     setText(text) {
-      const { hex } = readHexText(text);
-      setColor((now) => ({ ...(hex && hex !== now.hex ? fromHex(hex) : now), text, isFinished: false }));
+      const { hex } = readColorText(text);
+      setColor((now) => ({
+        ...(hex && hex !== now.hex ? fromHex(hex) : now),
+        text,
+        isFinished: isPasted(text, now.text),
+      }));
     },
 
     setChannel: (channel, value) =>

@@ -8,7 +8,7 @@ import { tintOf } from '../../../design/panelStyle';
 import { clamp } from '../../../utils/numbers';
 
 // Room for the longest name.
-const NARROWEST_TILE = 76;
+const NARROWEST_TILE = 74;
 
 const Layer = ({ id, ...props }) => (
   <Image source={SAMPLES[id]} alt="" aria-hidden fadeDuration={0} {...props} style={styles.layer} />
@@ -17,7 +17,11 @@ const Layer = ({ id, ...props }) => (
 /** A material or pattern, magnified, in the panel's colour. */
 export function ItemTile({ name, label = name, sample, finish, isLocked, selected, ...props }) {
   const { width, fontScale } = useWindowDimensions();
-  const columns = clamp(Math.floor(width / NARROWEST_TILE / clamp(fontScale, 1, BAR_FONT_SCALE)), 3, 7);
+  const columns = clamp(
+    Math.floor((width - 2 * space.sm) / NARROWEST_TILE / clamp(fontScale, 1, BAR_FONT_SCALE)),
+    3,
+    7,
+  );
   return (
     <Touchable
       label={isLocked ? `${label}, Pro, locked` : label}
@@ -36,13 +40,7 @@ export function ItemTile({ name, label = name, sample, finish, isLocked, selecte
           </View>
         )}
       </View>
-      <Txt
-        variant="tag"
-        tone={selected ? 'selected' : 'text'}
-        center
-        numberOfLines={1}
-        maxFontSizeMultiplier={BAR_FONT_SCALE}
-      >
+      <Txt variant="tag" tone={selected ? 'selected' : 'text'} center maxFontSizeMultiplier={BAR_FONT_SCALE}>
         {name}
       </Txt>
     </Touchable>

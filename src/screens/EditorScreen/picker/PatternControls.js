@@ -1,52 +1,39 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { NEUTRALS, STAPLES } from '../../../catalog/swatches';
+import { SWATCHES } from '../../../catalog/swatches';
 import { IconButton } from '../../../components/controls/Button';
 import { Row } from '../../../components/controls/layout';
 import { Slider } from '../../../components/controls/Slider';
 import { PATTERN_SCALE } from '../../../constants/limits';
 import { colors, space } from '../../../constants/theme';
 import { styleOf } from '../../../design/design';
-import { restylePanel } from '../../../design/edits';
+import { restylePatterns } from '../../../design/edits';
 import { tintOf } from '../../../design/panelStyle';
 import { selectShown } from '../../../store/openDesign/designSlice';
 import { edit, preview } from '../../../store/openDesign/editThunks';
 import { standoutTint } from '../../../utils/color';
 import { RowTitle, SwatchRow } from '../components/SwatchRow';
 
-export function PatternControls({ style, onMixTint }) {
-  const { panelId, colorHex } = style;
+/** Shows the tint and scale of `style`, and sets those of all the `panelIds`. */
+export function PatternControls({ panelIds, style, onMixTint }) {
   const dispatch = useDispatch();
-  const scale = useSelector((state) => styleOf(selectShown(state), panelId).patternScale);
-  const tint = tintOf(style);
-  const tints = useMemo(() => {
-    const suggested = standoutTint(colorHex);
-    return [{ name: 'Suggested', hex: suggested }, ...[...NEUTRALS, ...STAPLES].filter(({ hex }) => hex !== suggested)];
-  }, [colorHex]);
-
-  const scaleTo = (value) => restylePanel(panelId, { patternScale: value });
-  function commitScale(value) {
-    dispatch(edit(scaleTo(value)));
-    dispatch(preview(null));
-  }
+  const scale = useSelector((state) => styleOf(selectShown(state), style.panelId).patternScale);
+  const automatic = standoutTint(style.colorHex);
+  const tints = useMemo(
+    () => [{ name: 'Automatic', hex: automatic }, ...SWATCHES.filter(({ hex }) => hex !== automatic)],
+    [automatic],
+  );
+  const pickTint = useCallback(
+    (hex) => dispatch(edit(restylePatterns(panelIds, { patternTintHex: hex === automatic ? null : hex }))),
+    [dispatch, panelIds, automatic],
+  );
+  const scaleTo = (patternScale) => restylePatterns(panelIds, { patternScale });
 
   return (
     <View style={styles.controls}>
-      <SwatchRow
-        testID="pattern-tints"
-        title="Tint"
-        swatches={tints}
-        current={tint}
-        onPick={(hex) => dispatch(edit(restylePanel(panelId, { patternTintHex: hex })))}
-      >
-        <IconButton
-          testID="mix-tint"
-          icon="palette"
-          tone="action"
-          label="Mix a tint"
-          onPress={() => onMixTint(panelId, tint)}
-        />
+      <SwatchRow testID="pattern-tints" title="Tint" swatches={tints} current={tintOf(style)} onPick={pickTint}>
+        <IconButton testID="mix-tint" icon="palette" tone="action" label="Mix a tint" onPress={onMixTint} />
       </SwatchRow>
       <Row style={styles.scale}>
         <RowTitle>{scale}%</RowTitle>
@@ -57,7 +44,7 @@ export function PatternControls({ style, onMixTint }) {
           min={PATTERN_SCALE.min}
           max={PATTERN_SCALE.max}
           onChange={(value) => dispatch(preview(scaleTo(value)))}
-          onCommit={commitScale}
+          onCommit={(value) => dispatch(edit(scaleTo(value)))}
         />
       </Row>
     </View>

@@ -4,23 +4,22 @@ import { useDispatch, useSelector } from 'react-redux';
 import { MATERIALS } from '../../../catalog/materials';
 import { PATTERNS } from '../../../catalog/patterns';
 import { findPanel } from '../../../catalog/silhouettes';
-import { IconButton } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
-import { layout, Row } from '../../../components/controls/layout';
 import { Txt } from '../../../components/controls/Txt';
 import { UpgradeOffer } from '../../../components/paywall/UpgradeOffer';
-import { BAR_FONT_SCALE, space } from '../../../constants/theme';
-import { styleOf } from '../../../design/design';
-import { setItem } from '../../../design/edits';
+import { space } from '../../../constants/theme';
+import { itemChange, setItem } from '../../../design/edits';
 import { decide } from '../../../design/plan';
 import { useSingleTask } from '../../../hooks/useSingleTask';
-import { selectDesign } from '../../../store/openDesign/designSlice';
 import { edit } from '../../../store/openDesign/editThunks';
+import { showSheet } from '../../../store/openDesign/viewThunks';
 import { selectPlan } from '../../../store/plan/planSlice';
 import { tryItem } from '../../../store/plan/rewardThunks';
+import { SheetHeader } from '../components/SheetHeader';
 import { ItemTile } from './ItemTile';
 import { PatternControls } from './PatternControls';
 import { useKeepInView } from './useKeepInView';
+import { useSelection } from './useSelection';
 
 const NONE = { id: null, name: 'None' };
 const GROUPS = [
@@ -28,24 +27,24 @@ const GROUPS = [
   { kind: 'pattern', title: 'Patterns', items: [NONE, ...PATTERNS] },
 ];
 
-export function Picker({ onMixTint, onDone }) {
+export function Picker({ sheet, onClose }) {
   const dispatch = useDispatch();
-  const design = useSelector(selectDesign);
+  const { design, name, panelIds, styles: worn } = useSelection();
   const plan = useSelector(selectPlan);
-  const panelId = useSelector((state) => state.tools.panelId);
   const { run } = useSingleTask();
   const [offer, setOffer] = useState(null);
   const list = useRef(null);
   const offsets = useRef({});
   const tileFeet = useRef({});
   const { follow, listProps } = useKeepInView(list);
-  const style = styleOf(design, panelId);
-  const { name, finish } = findPanel(design.silhouetteId, panelId);
+  const [first] = worn;
+  const patterned = worn.find(({ patternId }) => patternId);
+  const { finish } = findPanel(design.silhouetteId, first.panelId);
+  const mixTint = () => dispatch(showSheet({ name: 'tint', previews: true, returnTo: sheet }));
 
   function renderTile(kind, item) {
-    const change = setItem(panelId, kind, item.id);
-    const { colorHex, materialId, patternId, patternTintHex } = styleOf(change(design), panelId);
-    const selected = style[`${kind}Id`] === item.id;
+    const change = setItem(panelIds, kind, item.id);
+    const selected = worn.every((style) => style[`${kind}Id`] === item.id);
     const isLocked = !decide(plan, { item: item.id, design }).allowed;
     const apply = () => {
       // A first pattern brings up its controls, which would cover the tile.
@@ -58,7 +57,7 @@ export function Picker({ onMixTint, onDone }) {
         testID={`${kind}-${item.id ?? 'none'}`}
         name={item.name}
         label={item.id ? item.name : `No ${kind}`}
-        sample={kind === 'material' ? { colorHex, materialId } : { colorHex, patternId, patternTintHex }}
+        sample={{ colorHex: first.colorHex, ...itemChange(first, kind, item.id) }}
         finish={kind === 'material' ? finish : 'smooth'}
         isLocked={isLocked}
         selected={selected}
@@ -70,22 +69,11 @@ export function Picker({ onMixTint, onDone }) {
 
   return (
     <>
-      <Row style={styles.header}>
-        <Txt
-          role="heading"
-          aria-level={2}
-          variant="strong"
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_FONT_SCALE}
-          style={layout.fill}
-        >
-          {name}
-        </Txt>
+      <SheetHeader title={name} isLive onClose={onClose}>
         {GROUPS.map(({ kind, title }) => (
           <Chip key={kind} title={title} onPress={() => list.current.scrollTo({ y: offsets.current[kind] })} />
         ))}
-        <IconButton testID="close-sheet" icon="check" tone="action" label="Done" onPress={onDone} />
-      </Row>
+      </SheetHeader>
       <ScrollView ref={list} {...listProps} contentContainerStyle={styles.body}>
         {GROUPS.map(({ kind, title, items }) => (
           <View
@@ -100,7 +88,7 @@ export function Picker({ onMixTint, onDone }) {
           </View>
         ))}
       </ScrollView>
-      {style.patternId && <PatternControls style={style} onMixTint={onMixTint} />}
+      {patterned && <PatternControls panelIds={panelIds} style={patterned} onMixTint={mixTint} />}
       {offer && (
         <UpgradeOffer
           title={`${offer.item.name} comes with Pro`}
@@ -115,7 +103,6 @@ export function Picker({ onMixTint, onDone }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.xs, paddingLeft: space.md },
   body: { paddingHorizontal: space.sm },
   groupTitle: { width: '100%', padding: space.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },

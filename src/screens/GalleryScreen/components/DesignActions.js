@@ -32,7 +32,7 @@ export function DesignActions({ target, launch, onClose }) {
       { title: 'Open', icon: 'pencil-outline', onPress: () => launch(openDesign(id)) },
       { title: 'Rename', icon: 'form-textbox', onPress: () => setFollowUp({ id, name, step: 'rename' }) },
       { title: 'Duplicate', icon: 'content-copy', onPress: () => dispatch(duplicateDesign(id)) },
-      { title: 'Export .kicks', icon: 'tray-arrow-up', onPress: () => run(exportKicks) },
+      { title: 'Export .kicks', icon: 'download', onPress: () => run(exportKicks) },
       {
         title: 'Delete',
         icon: 'trash-can-outline',
