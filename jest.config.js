@@ -5,6 +5,7 @@ const ESM_PACKAGES = [
   'standard-navigation',
   '@shopify',
   '@gorhom',
+  '@material',
   '@reduxjs',
   '@scure',
   'image-dimensions',

@@ -15,6 +15,7 @@ export const SILHOUETTES = [
   {
     id: 'runnerA',
     name: 'Retro jogger',
+    shortName: 'Jogger',
     panels: [
       panel('toe', 'Toe', 'suede', 'smooth', BONE),
       panel('vamp', 'Vamp', 'mesh'),
@@ -39,6 +40,7 @@ export const SILHOUETTES = [
   {
     id: 'runnerB',
     name: 'Sculpted runner',
+    shortName: 'Runner',
     panels: [
       panel('toe', 'Toe', null),
       panel('vamp', 'Vamp', 'mesh'),
@@ -63,6 +65,7 @@ export const SILHOUETTES = [
   {
     id: 'highTop',
     name: 'Court high-top',
+    shortName: 'High-top',
     panels: [
       panel('toe', 'Toe', 'suede', 'smooth', BONE),
       panel('vamp', 'Vamp', 'leather'),

@@ -47,6 +47,7 @@ export const type = {
 
 export const shadows = {
   card: { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.08)' },
+  handle: { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.45)' },
   floating: { boxShadow: '0 -4px 16px rgba(0, 0, 0, 0.14)' },
 };
 

@@ -46,13 +46,16 @@ export const removeStrokes = (isUnwanted) => (design) => ({
 
 export const clearPanel = (panelId) => removeStrokes((stroke) => stroke.panelId === panelId);
 
-/** On panels, pattern tints and brushwork alike. */
-export const replaceColor = (from, to) => (design) => {
-  if (from === to) return design;
-  const swap = (hex) => (hex === from ? to : hex);
+/** Changes colours on panels, pattern tints and brushwork alike. `changes` has the new hex under each old one. */
+export const recolor = (changes) => (design) => {
+  const swap = (hex) => changes[hex] ?? hex;
+  const isKept = ({ colorHex }) => swap(colorHex) === colorHex;
+  const { strokes } = design;
   return {
     ...mapPanels(design, (style) => recolorStyle(style, swap)),
-    strokes: design.strokes.map((stroke) => (stroke.colorHex === from ? { ...stroke, colorHex: to } : stroke)),
+    strokes: strokes.every(isKept)
+      ? strokes
+      : strokes.map((stroke) => (isKept(stroke) ? stroke : { ...stroke, colorHex: swap(stroke.colorHex) })),
   };
 };
 

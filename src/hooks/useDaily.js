@@ -10,8 +10,8 @@ export function useDaily() {
 }
 
 /** Today's shoe, ready to draw and to hand to `startDesign`. */
-export const useDailyShoe = (daily, shuffle = 0) =>
+export const useDailyShoe = (daily, { silhouetteId = daily?.silhouetteId, shuffle = 0 } = {}) =>
   useMemo(
-    () => daily && { silhouetteId: daily.silhouetteId, panels: dailyPanels(daily, { shuffle }), baseName: daily.name },
-    [daily, shuffle],
+    () => daily && { silhouetteId, panels: dailyPanels(daily, { silhouetteId, shuffle }), baseName: daily.name },
+    [daily, silhouetteId, shuffle],
   );

@@ -7,9 +7,11 @@ const SLOP = 6;
 /** Follows the first finger down, and no other. */
 function createFollower(isSideways) {
   let finger = null;
+  let request = null;
   const own = ({ changedTouches }) => changedTouches.find(({ id }) => id === finger?.start.id);
 
   function letGo(onEnd, isTap) {
+    cancelAnimationFrame(request);
     if (finger?.isDragging || isTap) onEnd(finger.last, finger.start);
     finger = null;
   }
@@ -29,7 +31,10 @@ function createFollower(isSideways) {
           if (!finger.isDragging && Math.max(across, down) < SLOP) return;
           if (!finger.isDragging && isSideways && down > across) return letGo(onEnd);
           Object.assign(finger, { last: touch, isDragging: true });
-          onMove(touch, finger.start);
+          // Android sends many moves for each frame.
+          const { start } = finger;
+          cancelAnimationFrame(request);
+          request = requestAnimationFrame(() => onMove(touch, start));
         })
         .onTouchesUp((event) => own(event) && letGo(onEnd, true))
         .onTouchesCancelled(() => letGo(onEnd))

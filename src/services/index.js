@@ -8,6 +8,7 @@ import { haptics } from './feedback/haptics';
 import { notices } from './feedback/notices';
 import { createOpenedFiles } from './incoming/openedFiles';
 import { picker } from './incoming/picker';
+import { readPicture } from './incoming/pictures';
 import { readQr } from './incoming/readQr';
 import { makeExportFile } from './outgoing/exportFiles';
 import { sender } from './outgoing/sender';
@@ -26,6 +27,7 @@ export async function createServices() {
     notices,
     picker,
     sender,
+    readPicture,
     readQr,
     makeExportFile,
     openedFiles: createOpenedFiles(),

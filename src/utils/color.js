@@ -1,7 +1,8 @@
 import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
+import lab from 'colord/plugins/lab';
 
-extend([a11y]);
+extend([a11y, lab]);
 
 const upperHex = (color) => color.toHex().toUpperCase();
 
@@ -37,3 +38,13 @@ export function chromaOf(hex) {
   const { r, g, b } = colord(hex).toRgb();
   return Math.max(r, g, b) - Math.min(r, g, b);
 }
+
+/** As the eye sees it, 0–100. */
+export const lightnessOf = (hex) => colord(hex).toLab().l;
+
+/** ΔE2000: about 1 can just be seen, and 100 is black beside white. */
+export const differenceOf = (hex, other) => 100 * colord(hex).delta(other);
+
+export const turnedBy = (hex, degrees) => upperHex(colord(hex).rotate(degrees));
+
+export const hexOfRgb = (r, g, b) => upperHex(colord({ r, g, b }));

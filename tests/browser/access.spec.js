@@ -40,6 +40,7 @@ for (const [width, height] of [
     await check('panel-tongue');
     await check('tool-brush', 'view-top');
     await check('view-side', 'open-mixer');
+    await check('close-sheet', 'open-palette');
     await check('close-sheet', 'open-picker');
     await check('material-knit');
     await app.button('Not now').tap();

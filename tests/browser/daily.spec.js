@@ -25,7 +25,12 @@ test('Daily copies a hex, shuffles, and lays its palette on any shoe in one step
   await app.button('Shuffle').tap();
   await expect.poll(async () => (await picture()) === first).toBe(false);
 
-  await app.tap('tab-home');
+  await app.button('Last layout').tap();
+  await expect.poll(async () => (await picture()) === first).toBe(true);
+  await app.tap('daily-runnerB', 'start-daily');
+  await expect(app.id('panel-shank')).toBeAttached();
+
+  await app.tap('back', 'tab-home');
   await app.newDesign('highTop');
   await app.tap('open-mixer', 'wear-daily');
   for (const hex of hexes) await expect(app.id('shoe-colors').getByLabel(hex)).toHaveCount(1);

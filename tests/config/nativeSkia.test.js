@@ -2,6 +2,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { createDesign } from '../../src/design/design';
 import { loadArtwork } from '../../src/rendering/artwork';
+import { drawColorWheel } from '../../src/rendering/colorWheel';
+import { colorAt } from '../../src/rendering/editor/colorAt';
 import { panelAt } from '../../src/rendering/editor/hitTest';
 import { createScene } from '../../src/rendering/editor/scene';
 import { drawStoryCard } from '../../src/rendering/exports/storyCard';
@@ -59,6 +61,8 @@ test('every Skia method that the app calls exists on phones', async () => {
   });
   const art = await loadArtwork('runnerA');
   await readQr(await drawStoryCard(design, { backdrop: 'tint', watermark: true }));
+  await drawColorWheel();
+  colorAt(art, design.panels[0], [], { x: 1400, y: 600 }, 1);
   await drawPng({ width: 160, height: 100 }, (canvas) => {
     const scene = createScene(art, { size: { width: 160, height: 100 }, pixelRatio: 1, wholeScale: 0.1 });
     const picture = {
@@ -70,6 +74,7 @@ test('every Skia method that the app calls exists on phones', async () => {
     frameOf(scene, {
       ...picture,
       panels: busyPanels('runnerA', 2),
+      strokeChanges: { '#FF0000': '#0000FF' },
       liveStroke: { ...design.strokes[0], tip: [0.3, 0.4] },
     });
     scene.paint(canvas);

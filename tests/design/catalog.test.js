@@ -1,7 +1,7 @@
 import { COLORWAYS } from '../../scripts/artwork/colorways';
-import { COLOR_BLOCKING, MATERIAL_SETS } from '../../src/catalog/dailySchemes';
 import { findFinish, findMaterial, MATERIALS } from '../../src/catalog/materials';
 import { PATTERNS } from '../../src/catalog/patterns';
+import { COLOR_BLOCKING, MATERIAL_SETS } from '../../src/catalog/schemes';
 import { PANEL_GROUPS, SILHOUETTES } from '../../src/catalog/silhouettes';
 import { findView } from '../../src/catalog/views';
 import { backdropFor } from '../../src/design/backdrops';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { colorsIn, createDesign } from '../../src/design/design';
 import { applyDiff, diffDesigns, isEmptyDiff, reverseDiff } from '../../src/design/diff';
-import { removeItems, replaceColor, restylePanel } from '../../src/design/edits';
+import { removeItems, recolor, restylePanel } from '../../src/design/edits';
 import { STYLE_KEYS } from '../../src/design/panelStyle';
 import { openDatabase } from '../../src/services/database';
 import { anyDesign } from '../support/arbitraries';
@@ -37,6 +37,6 @@ test('a tint is one of the shoe’s colours only while it has a pattern, and lea
     panels: [DOTS, { panelId: 'vamp', patternTintHex: '#654321' }],
   });
   expect(colorsIn(design)).toEqual(['#ECEBE7', '#F7F7F5', '#123456']);
-  expect(replaceColor('#123456', '#ABCDEF')(design).panels[0].patternTintHex).toBe('#ABCDEF');
+  expect(recolor({ '#123456': '#ABCDEF' })(design).panels[0].patternTintHex).toBe('#ABCDEF');
   expect(removeItems(['dots'])(design).panels[0]).toEqual(createDesign({ silhouetteId: 'runnerA' }).panels[0]);
 });

@@ -4,7 +4,7 @@ import { PATTERNS } from '../../src/catalog/patterns';
 import { SWATCHES } from '../../src/catalog/swatches';
 import { colors } from '../../src/constants/theme';
 import { createDesign } from '../../src/design/design';
-import { addStroke, removeStrokes, replaceColor, restylePanel, setItem } from '../../src/design/edits';
+import { addStroke, removeStrokes, recolor, restylePanel, setItem } from '../../src/design/edits';
 import { createStroke } from '../../src/design/strokes';
 import { createTrail, toStoredPoints } from '../../src/design/trail';
 import { loadArtwork } from '../../src/rendering/artwork';
@@ -80,7 +80,7 @@ test.each([
     () => addStroke(supply.shift()),
     () => addStroke(supply.shift()),
     () => removeStrokes(() => random() < 0.03),
-    () => replaceColor(color(), color()),
+    () => recolor({ [color()]: color() }),
     () => restylePanel(panel(), { colorHex: color() }),
     () => setItem([panel()], 'material', random.pick(MATERIALS).id),
     () => setItem([panel()], 'pattern', random.pick(PATTERNS).id),
@@ -113,6 +113,20 @@ test('the live picture, the kept one and the export agree, closely enough to sho
     settle(scene, picture);
     await expectToShow(picture);
   }
+});
+
+test('strokes follow a dragged colour with no painting, and don’t flash back when it lifts', async () => {
+  const before = { ...designWith([createStroke(PEN, [{ x: 460, y: 510 }])]), transform: FITTED };
+  const strokeChanges = { '#F7F7F5': '#F7F7F5', '#FF0000': '#0000FF' };
+  const after = recolor(strokeChanges)(before);
+  settle(scene, before);
+  expect(advanceBy(0, { ...before, strokeChanges }).isBehind).toBe(false);
+  await expectToShow(after);
+  expect(advanceBy(1, after).isBehind).toBe(true);
+  await expectToShow(after);
+  settle(scene, after);
+  settle(scene, before);
+  await expectToShow(before);
 });
 
 test('a live stroke follows a zigzag with nothing left behind, and a cancelled one leaves no mark', async () => {

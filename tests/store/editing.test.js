@@ -4,7 +4,7 @@ import { PATTERNS } from '../../src/catalog/patterns';
 import { KICKS_BYTES } from '../../src/constants/limits';
 import { MESSAGES } from '../../src/constants/messages';
 import { colorsIn, createDesign, styleOf } from '../../src/design/design';
-import { addStroke, clearPanel, removeStrokes, replaceColor, restylePanel, setItem } from '../../src/design/edits';
+import { addStroke, clearPanel, removeStrokes, recolor, restylePanel, setItem } from '../../src/design/edits';
 import { readKicks, writeKicks } from '../../src/design/formats/kicks';
 import { tintOf } from '../../src/design/panelStyle';
 import { closeDesign, openDesign, startDesign } from '../../src/store/library/libraryThunks';
@@ -41,7 +41,7 @@ test('any run of edits undoes and redoes exactly, 50 deep', () => {
     fc.tuple(fc.nat(), anyHex).map(
       ([at, hex]) =>
         (design) =>
-          replaceColor(colorsIn(design).at(at % colorsIn(design).length), hex)(design),
+          recolor({ [colorsIn(design).at(at % colorsIn(design).length)]: hex })(design),
     ),
   );
   const step = fc.oneof({ arbitrary: anyEdit, weight: 5 }, fc.constant('undo'), fc.constant('redo'));

@@ -1,7 +1,7 @@
 import { faults } from '../../scripts/headless/sqlite';
 import { SILHOUETTES } from '../../src/catalog/silhouettes';
 import { SWATCHES } from '../../src/catalog/swatches';
-import { removeStrokes, replaceColor, setItem } from '../../src/design/edits';
+import { removeStrokes, recolor, setItem } from '../../src/design/edits';
 import { writeCode } from '../../src/design/formats/colorwayCode';
 import { importCode } from '../../src/store/library/importThunks';
 import {
@@ -65,7 +65,7 @@ test('2,000 random actions, with restarts, failed saves and date changes, lose n
     stroke,
     () => app.restyle(random.pick(app.design().panels).panelId, { colorHex: random.pick(SWATCHES).hex }),
     () => app.dispatch(edit(removeStrokes(() => random() < 0.2))),
-    () => app.dispatch(edit(replaceColor(random.pick(SWATCHES).hex, random.pick(SWATCHES).hex))),
+    () => app.dispatch(edit(recolor({ [random.pick(SWATCHES).hex]: random.pick(SWATCHES).hex }))),
     () => app.dispatch(undone()),
     () => app.dispatch(redone()),
     () => app.dispatch(saveNow()),

@@ -4,15 +4,22 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
+const OUTLINED = { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline };
+
 const KINDS = {
   primary: { tone: 'onAccent', box: { backgroundColor: colors.brand } },
-  secondary: { tone: 'text', box: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline } },
-  quiet: { tone: 'action', box: { paddingHorizontal: space.sm } },
+  secondary: { tone: 'text', box: OUTLINED },
+  compact: {
+    tone: 'text',
+    variant: 'label',
+    box: { ...OUTLINED, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  },
+  quiet: { tone: 'action', variant: 'label', box: { paddingHorizontal: space.sm } },
   danger: { tone: 'onAccent', box: { backgroundColor: colors.danger } },
 };
 
 export function Button({ title, icon, kind = 'primary', busy, style, ...props }) {
-  const { tone, box } = KINDS[kind];
+  const { tone, variant = 'strong', box } = KINDS[kind];
   return (
     <Touchable aria-busy={busy} {...props} style={[styles.button, box, style]}>
       {busy ? (
@@ -20,17 +27,17 @@ export function Button({ title, icon, kind = 'primary', busy, style, ...props })
       ) : (
         icon && <Icon name={icon} size={20} tone={tone} />
       )}
-      <Txt variant={kind === 'quiet' ? 'label' : 'strong'} tone={tone} center style={styles.title}>
+      <Txt variant={variant} tone={tone} center style={styles.title}>
         {title}
       </Txt>
     </Touchable>
   );
 }
 
-export function IconButton({ icon, tone, style, ...props }) {
+export function IconButton({ icon, size, tone, style, ...props }) {
   return (
     <Touchable {...props} style={[styles.iconButton, style]}>
-      <Icon name={icon} tone={tone} />
+      <Icon name={icon} size={size} tone={tone} />
     </Touchable>
   );
 }

@@ -2,13 +2,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { colors, radius, TOUCH_TARGET } from '../../constants/theme';
+import { colors, radius, shadows, TOUCH_TARGET } from '../../constants/theme';
 import { useDrag } from '../../hooks/useDrag';
 import { clamp } from '../../utils/numbers';
+import { adjustable } from './adjustable';
 
 const THUMB = 28;
-const KEY_STEPS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1, PageDown: -10, PageUp: 10 };
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Whole numbers. `onChange` follows the finger; `onCommit` comes once, when it lifts. */
 export function Slider({ label, value, min, max, gradient, thumbColor = colors.action, testID, onChange, onCommit }) {
@@ -23,25 +22,13 @@ export function Slider({ label, value, min, max, gradient, thumbColor = colors.a
   });
 
   const nudge = (steps) => settle(clamp(value + steps, min, max));
-  // A screen reader crosses any range in about twenty swipes.
-  const swipe = Math.ceil((max - min) / 20);
 
   return (
     <GestureDetector {...detector}>
       <View
         ref={element}
-        accessible
-        focusable
-        // iOS makes only this name adjustable; a browser reads it as a slider.
-        accessibilityRole="adjustable"
         testID={testID}
-        aria-label={label}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={value}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName === 'increment' ? swipe : -swipe)}
-        onKeyDown={({ key }) => key in KEY_STEPS && nudge(KEY_STEPS[key])}
+        {...adjustable({ label, value, min, max }, nudge)}
         onLayout={({ nativeEvent }) => setTravel(Math.max(1, nativeEvent.layout.width - THUMB))}
         style={styles.slider}
       >
@@ -67,7 +54,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 4,
     borderColor: colors.card,
-    boxShadow: '0 1px 4px rgba(0, 0, 0, 0.45)',
+    ...shadows.handle,
     pointerEvents: 'none',
   },
 });

@@ -5,11 +5,11 @@ import { inkOn } from '../../utils/color';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export const Swatch = memo(function Swatch({ hex, name, selected, onPick }) {
+export const Swatch = memo(function Swatch({ hex, name, selected, repeats = true, onPick }) {
   return (
     <Touchable
       label={name ? `${name}, ${hex}` : hex}
-      repeats
+      repeats={repeats}
       selected={selected}
       onPress={() => onPick(hex)}
       style={[styles.target, selected && styles.selected]}

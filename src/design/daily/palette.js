@@ -1,12 +1,12 @@
-import { DYE_BANDS } from '../../catalog/dailyDyes';
 import { MOODS } from '../../catalog/dailyMoods';
+import { findDye } from '../../catalog/dyes';
 import { hexOf } from '../../utils/color';
 import { clamp } from '../../utils/numbers';
 
 const HUE_OFFSETS = [0, 30, 180, 210, 330];
 
 /** In the order of a mood's cast. */
-const ROLES = ['Base', 'Overlay', 'Anchor', 'Accent', 'Detail'];
+const ROLES = ['base', 'overlay', 'anchor', 'accent', 'detail'];
 
 // Inside 40–85 and 25–80 by as much as rounding to a hex can move a colour.
 const SATURATION = [41.5, 83.5];
@@ -19,7 +19,7 @@ const pick = (items, byte) => items[byte % items.length];
 const drift = (reach, byte) => reach * (byte / 127.5 - 1);
 
 function mixDye(hue, tone, nextByte) {
-  const { name, s, l } = DYE_BANDS.filter(({ from }) => from <= hue).pop()[tone];
+  const { name, s, l } = findDye(hue, tone);
   const hex = hexOf({
     h: hue,
     s: clamp(s + drift(DRIFT.s, nextByte()), ...SATURATION),

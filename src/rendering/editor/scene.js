@@ -49,7 +49,8 @@ export function createScene(art, { size, pixelRatio, wholeScale }) {
   function takeIn(next, now) {
     const last = shown;
     shown = next;
-    if (next.panels !== last.panels || next.strokes !== last.strokes) editedAt = now;
+    if (next.panels !== last.panels || next.strokes !== last.strokes || next.strokeChanges !== last.strokeChanges)
+      editedAt = now;
     if (next.outlined !== last.outlined) redrawOutline();
     if (next.transform === last.transform) return;
     nextCloseUp?.dispose();

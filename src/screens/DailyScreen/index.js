@@ -1,9 +1,12 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Button } from '../../components/controls/Button';
+import { SILHOUETTES } from '../../catalog/silhouettes';
+import { Button, IconButton } from '../../components/controls/Button';
+import { Chip } from '../../components/controls/Chip';
 import { Card, layout, Page, Row } from '../../components/controls/layout';
 import { DailyHero } from '../../components/designs/DailyHero';
+import { space } from '../../constants/theme';
 import { useDaily, useDailyShoe } from '../../hooks/useDaily';
 import { useEditorLauncher } from '../../hooks/useEditorLauncher';
 import { startDesign } from '../../store/library/libraryThunks';
@@ -14,12 +17,33 @@ function Inspiration({ daily }) {
   const dispatch = useDispatch();
   const launch = useEditorLauncher();
   const [shuffle, setShuffle] = useState(0);
-  const shoe = useDailyShoe(daily, shuffle);
+  const [silhouetteId, setSilhouetteId] = useState(daily.silhouetteId);
+  const shoe = useDailyShoe(daily, { silhouetteId, shuffle });
 
   return (
     <Page>
       <DailyHero daily={daily} shoe={shoe}>
+        <Row role="radiogroup" aria-label="Shoe" style={[layout.wrap, styles.shoes]}>
+          {SILHOUETTES.map(({ id, name, shortName }) => (
+            <Chip
+              key={id}
+              role="radio"
+              testID={`daily-${id}`}
+              title={shortName}
+              label={name}
+              selected={id === silhouetteId}
+              onPress={() => setSilhouetteId(id)}
+            />
+          ))}
+        </Row>
         <Row style={layout.wrap}>
+          <IconButton
+            repeats
+            icon="chevron-left"
+            label="Last layout"
+            disabled={shuffle === 0}
+            onPress={() => setShuffle(shuffle - 1)}
+          />
           <Button
             kind="secondary"
             icon="shuffle-variant"
@@ -38,11 +62,11 @@ function Inspiration({ daily }) {
       </DailyHero>
       <Card>
         <View>
-          {daily.palette.map(({ hex, role }) => (
+          {daily.palette.map(({ hex, role, name }) => (
             <PaletteColor
               key={role + hex}
               hex={hex}
-              role={role}
+              name={name}
               onCopy={() => dispatch(copyText(hex, `${hex} copied`))}
             />
           ))}
@@ -56,3 +80,5 @@ export function DailyScreen() {
   const daily = useDaily();
   return daily && <Inspiration key={daily.date} daily={daily} />;
 }
+
+const styles = StyleSheet.create({ shoes: { justifyContent: 'center', marginVertical: -space.xs } });

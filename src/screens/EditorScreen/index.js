@@ -15,10 +15,11 @@ import { Sheet } from './components/Sheet';
 import { Stage } from './components/Stage';
 import { SHEET_HEIGHT, SHEET_SHARE } from './constants';
 import { PaintMixer } from './mixer/PaintMixer';
+import { PaletteSheet } from './palette/PaletteSheet';
 import { Picker } from './picker/Picker';
 import { TintMixer } from './picker/TintMixer';
 
-const SHEETS = { mixer: PaintMixer, picker: Picker, tint: TintMixer };
+const SHEETS = { mixer: PaintMixer, picker: Picker, tint: TintMixer, palette: PaletteSheet };
 
 export function EditorScreen() {
   const dispatch = useDispatch();

@@ -4,12 +4,17 @@ import { ImportError } from '../../design/formats/importRules';
 import { checkKicksSize, readKicks } from '../../design/formats/kicks';
 import { startDesign } from './libraryThunks';
 
+// Enough to show across a phone, and to touch.
+const PHOTO_SIDE = 640;
+
+const causeOf = (error) => (error instanceof ImportError ? error.message : "This file couldn't be read");
+
 const importWith = (read) => async (dispatch, _getState, services) => {
   let result;
   try {
     result = await read(services);
   } catch (error) {
-    return { error: error instanceof ImportError ? error.message : "This file couldn't be read" };
+    return { error: causeOf(error) };
   }
   if (!result) return {};
   const design = await dispatch(startDesign(result.fields));
@@ -38,6 +43,20 @@ export const importPickedPicture = () =>
   importWith(async ({ picker, readQr }) =>
     consume(await picker.pickPicture(), async (file) => readCode(await readQr(await file.read()))),
   );
+
+/** Resolves to the pixels of a picture to take colours from. Null if the user backs out, or after a notice. */
+export const pickPhoto =
+  () =>
+  async (_dispatch, _getState, { picker, readPicture, notices }) => {
+    try {
+      return await consume(await picker.pickPicture(), async (file) =>
+        readPicture(await file.read(), (pixelsAt) => pixelsAt(PHOTO_SIDE)),
+      );
+    } catch (error) {
+      notices.error(causeOf(error));
+      return null;
+    }
+  };
 
 /** No screen is waiting to show an error, so it becomes a notice. Resolves to the design, if any. */
 export const importOpenedFile =

@@ -2,7 +2,7 @@ import { STROKE_BUDGET_BYTES } from '../../constants/limits';
 import { MESSAGES } from '../../constants/messages';
 import { dailyPanels } from '../../design/daily';
 import { diffDesigns, isEmptyDiff } from '../../design/diff';
-import { addStroke, restyleEach } from '../../design/edits';
+import { addStroke, recolor, restyleEach } from '../../design/edits';
 import { strokeBytes } from '../../design/strokes';
 import { timestamp } from '../../utils/dates';
 import { changed, previewed, redone, selectDesign, selectShown, undone } from './designSlice';
@@ -27,11 +27,24 @@ export const preview = (change) => (dispatch, getState) => {
   dispatch(previewed(shown && !isEmptyDiff(diffDesigns(design, shown)) ? shown : null));
 };
 
+/**
+ * Previews `recolor(changes)` of a version of the design at a cost that doesn't grow with its strokes, which the canvas
+ * shows through `strokeChanges`. `changes` must list every colour, most used first.
+ */
+export const previewRecoloring = (version, changes) =>
+  previewed({ ...recolor(changes)({ ...version, strokes: [] }), strokes: version.strokes, strokeChanges: changes });
+
 /** Makes the design what the shoe shows, and closes a sheet that would go on to show something else. */
 export const keepWhatIsShown = () => (dispatch, getState) => {
-  dispatch(edit(() => selectShown(getState())));
-  const sheet = selectSheet(getState());
-  if (sheet?.previews) dispatch(showSheet(sheet.returnTo ?? null));
+  const { panels, strokes, strokeChanges } = selectShown(getState());
+  dispatch(
+    edit(() => ({
+      panels,
+      strokes: strokeChanges ? recolor(strokeChanges)({ panels: [], strokes }).strokes : strokes,
+    })),
+  );
+  const sheet = () => selectSheet(getState());
+  while (sheet()?.previews) dispatch(showSheet(sheet().returnTo ?? null));
 };
 
 const stepThrough = (stack, step) => () => (dispatch, getState) => {

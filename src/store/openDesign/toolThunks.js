@@ -86,3 +86,10 @@ export const openMixer = () => (dispatch, getState) => {
   if (outlined.length > 0) dispatch(revealPanels(outlined));
   dispatch(showSheet({ name: 'mixer', previews: true }));
 };
+
+export const openPalette = () => (dispatch, getState) => {
+  dispatch(putDownEyedropper());
+  dispatch(revealPanels(selectDesign(getState()).panels.map(({ panelId }) => panelId)));
+  dispatch(panelsOutlined([]));
+  dispatch(showSheet({ name: 'palette', previews: true }));
+};

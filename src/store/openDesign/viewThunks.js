@@ -3,7 +3,7 @@ import { findView } from '../../catalog/views';
 import { decide } from '../../design/plan';
 import { selectPlan } from '../plan/planSlice';
 import { previewed, selectDesign } from './designSlice';
-import { panelsOutlined, selectView, sheetShown, viewChosen } from './toolsSlice';
+import { panelsOutlined, selectSheet, selectView, sheetShown, viewChosen } from './toolsSlice';
 
 export const selectIsViewLocked = (state) => !decide(selectPlan(state), { view: selectView(state) }).allowed;
 
@@ -16,9 +16,9 @@ export const revealPanels = (panelIds) => (dispatch, getState) => {
     dispatch(viewChosen('side'));
 };
 
-/** Null closes the sheet. Whatever the last one was previewing is dropped. */
-export const showSheet = (sheet) => (dispatch) => {
-  dispatch(previewed(null));
+/** Null closes the sheet. One that goes takes its preview with it. */
+export const showSheet = (sheet) => (dispatch, getState) => {
+  if (sheet?.name !== selectSheet(getState())?.name) dispatch(previewed(null));
   dispatch(sheetShown(sheet));
 };
 

@@ -5,12 +5,12 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { Txt } from '../../../components/controls/Txt';
 import { radius, space } from '../../../constants/theme';
 
-export function PaletteColor({ hex, role, onCopy }) {
+export function PaletteColor({ hex, name, onCopy }) {
   return (
-    <Touchable label={`${role}, ${hex}. Copy`} onPress={() => onCopy(hex)} style={[layout.row, styles.row]}>
+    <Touchable label={`${name}, ${hex}. Copy`} onPress={() => onCopy(hex)} style={[layout.row, styles.row]}>
       <View style={[styles.color, { backgroundColor: hex }]} />
       <Txt variant="label" style={layout.fill}>
-        {role}
+        {name}
       </Txt>
       <Txt variant="mono">{hex}</Txt>
       <Icon name="content-copy" size={18} tone="muted" />

@@ -13,6 +13,7 @@ export const selectPicture = createSelector(
     design && {
       panels: isLocked ? completePanels(design.silhouetteId) : shown.panels,
       strokes: view === 'side' ? shown.strokes : NO_STROKES,
+      strokeChanges: shown.strokeChanges,
       isPreview: shown !== design,
       outlined,
     },

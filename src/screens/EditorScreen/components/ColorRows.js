@@ -6,7 +6,7 @@ import { TOOLS } from '../../../catalog/tools';
 import { colors, space, TOUCH_TARGET } from '../../../constants/theme';
 import { colorsIn } from '../../../design/design';
 import { selectDesign } from '../../../store/openDesign/designSlice';
-import { chooseColor, openMixer } from '../../../store/openDesign/toolThunks';
+import { chooseColor, openMixer, openPalette } from '../../../store/openDesign/toolThunks';
 import { inkOn } from '../../../utils/color';
 import { COLORS_LISTED } from '../constants';
 import { asSwatches, SwatchRow } from './SwatchRow';
@@ -41,7 +41,17 @@ export const ColorRows = memo(function ColorRows() {
       </View>
       <View style={styles.swatches}>
         <SwatchRow swatches={SWATCHES} current={colorHex} onPick={pick} />
-        <ShoeColors current={colorHex} onPick={pick} />
+        <ShoeColors current={colorHex} onPick={pick}>
+          <View style={styles.palette}>
+            <BarButton
+              testID="open-palette"
+              icon="palette"
+              title="Palette"
+              ink={colors.action}
+              onPress={() => dispatch(openPalette())}
+            />
+          </View>
+        </ShoeColors>
       </View>
     </View>
   );
@@ -51,5 +61,6 @@ const styles = StyleSheet.create({
   rows: { flexDirection: 'row', gap: space.xs, paddingLeft: space.md },
   buttons: { width: TOUCH_TARGET + space.xs },
   mix: { borderWidth: 1, borderColor: colors.hairline },
+  palette: { width: 56, height: TOUCH_TARGET },
   swatches: { flex: 1 },
 });

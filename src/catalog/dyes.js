@@ -14,7 +14,7 @@ const band = (from, pale, mid, dark, bright) => ({
  * of its pale, mid, dark and bright tones. Equal numbers don't look equal: a green or a magenta that is as saturated
  * as a good orange looks like plastic, and a mid green must be far darker than a mid blue. Soft is a deeper pale.
  */
-export const DYE_BANDS = [
+const DYE_BANDS = [
   band(0, ['Blush', 44, 79], ['Brick', 46, 45], ['Oxblood', 46, 26], ['Coral', 72, 57]),
   band(10, ['Shell', 46, 79], ['Terracotta', 48, 48], ['Mahogany', 44, 26], ['Ember', 78, 56]),
   band(20, ['Peach', 46, 79], ['Cognac', 46, 46], ['Cocoa', 42, 26], ['Tangerine', 82, 56]),
@@ -40,3 +40,6 @@ export const DYE_BANDS = [
   band(328, ['Petal', 42, 79], ['Berry', 42, 42], ['Merlot', 44, 26], ['Flamingo', 64, 66]),
   band(344, ['Rose', 44, 79], ['Rhubarb', 42, 60], ['Burgundy', 48, 26], ['Cherry', 66, 54]),
 ];
+
+/** `{ name, s, l }` for a hue from 0 to 359. */
+export const findDye = (hue, tone) => DYE_BANDS.filter(({ from }) => from <= hue).pop()[tone];
