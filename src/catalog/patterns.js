@@ -1,6 +1,6 @@
 import overlays from './baked/patterns.json';
 
-/** `overlayAsset` is one vector repeat, drawn by `npm run art:surfaces`. */
+/** `overlayAsset` is one vector repeat, drawn by `npm run art:textures`. */
 export const PATTERNS = [
   { id: 'stripes', name: 'Stripes', isPro: false, overlayAsset: overlays.stripes },
   { id: 'dots', name: 'Dots', isPro: false, overlayAsset: overlays.dots },

@@ -1,4 +1,4 @@
-// Draws the material tiles and the pattern repeats. Usage: npm run art:surfaces [-- <tile id or "patterns">…]
+// Draws the material tiles and the pattern repeats. Usage: npm run art:textures [-- <tile id or "patterns">…]
 import { writeFileSync } from 'node:fs';
 
 import { bakePatterns } from './patterns';
