@@ -1,4 +1,4 @@
-// The knot at the top of a side view's lacing, with its two ends.
+// The knot at the top of the lacing with its two ends, and the way that it sits in a side view.
 import { glow, shade } from './airbrush';
 import { taper } from './figures';
 import { laceRun, rungsAlong } from './laceRun';
@@ -46,6 +46,22 @@ function looseEnd({ course, hang }, width) {
   return [laceRun(rungsAlong(stops), { corners: [3, 1, 1, 3], lift: 2 }), aglet(stations.at(-1))];
 }
 
+function turn(stops) {
+  const pleat = stops.map(([[x, y]], index) => knot([x + 2 * index - 2, y + index - 1])).join(' ');
+  return laceRun(rungsAlong(stops), {
+    corners: [7, 7, 7, 7],
+    padding: 4,
+    airbrush: [shade(taper(pleat, 4), 0.36, 1.2)],
+  });
+}
+
+/** Each end's `course` starts between the two `turns`, which are stops for `rungsAlong`. */
+export const tiedEnds = ({ turns: [under, over], ends, width }) => [
+  turn(under),
+  ...ends.flatMap((end) => looseEnd(end, width)),
+  turn(over),
+];
+
 /** Two turns that lie along the ridge, and the one that wraps them. Points are [ahead, up, width, tone]. */
 const TURNS = [
   [
@@ -64,17 +80,9 @@ const TURNS = [
   ],
 ];
 
-/** `seat` is a short line along the ridge with the knot at its middle. Each end's `course` starts under the knot. */
+/** `seat` is a short line along the ridge with the knot at its middle. */
 export function laceKnot({ seat, ends, width }) {
   const { at } = stationsAlong(seat, 3)[1];
-  const turns = TURNS.map((stops) =>
-    laceRun(rungsAlong(stops.map(([ahead, up, ...rest]) => [at(ahead, up), ...rest])), {
-      corners: [7, 7, 7, 7],
-      padding: 4,
-      airbrush: [
-        shade(taper(stops.map(([ahead, up], index) => knot(at(ahead + 2 * index - 2, up))).join(' '), 4), 0.36, 1.2),
-      ],
-    }),
-  );
-  return [turns[0], ...ends.flatMap((end) => looseEnd(end, width)), turns[1]];
+  const turns = TURNS.map((stops) => stops.map(([ahead, up, ...rest]) => [at(ahead, up), ...rest]));
+  return tiedEnds({ turns, ends, width });
 }
