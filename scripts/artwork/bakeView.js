@@ -1,3 +1,5 @@
+import { cutsOf } from './cutting/cuts';
+import { formOf } from './cutting/drape';
 import { assemble } from './geometry/assemble';
 import { channelsOf, litEdgesOf, punchingOf, shadedEdgesOf, threadsOf } from './geometry/details';
 import { pathOf, svgOf } from './geometry/paths';
@@ -45,10 +47,12 @@ export function bakeView(view, hollows) {
   const slopes = slopesOf(lightFrame, shoe);
   addRelief(light, slopes);
   const lightAt = lightMeter(light, lightFrame);
+  const form = formOf(lightFrame, outline);
   const panels = [...new Set(pieces.map((piece) => piece.panelId))]
     .map((panelId) => panelOf(panelId, pieces, lightAt))
     .map((panel) => ({
       ...panel,
+      cuts: cutsOf(panel.panelId, pieces, form),
       fillLight: hollows.includes(panel.panelId) ? 0 : exposePanel(light, lightFrame, pathOf(panel.path)),
     }));
   const gloss = bakeGloss(light, lightFrame, slopes);

@@ -10,9 +10,10 @@ import rubber from '../../assets/tiles/rubber.webp';
 import suede from '../../assets/tiles/suede.webp';
 
 /**
- * `textureAsset` is a grey tile, or null for a surface with no grain. `grain` lays it on the artboard: `span` units
+ * `textureAsset` is a grey tile, or null for a material with no grain. `grain` lays it on the cloth: `span` units
  * wide, turned by `angle` degrees, and weakened to `onWhite` on a white panel, where full shadows would look dirty.
- * `sheen` is how much of the shoe's highlights the surface returns. A panel's perforations show only on a surface
+ * A weave with a `pitch`, in units from thread to thread, fades in a picture too small to show its threads.
+ * `sheen` is how much of the shoe's highlights the material returns. A panel's perforations show only on one
  * that `takesPunch`: cloth would fray.
  */
 export const MATERIALS = [
@@ -33,7 +34,7 @@ export const MATERIALS = [
     name: 'Canvas',
     isPro: false,
     textureAsset: canvas,
-    grain: { span: 180, angle: -12, onWhite: 0.7 },
+    grain: { span: 180, angle: -12, onWhite: 0.7, pitch: 5 },
     sheen: 0.4,
     specNote:
       'Plain-weave cotton. Wash and dry; do not deglaze. Mix acrylic paint 1:1 with fabric medium and work 2–3 coats ' +
@@ -55,7 +56,7 @@ export const MATERIALS = [
     name: 'Suede',
     isPro: false,
     textureAsset: suede,
-    grain: { span: 380, angle: -20, onWhite: 0.4 },
+    grain: { span: 380, angle: -20, onWhite: 0.34 },
     sheen: 0.25,
     takesPunch: true,
     specNote:
@@ -114,7 +115,7 @@ export const FINISHES = [
   { id: 'smooth', name: 'smooth synthetic', textureAsset: null, sheen: 0.8, takesPunch: true },
   { id: 'foam', name: 'foam', textureAsset: foam, grain: { span: 256, angle: 0, onWhite: 0.7 }, sheen: 0.7 },
   { id: 'rubber', name: 'rubber', textureAsset: rubber, grain: { span: 256, angle: 0, onWhite: 0.7 }, sheen: 0.65 },
-  { id: 'lace', name: 'woven textile', textureAsset: lace, grain: { span: 112, angle: 20, onWhite: 0.7 }, sheen: 0.5 },
+  { id: 'lace', name: 'woven textile', textureAsset: lace, grain: { span: 112, angle: 0, onWhite: 0.7 }, sheen: 0.5 },
 ];
 
 export const findMaterial = (id) => MATERIALS.find((material) => material.id === id);

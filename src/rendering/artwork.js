@@ -6,6 +6,7 @@ import { remembered } from '../utils/async';
 import { once } from '../utils/once';
 import { roundOut } from '../utils/rects';
 import { loadImage } from './assets';
+import { cutUniforms } from './cuts';
 import { buildSeams } from './seams';
 import { loadGrains } from './tiles';
 
@@ -49,6 +50,7 @@ async function buildArtwork(silhouetteId, viewId) {
       // Stitches may lie across the panel's edge.
       reach: roundOut({ x, y, width, height }),
       seams: buildSeams(baked),
+      cuts: baked.cuts.map((cut) => ({ path: cut.path ? pathOf(cut.path) : path, uniforms: cutUniforms(cut) })),
     };
   });
   return {

@@ -4,7 +4,6 @@ import { FillType, Skia } from '@shopify/react-native-skia';
 
 import { findTexture } from '../catalog/materials';
 import { fillPath } from './fillPath';
-import { creviceOf, threadOf } from './shoeLight';
 
 function pathOf(svgs) {
   const svg = svgs.join('');
@@ -28,13 +27,6 @@ export function buildSeams({ seams }) {
   const whole = gather(seams, [seams.holes]);
   return { whole, perforated: seams.perforations.mouths ? gather(seams, [seams.holes, seams.perforations]) : whole };
 }
-
-/** The colour and opacity of each ink on a panel of this dye, in the order of the map's channels. */
-export const seamInks = (dye) => [
-  [...creviceOf(dye), 0.24],
-  [...creviceOf(dye), 0.76 - 0.26 * Math.min(...dye)],
-  [...threadOf(dye), 0.56 + 0.26 * Math.min(...dye)],
-];
 
 // A hole's depth lies within its shaded mouth.
 const CHANNELS = ['#FF0000', '#FFFF00', '#0000FF'];

@@ -5,8 +5,6 @@ import { findTexture } from '../catalog/materials';
 
 const COOL_SHADOW = [0.2, 0.2, 0.24];
 
-const towardsWhite = (color, amount) => color.map((value) => value + (1 - value) * amount);
-
 const hueOf = (color) => color.map((value) => value / Math.max(...color));
 
 /** Real black and white still show shade and light, so both are pulled in from the ends of the range. */
@@ -15,15 +13,6 @@ export function dyeOf(hex) {
   const lift = 0.125 * (1 - Math.max(r, g, b) / 255) ** 4;
   return [r, g, b].map((value) => 0.012 + (0.975 * value) / 255 + lift);
 }
-
-/** Tonal thread, a little lighter than the panel. */
-export function threadOf(dye) {
-  const highlight = towardsWhite(hueOf(dye), 0.55);
-  return dye.map((value, channel) => value + (highlight[channel] - value) * 0.4);
-}
-
-/** The dark inside a hole or under an edge. Light has bounced there, so it is richer than the panel. */
-export const creviceOf = (dye) => hueOf(dye).map((hue, channel) => 0.2 * hue * dye[channel]);
 
 /** Each response gives one colour channel's weights for a map's red, green and blue, then a constant. */
 const MIRRORS = {

@@ -95,6 +95,7 @@ export function sideLacing({ eyeletLine, ridgeLine, width, pulls }) {
       shape: circles(RING_RADIUS),
       holes: circles(HOLE_RADIUS),
       thickness: 0.4,
+      isHardware: true,
       folds: [{ area: rims, blur: 2, height: 5 }],
     },
   };

@@ -119,7 +119,8 @@ export function bakeLight(frame, { pieces, forms, outline }, groupMarks) {
       });
     }
     // Every surface darkens as it turns out of sight, which is all that parts a white shoe from a white page.
-    spray(canvas, outline, 'shade', 0.24, { width: 4, blur: 1.8 });
+    spray(canvas, outline, 'shade', 0.2, { width: 10, blur: 4.5 });
+    spray(canvas, outline, 'shade', 0.42, { width: 4, blur: 1.8 });
   });
   Object.values(formLight).forEach((image) => image.dispose());
   return pixels;

@@ -13,7 +13,7 @@ const ROUNDNESS = { upper: 0.9, sole: 0.55, lace: 0.15 };
 const DEFAULT_ROUNDNESS = 0.7;
 
 /** Solves Poisson's equation on a coarse grid. The root of its solution is round in every cross-section. */
-function inflate(frame, path, roundness) {
+export function inflate(frame, path, roundness) {
   const coverage = coverageOf(frame, path);
   const [columns, rows] = [Math.ceil(frame.width / CELL), Math.ceil(frame.height / CELL)];
   const pressure = new Float32Array(columns * rows);

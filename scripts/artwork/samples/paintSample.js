@@ -2,7 +2,8 @@
 import { Skia, TileMode } from '@shopify/react-native-skia';
 
 import { findTexture } from '../../../src/catalog/materials';
-import { makePanelPaint } from '../../../src/rendering/panelShader';
+import { cutUniforms } from '../../../src/rendering/cuts';
+import { preparePanel } from '../../../src/rendering/panelShader';
 import { dyeOf } from '../../../src/rendering/shoeLight';
 import { blankTile } from '../../../src/rendering/tiles';
 
@@ -11,6 +12,11 @@ const SPAN = { grain: 104, pattern: 200 };
 
 // A colour matrix that gives mid-grey, which neither shades nor lights.
 const EVEN_LIGHT = [0, 1, 2].flatMap(() => [0, 0, 0, 0, 0.5]);
+
+const onlyTerm = (term) => Array.from({ length: 16 }, (_, index) => Number(index === term));
+const LAID_FLAT = {
+  uniforms: cutUniforms({ frame: [0, 0, 1, 1], along: onlyTerm(1), across: onlyTerm(4), grainTurn: 0 }),
+};
 
 // Lights are drawn in a box of 100. Each is a shape filled with rings of light and shade around a centre.
 const BOX = 'M0 0H100V100H0Z';
@@ -114,11 +120,15 @@ function scaled(canvas, scale, draw) {
 }
 
 /** A PanelStyle as flat cloth, with no light on it. */
-export const makeClothPaint = (grains, style, textureId, scale) =>
-  makePanelPaint(
+export function makeClothPaint(grains, style, textureId, scale) {
+  const paint = Skia.Paint();
+  const loadCut = preparePanel(
     { style, textureId, dye: dyeOf(style.colorHex) },
     { grains, scale, light: { shader: blankTile().shader, matrix: EVEN_LIGHT } },
   );
+  loadCut(paint, LAID_FLAT);
+  return paint;
+}
 
 /** Paints that `size` pixels square at the origin. `finish` is the panel's look when it has no material. */
 export function paintCloth(canvas, grains, style, finish, size) {

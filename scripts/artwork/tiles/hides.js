@@ -31,20 +31,20 @@ export function suede(random) {
     const [x, y] = [u + 0.012 * frayX(u, v), v + 0.012 * frayY(u, v) + 0.02 * sweeps(v, u)];
     return smoothstep(-0.45, 0.7, 0.6 * sweeps(x, y) + 0.7 * tracks(x, y) + 0.42 * flecks(x, y));
   };
-  const relief = makeRelief(size, (u, v) => [0.6, 0.88 + 0.11 * brushed(u, v)]);
-  times(130_000, () => {
+  const relief = makeRelief(size, (u, v) => [0.6, 0.89 + 0.09 * brushed(u, v)]);
+  times(150_000, () => {
     const [u, v] = [random(), random()];
     const [nap, tuft] = [brushed(u, v), 0.7 * tufts(u, v) + 0.55 * clumps(u, v)];
-    const heading = TURN * (0.15 + 0.12 * frayX(u, v) + random.spread(0.1));
-    const [length, z] = [random.between(3, 9), 0.3 * tuft + random.spread(0.1)];
+    const heading = TURN * (0.15 + 0.07 * frayX(u, v) + random.spread(0.06));
+    const [length, z] = [random.between(5, 12), 0.2 * tuft + random.spread(0.1)];
     const course = (t) => [
       u * size + length * t * Math.cos(heading),
       v * size + length * t * Math.sin(heading),
       z + 0.22 * t,
     ];
-    layFibre(relief, course, { length, radius: 1, shade: 0.84 + 0.12 * nap + 0.05 * tuft + 0.14 * random() ** 1.5 });
+    layFibre(relief, course, { length, radius: 0.7, shade: 0.85 + 0.1 * nap + 0.05 * tuft + 0.14 * random() ** 1.5 });
   });
-  return { relief, hollow: 5, shine: 0, contrast: 0.072, dim: 0.5, deepest: 2 };
+  return { relief, hollow: 5, shine: 0, contrast: 0.072, dim: 0.5, deepest: 4 };
 }
 
 /** Foil on leather: brushed one way, with flakes that glint. */

@@ -48,6 +48,7 @@ export default {
   pieces: [
     {
       panelId: 'lining',
+      spine: '200,200 380,160 560,130',
       group: 'back',
       thickness: 0,
       padding: 8,
@@ -56,6 +57,7 @@ export default {
     },
     {
       panelId: 'tongue',
+      bias: 52,
       group: 'back',
       padding: 16,
       shape: shape(
@@ -69,6 +71,7 @@ export default {
     },
     {
       panelId: 'tongueLabel',
+      bias: 64,
       group: 'back',
       within: 'tongue',
       stitchRows: [5],
@@ -77,6 +80,7 @@ export default {
     ...lacing.under,
     {
       panelId: 'quarter',
+      bias: -8,
       folds: [crease('690,400 640,395 570,410', 14, 1.6), crease('420,500 470,560 560,610', 44, 3.5)],
       thickness: 0.6,
       shape: shape('100,100! 1000,100! 1000,780! 100,780!'),
@@ -84,6 +88,7 @@ export default {
     },
     {
       panelId: 'vamp',
+      spine: '1000,490 1200,545 1420,580',
       thickness: 0.6,
       shape: shape('960,400! 1550,400! 1550,780! 780,780!'),
       holes:
@@ -94,6 +99,7 @@ export default {
     },
     {
       panelId: 'anklePanel',
+      spine: '220,350 380,310 560,250',
       padding: 12,
       shape: shape('100,180! 640,100! 640,280! 300,490! 100,480!'),
       stitchLines: line(QUILTING.join('|')),
@@ -109,6 +115,7 @@ export default {
     },
     {
       panelId: 'collar',
+      spine: '170,236 280,232 420,182 570,156',
       folds: gathers('250,268 350,248 440,210 530,190', 8, 40),
       padding: 18,
       stitchRows: [7],
@@ -116,42 +123,54 @@ export default {
     },
     {
       panelId: 'sideOverlay',
+      bias: 24,
       stitchRows: [8, 15],
       shape: shape('900,420! 1010,500! 790,668! 900,760! 300,760! 300,612! 640,626!46'),
     },
     {
       panelId: 'ankleStrap',
+      bias: 40,
       stitchRows: [8, 15],
       shape: shape('560,90! 554,190 540,266!40 200,470! 240,560! 650,312!10 760,240! 680,90!'),
     },
     {
       panelId: 'heelCounter',
+      bias: 8,
       stitchRows: [8, 15],
       shape: shape('80,440! 200,448 330,462!50 410,590 470,760! 80,760!'),
     },
-    { panelId: 'heelTab', stitchRows: [7], shape: shape('120,226! 232,232!16 232,330 208,430 190,500!16 90,500!') },
+    {
+      panelId: 'heelTab',
+      bias: -78,
+      stitchRows: [7],
+      shape: shape('120,226! 232,232!16 232,330 208,430 190,500!16 90,500!'),
+    },
     {
       panelId: 'mudguard',
+      spine: '740,650 1000,655 1300,660',
       stitchRows: [8, 15],
       folds: [swell('420,730 880,658 1400,704', 80, 36)],
       shape: shape('640,760! 836,594!50 1060,610 1220,626 1340,630! 1400,760!'),
     },
     {
       panelId: 'toe',
+      spine: '1140,672 1340,642 1490,596',
       stitchRows: [8, 15],
       folds: [swell('860,720 1240,672 1500,640', 76, 24)],
       shape: shape('1392,490! 1384,560 1344,598 1260,612 1170,614!30 1030,730! 1560,760! 1560,490!'),
     },
     {
       panelId: 'eyestay',
+      spine: '670,310 790,430 920,490 1100,520',
       stitchRows: [8],
       shape: shape('740,250! 640,318!12 690,388 780,460 900,520 1030,560 1086,544 1114,502 1116,440! 900,200!'),
     },
-    { panelId: 'eyelets', ...lacing.eyelets },
+    { panelId: 'eyelets', bias: 0, ...lacing.eyelets },
     ...lacing.over,
     ...tie,
     {
       panelId: 'midsole',
+      spine: '100,700 500,722 1000,735 1300,715 1500,675',
       group: 'sole',
       shape: shape(
         '116,642!10 200,650 380,654 440,660 500,682 600,688 900,696 1150,694 1340,676 1484,642!10 1498,690 1482,738!14 1340,774 1150,790 600,790 200,790 116,780!16 104,716',
@@ -162,6 +181,7 @@ export default {
     },
     {
       panelId: 'outsole',
+      spine: '100,780 600,788 1100,780 1340,755 1500,710',
       group: 'sole',
       thickness: 0.6,
       shape: shape(

@@ -50,6 +50,7 @@ export default {
   pieces: [
     {
       panelId: 'lining',
+      spine: '250,290 400,350 540,290',
       group: 'back',
       thickness: 0,
       padding: 10,
@@ -58,6 +59,7 @@ export default {
     },
     {
       panelId: 'tongue',
+      bias: 36,
       group: 'back',
       padding: 14,
       shape: shape('590,360! 566,286 540,226 546,196 580,194 660,256 780,324 900,384 1030,446! 1040,560!'),
@@ -66,6 +68,7 @@ export default {
     },
     {
       panelId: 'tongueLabel',
+      bias: 44,
       group: 'back',
       within: 'tongue',
       stitchRows: [5],
@@ -74,18 +77,21 @@ export default {
     ...lacing.under,
     {
       panelId: 'quarter',
+      bias: -10,
       folds: [crease('380,450 470,500 520,590', 50, 6), crease('850,480 810,570 780,660', 34, 4)],
       thickness: 0.6,
       shape: shape('100,200! 1000,200! 1000,780! 100,780!'),
     },
     {
       panelId: 'vamp',
+      spine: '1030,520 1220,560 1400,570',
       thickness: 0.6,
       shape: shape('1000,400! 1550,400! 1550,780! 880,780! 960,580!'),
       folds: [crease('1146,480 1142,530 1116,588', 14, 3.5), crease('1190,492 1188,535 1170,580', 11, 2.2)],
     },
     {
       panelId: 'collar',
+      spine: '230,320 320,385 430,392 580,310',
       folds: gathers('290,404 420,424 540,380', 8, 34),
       padding: 16,
       stitchRows: [7],
@@ -93,39 +99,46 @@ export default {
     },
     {
       panelId: 'sideUnderlay',
+      bias: 36,
       thickness: 0.6,
       stitchRows: [7],
       shape: shape('706,390! 630,500 530,600 400,690! 600,740! 800,420!'),
     },
     {
       panelId: 'sideOverlay',
+      bias: 12,
       stitchRows: [8, 15],
       shape: shape('760,370! 900,430! 800,540 724,650 690,760! 340,760! 540,630 662,510'),
       holes: dots('748,478 680,556 596,634', 10, 3.2) + dots('770,490 702,570 626,641', 10, 3.2),
     },
     {
       panelId: 'heelTab',
+      bias: -20,
       stitchRows: [7],
       shape: shape('120,240! 222,236! 226,310 250,372 306,432 380,540! 100,500!'),
     },
     {
       panelId: 'heelCounter',
+      bias: 10,
       stitchRows: [8, 15],
       shape: shape('80,446! 190,454 310,484 400,548 450,640 470,760! 80,760!'),
     },
     {
       panelId: 'mudguard',
+      spine: '820,670 1000,650 1300,650',
       stitchRows: [8, 15],
       folds: [swell('640,670 1000,668 1400,700', 80, 30)],
       shape: shape('790,760! 850,650 930,562 990,510! 1060,520! 1030,572 1050,606 1170,620 1340,620! 1400,760!'),
     },
     {
       panelId: 'toe',
+      spine: '1140,660 1320,632 1470,578',
       stitchRows: [8, 15],
       shape: shape('1366,490! 1356,546 1310,584 1220,608 1140,648 1080,760! 1560,760! 1560,490!'),
     },
     {
       panelId: 'eyestay',
+      spine: '590,330 760,385 920,455 1080,500',
       stitchRows: [7],
       shape: shape(
         '590,240! 580,300 584,356!22 700,420!12 730,412!12 790,448 876,490!12 904,484!12 960,520 1030,540 1078,524 1102,486 1104,440! 900,300!',
@@ -136,6 +149,7 @@ export default {
     ...tie,
     {
       panelId: 'midsole',
+      spine: '100,690 500,715 1000,740 1300,712 1490,640',
       group: 'sole',
       shape: shape(
         '124,640!10 170,648 300,656 600,678 900,704 1100,710 1300,688 1482,630!6 1484,664! 1350,736 1180,772 960,784 600,784 260,784 130,770!14 98,748!14',
@@ -150,6 +164,7 @@ export default {
     },
     {
       panelId: 'wedge',
+      bias: 3,
       group: 'sole',
       within: 'midsole',
       thickness: 0.35,
@@ -157,6 +172,7 @@ export default {
     },
     {
       panelId: 'heelClip',
+      bias: 6,
       group: 'sole',
       thickness: 0.8,
       shape: shape('121,604!4 200,616 300,625 350,630!20 396,665!2 300,659 170,651 122,643!2'),
@@ -164,6 +180,7 @@ export default {
     },
     {
       panelId: 'outsole',
+      spine: '100,780 600,790 1100,785 1340,740 1490,660',
       group: 'sole',
       thickness: 0.6,
       shape: shape(

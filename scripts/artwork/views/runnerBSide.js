@@ -86,11 +86,13 @@ export default {
   pieces: [
     {
       panelId: 'pullLoop',
+      bias: 68,
       group: 'back',
       shape: shape('204,384! 166,290 140,226 146,192 178,194 216,250! 224,320! | 190,272! 172,222 161,212 161,230'),
     },
     {
       panelId: 'lining',
+      spine: '260,240 420,312 560,250',
       group: 'back',
       thickness: 0,
       padding: 10,
@@ -99,6 +101,7 @@ export default {
     },
     {
       panelId: 'tongue',
+      bias: 38,
       group: 'back',
       padding: 16,
       shape: shape('624,330! 596,250 568,186 576,152 612,154 694,222 800,284 930,348 1046,403! 1050,520!'),
@@ -106,20 +109,23 @@ export default {
     },
     {
       panelId: 'tonguePull',
+      bias: 44,
       group: 'back',
       shape: shape('696,219!3 640,170 596,128 572,120 566,140 612,182 682,236!3 | 616,166! 580,134!3 578,139!3'),
       stitchLines: line('653,183 640,198|661,190 648,205'),
     },
     ...lacing.under,
-    { panelId: 'quarter', thickness: 0.6, shape: shape('100,150! 1050,150! 1050,780! 100,780!') },
+    { panelId: 'quarter', bias: -12, thickness: 0.6, shape: shape('100,150! 1050,150! 1050,780! 100,780!') },
     {
       panelId: 'vamp',
+      spine: '1020,460 1200,500 1400,520',
       folds: [crease('1166,430 1162,490 1136,548', 15, 3.5), crease('1212,446 1210,495 1192,545', 12, 2.2)],
       thickness: 0.6,
       shape: shape('1000,360! 1550,360! 1550,780! 860,780!'),
     },
     {
       panelId: 'collar',
+      spine: '230,260 340,334 450,350 600,270',
       folds: gathers('310,350 446,382 570,336', 8, 36),
       padding: 18,
       stitchRows: [7],
@@ -127,34 +133,40 @@ export default {
     },
     {
       panelId: 'heelTab',
+      bias: -24,
       stitchRows: [7],
       shape: shape('150,170! 228,170! 244,280 290,364 366,430 430,490 470,580! 300,600! 120,520!'),
     },
     {
       panelId: 'sideOverlay',
+      bias: 7,
       thickness: 1.1,
       shape: shape(`760,320! 1100,440! 1020,530 900,700! 300,700! 330,560! 490,482 640,414 | ${vents()}`),
     },
     {
       panelId: 'heelCounter',
+      bias: 14,
       thickness: 1.4,
       shape: shape('120,408! 230,420 340,462 430,520 520,620! 120,700!'),
       scoops: [{ area: taper('150,452 280,478 420,556', 34), depth: 9 }],
     },
     {
       panelId: 'mudguard',
+      spine: '860,620 1040,580 1300,590',
       stitchRows: [7],
       folds: [swell('800,680 1040,612 1380,640', 70, 24)],
       shape: shape('780,690! 890,600 990,546 1080,538 1210,562 1380,546! 1400,700!'),
     },
     {
       panelId: 'toe',
+      spine: '1240,600 1380,565 1480,515',
       thickness: 0.7,
       shape: shape('1396,460! 1380,512 1320,552 1220,584 1110,650! 1200,720! 1560,720! 1560,460!'),
       grooves: [{ along: line('1418,500 1390,538 1320,574 1230,604 1180,634'), width: 2, strength: 0.6 }],
     },
     {
       panelId: 'eyestay',
+      spine: '620,290 780,350 920,425 1110,450',
       thickness: 0.8,
       stitchRows: [7],
       shape: shape('636,200! 622,262 596,336!22 690,352 780,394 900,452 1010,490 1074,484 1118,448 1128,390! 900,250!'),
@@ -164,6 +176,7 @@ export default {
     ...tie,
     {
       panelId: 'midsole',
+      spine: '80,620 500,640 1000,675 1300,650 1500,590',
       group: 'sole',
       thickness: 1.3,
       shape: shape(
@@ -180,15 +193,23 @@ export default {
     },
     {
       panelId: 'lowerMidsole',
+      spine: '80,710 500,735 1000,740 1300,710 1500,630',
       group: 'sole',
       within: 'midsole',
       padding: 13,
       shape: shape('40,660! 200,682 380,700 560,690 780,716 1000,708 1180,706 1340,672 1520,580! 1520,820! 40,820!'),
       scoops: FLEX_GROOVES.map((spine) => ({ area: taper(spine, 38), depth: 11, strength: 1.15 })),
     },
-    { panelId: 'shank', group: 'sole', within: 'midsole', shape: shape('540,800! 630,734!24 740,738!40 860,800!') },
+    {
+      panelId: 'shank',
+      bias: 0,
+      group: 'sole',
+      within: 'midsole',
+      shape: shape('540,800! 630,734!24 740,738!40 860,800!'),
+    },
     {
       panelId: 'outsole',
+      spine: '100,760 500,785 1000,785 1300,745 1500,640',
       group: 'sole',
       thickness: 0.6,
       shape: shape(
