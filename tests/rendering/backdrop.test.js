@@ -1,7 +1,7 @@
 import { AlphaType, ColorType } from '@shopify/react-native-skia';
 
 import { paintBackdrop } from '../../src/rendering/exports/backdrop';
-import { withImage } from '../../src/rendering/offscreen';
+import { withImage } from '../../src/rendering/surfaces/offscreen';
 
 const SIZE = { width: 200, height: 1080 };
 const GLOW_AT = 670;
