@@ -11,7 +11,8 @@ import { loadGrains } from '../../src/rendering/tiles';
 import { paintCloth, paintSample } from './samples/paintSample';
 
 const SIDE = 200;
-const LOSSLESS = 100;
+// Only the grey loses anything. The alpha, which holds most of the detail, is kept whole.
+const QUALITY = 75;
 const [BLACK, WHITE] = ['#000000', '#FFFFFF'];
 const [ON_BLACK, ON_WHITE] = [BLACK, WHITE].map((hex) => dyeOf(hex)[0]);
 
@@ -46,7 +47,7 @@ function writeSample(id, pixels) {
     (value) => 255 * value,
   );
   const image = imageOf({ width: SIDE, height: SIDE, data: new Uint8Array(bytes.buffer) });
-  writeFileSync(`assets/samples/${id}.webp`, image.encodeToBytes(ImageFormat.WEBP, LOSSLESS));
+  writeFileSync(`assets/samples/${id}.webp`, image.encodeToBytes(ImageFormat.WEBP, QUALITY));
   image.dispose();
   return `  ${id}: require('../../../assets/samples/${id}.webp'),`;
 }

@@ -1,6 +1,9 @@
 // What a mirror finish reflects of a photo studio. Red is shade, green is patent's highlights, blue is metal's brightness.
 import { blurred, smoothstep } from './fields';
 
+/** Metal's grain hides steps this large, and the maps pack smaller for them. */
+const METAL_STEP = 5;
+
 const band = (value, from, to, softness) =>
   smoothstep(from - softness, from + softness, value) * (1 - smoothstep(to - softness, to + softness, value));
 
@@ -49,7 +52,7 @@ export function bakeGloss(light, frame, { across, down }) {
     const open = 1 - smoothstep(0.2, 0.75, shade);
     gloss[at] = 255 * (shade + (1 - shade) * horizon[index]);
     gloss[at + 1] = 255 * Math.max(open * patent[index], glint);
-    gloss[at + 2] = 255 * Math.max(open * metal[index], glint);
+    gloss[at + 2] = METAL_STEP * Math.round((255 / METAL_STEP) * Math.max(open * metal[index], glint));
   }
   return gloss;
 }
