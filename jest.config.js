@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   '@material',
   '@reduxjs',
   '@scure',
+  '@texel',
   'image-dimensions',
   'immer',
   'qr/',
@@ -33,6 +34,8 @@ const project = (platform, testMatch) => {
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      // It offers no entry for `require`.
+      '^@texel/color$': '<rootDir>/node_modules/@texel/color/src/index.js',
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/lib/module/index.js',
     },
     modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/'],

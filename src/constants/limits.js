@@ -1,4 +1,7 @@
 export const NAME_LENGTH = 40;
+export const LETTERING_LENGTH = 12;
+/** After the panel's own. */
+export const FADE_COLORS = 2;
 export const HISTORY_LENGTH = 50;
 export const RECENT_COLORS = 16;
 
@@ -6,8 +9,6 @@ export const PATTERN_SCALE = { min: 50, max: 200, initial: 100 };
 export const MAX_ZOOM = 6;
 
 export const KICKS_BYTES = 5 * 1024 * 1024;
-/** What strokes may take of a .kicks file. The rest holds the longest name and panel list. */
-export const STROKE_BUDGET_BYTES = KICKS_BYTES - 4096;
 
 /** A picture is decoded whole, at four bytes a pixel, before it can be scaled down. */
 export const PICTURE_MEGAPIXELS = 65;

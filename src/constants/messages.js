@@ -9,7 +9,7 @@ export const MESSAGES = {
   purchaseOffline: 'Connect to the internet to purchase',
   noAffiliation: 'Sneaker Design is not affiliated with any footwear brand.',
   badName: `Use 1–${NAME_LENGTH} characters for the name`,
-  designFull: 'This design is full — erase some strokes to draw more',
+  designFull: 'This design is full — erase some strokes to add more',
   openFailed: "Couldn't open this design. It has been left as it is.",
   storageFailed: "Couldn't reach the app's storage. Try again.",
 };

@@ -1,16 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 import { findSilhouette } from '../catalog/silhouettes';
 import { timestamp } from '../utils/dates';
-import { colorsOfStyle, initialStyle } from './panelStyle';
+import { colorsOfStyle, completeStyle } from './panelStyle';
 
 export const FORMAT_VERSION = 1;
 
 /** Every panel of the shoe in catalogue order: its defaults, overlaid with any matching entry of `styles`. */
 export const completePanels = (silhouetteId, styles = []) =>
-  findSilhouette(silhouetteId).panels.map((panel) => ({
-    ...initialStyle(panel),
-    ...styles.find((style) => style.panelId === panel.panelId),
-  }));
+  findSilhouette(silhouetteId).panels.map((panel) =>
+    completeStyle(
+      panel,
+      styles.find((style) => style.panelId === panel.panelId),
+    ),
+  );
 
 /**
  * A design under a new id. Strokes gain a `position`, which rises in paint order and never changes,

@@ -1,5 +1,5 @@
 // Each edit is a function from a design to the design that it leaves.
-import { recolorStyle, takenOff, withAutomaticTint, withoutItems } from './panelStyle';
+import { recolorStyle, takenOff, withAutomaticTint, withoutProperties } from './panelStyle';
 
 const mapPanels = (design, change) => ({ ...design, panels: design.panels.map(change) });
 
@@ -22,6 +22,10 @@ export const restylePanel = (panelId, change) => restylePanels([panelId], change
 /** Leaves out the panels that have no pattern. */
 export const restylePatterns = (panelIds, change) =>
   restyleWith(({ panelId, patternId }) => patternId && panelIds.includes(panelId) && change);
+
+/** Gives the panels one fade. `stops` start with their own colour, and that alone is no fade. */
+export const setFade = (panelIds, [colorHex, ...colors], angle) =>
+  restylePanels(panelIds, { colorHex, fade: colors.length > 0 ? { colors, angle } : undefined });
 
 /** What a material or pattern changes on a panel. `kind` is 'material' or 'pattern', and a null `id` takes it off. */
 export function itemChange({ colorHex, patternTintHex }, kind, id) {
@@ -61,4 +65,4 @@ export const recolor = (changes) => (design) => {
 
 /** Takes these materials and patterns off every panel, leaving its colour and plain finish. */
 export const removeItems = (itemIds) => (design) =>
-  mapPanels(design, (style) => withoutItems(style, (id) => itemIds.includes(id)));
+  mapPanels(design, (style) => withoutProperties(style, (id) => itemIds.includes(id)));

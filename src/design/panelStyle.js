@@ -1,11 +1,46 @@
 // What a PanelStyle holds. History, the database, both formats and a design's colours all follow from this list.
 import * as v from 'valibot';
+import { findFace, LETTERED_PANELS } from '../catalog/lettering';
 import { findMaterial } from '../catalog/materials';
 import { findPattern } from '../catalog/patterns';
-import { PATTERN_SCALE } from '../constants/limits';
+import { FADE_COLORS, LETTERING_LENGTH, PATTERN_SCALE } from '../constants/limits';
 import { HEX_COLOR, standoutTint } from '../utils/color';
+import { lackedBy } from './lettering';
 
 export const hexSchema = v.pipe(v.string(), v.regex(HEX_COLOR), v.toUpperCase());
+
+const wholeNumber = (min, max) => v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+
+const fadeSchema = v.object({
+  colors: v.pipe(v.array(hexSchema), v.minLength(1), v.maxLength(FADE_COLORS)),
+  angle: wholeNumber(0, 359),
+});
+
+const letteringSchema = v.object({
+  text: v.pipe(
+    v.string(),
+    v.normalize('NFC'),
+    v.regex(/^[^\p{Cc}\p{Cs}]+$/u),
+    v.check((text) => [...text].length <= LETTERING_LENGTH),
+  ),
+  faceId: v.string(),
+  colorHex: hexSchema,
+});
+
+function unknownInLettering({ text, faceId }, { panelId }) {
+  if (!findFace(faceId)) return 'lettering faces';
+  if (!LETTERED_PANELS.includes(panelId)) return 'places for lettering';
+  const lack = lackedBy(faceId, text);
+  return lack && `letters (${lack})`;
+}
+
+const catalogueItem = (word, find) => ({
+  word,
+  schema: v.nullable(v.string()),
+  none: null,
+  find,
+  unknownIn: (id) => (find(id) ? null : `${word}s`),
+});
 
 const oneColor = (hex, change) => change(hex);
 
@@ -14,12 +49,14 @@ const oneColor = (hex, change) => change(hex);
  * - `word` names it in messages, and `schema` checks it in an import.
  * - `none` is its value when it is taken off, and on a new shoe unless the catalogue gives one.
  * - `find` looks up a catalogue item's id, and `partOf` names a property without which it means nothing.
+ * - `unknownIn(value, style)` names what this version can't show in a value, which an import then drops.
+ * - One that `isExtra` is an object or absent. It is JSON in its column, and goes under a code's `x`.
  * - `mapColors(value, change)` passes each colour in a value through `change`.
  */
 export const PANEL_PROPERTIES = [
   { key: 'colorHex', word: 'colour', schema: hexSchema, mapColors: oneColor },
-  { key: 'materialId', word: 'material', schema: v.nullable(v.string()), none: null, find: findMaterial },
-  { key: 'patternId', word: 'pattern', schema: v.nullable(v.string()), none: null, find: findPattern },
+  { key: 'materialId', ...catalogueItem('material', findMaterial) },
+  { key: 'patternId', ...catalogueItem('pattern', findPattern) },
   {
     key: 'patternTintHex',
     word: 'pattern tint',
@@ -31,9 +68,24 @@ export const PANEL_PROPERTIES = [
   {
     key: 'patternScale',
     word: 'pattern scale',
-    schema: v.pipe(v.number(), v.integer(), v.minValue(PATTERN_SCALE.min), v.maxValue(PATTERN_SCALE.max)),
+    schema: wholeNumber(PATTERN_SCALE.min, PATTERN_SCALE.max),
     none: PATTERN_SCALE.initial,
     partOf: 'patternId',
+  },
+  {
+    key: 'fade',
+    word: 'fade',
+    schema: v.nullish(fadeSchema),
+    isExtra: true,
+    mapColors: (fade, change) => ({ ...fade, colors: fade.colors.map(change) }),
+  },
+  {
+    key: 'lettering',
+    word: 'lettering',
+    schema: v.nullish(letteringSchema),
+    isExtra: true,
+    unknownIn: unknownInLettering,
+    mapColors: (lettering, change) => ({ ...lettering, colorHex: change(lettering.colorHex) }),
   },
 ];
 
@@ -49,11 +101,16 @@ export const STYLE_SCHEMAS = { panelId: v.string(), ...valuesFor(PANEL_PROPERTIE
 
 export const STYLE_KEYS = Object.keys(STYLE_SCHEMAS);
 
-/** The style of a catalogue panel on a new shoe. */
-export const initialStyle = (panel) => ({
-  panelId: panel.panelId,
-  ...valuesFor(PANEL_PROPERTIES, ({ key, none }) => panel[key] ?? none),
-});
+export const EXTRA_KEYS = PANEL_PROPERTIES.filter(({ isExtra }) => isExtra).map(({ key }) => key);
+
+/** A catalogue panel's style: what is `given`, or else what a new shoe has. */
+export function completeStyle(panel, given = {}) {
+  const present = PANEL_PROPERTIES.filter(({ key, isExtra }) => !isExtra || given[key]);
+  return {
+    panelId: panel.panelId,
+    ...valuesFor(present, ({ key, none }) => (key in given ? given[key] : (panel[key] ?? none))),
+  };
+}
 
 /** The change that takes a property off a panel, with its parts. */
 export const takenOff = (name) =>
@@ -62,10 +119,10 @@ export const takenOff = (name) =>
     ({ none }) => none,
   );
 
-/** Without the materials and patterns for which `isUnwanted(id, property)` holds. */
-export const withoutItems = (style, isUnwanted) =>
-  ITEM_PROPERTIES.filter(
-    (property) => style[property.key] !== null && isUnwanted(style[property.key], property),
+/** Without the properties for which `isUnwanted(value, property)` holds. */
+export const withoutProperties = (style, isUnwanted) =>
+  PANEL_PROPERTIES.filter(
+    (property) => (style[property.key] ?? null) !== null && isUnwanted(style[property.key], property),
   ).reduce((rest, { key }) => ({ ...rest, ...takenOff(key) }), style);
 
 /** It compares every key, listed here or not, so that no edit is ever dropped. */

@@ -27,3 +27,5 @@ export const portableStroke = ({ id, panelId, tool, colorHex, width, points }) =
 /** What these strokes take in a .kicks file, commas included. Every field is ASCII. */
 export const strokeBytes = (strokes) =>
   strokes.reduce((bytes, stroke) => bytes + JSON.stringify(portableStroke(stroke)).length + 1, 0);
+
+export const bytesAddedBy = ({ added, removed }) => strokeBytes(added) - strokeBytes(removed);

@@ -36,7 +36,12 @@ function createFollower(isSideways) {
           cancelAnimationFrame(request);
           request = requestAnimationFrame(() => onMove(touch, start));
         })
-        .onTouchesUp((event) => own(event) && letGo(onEnd, true))
+        .onTouchesUp((event) => {
+          const touch = own(event);
+          if (!touch) return;
+          if (finger.isDragging) finger.last = touch;
+          letGo(onEnd, true);
+        })
         .onTouchesCancelled(() => letGo(onEnd))
         .onFinalize(() => finger?.isDragging && letGo(onEnd)),
   };

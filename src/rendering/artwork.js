@@ -1,5 +1,6 @@
 import { FillType, FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
 
+import { LETTERING_PLACES } from '../catalog/lettering';
 import { findPanel } from '../catalog/silhouettes';
 import { findView } from '../catalog/views';
 import { remembered } from '../utils/async';
@@ -7,6 +8,7 @@ import { once } from '../utils/once';
 import { roundOut } from '../utils/rects';
 import { loadImage } from './assets';
 import { cutUniforms } from './cuts';
+import { loadFaces } from './lettering/typeset';
 import { buildSeams } from './seams';
 import { loadGrains } from './tiles';
 
@@ -29,7 +31,9 @@ async function loadMap(asset, frame) {
 
 async function buildArtwork(silhouetteId, viewId) {
   const view = findView(silhouetteId, viewId);
-  const [grains, light, gloss, shadow] = await Promise.all([
+  const [side, faces, grains, light, gloss, shadow] = await Promise.all([
+    viewId === 'side' ? null : loadArtwork(silhouetteId),
+    loadFaces(),
     loadGrains(),
     loadMap(view.lightAsset, view.lightFrame),
     loadMap(view.glossAsset, view.lightFrame),
@@ -49,11 +53,15 @@ async function buildArtwork(silhouetteId, viewId) {
       bounds: { x, y, width, height },
       // Stitches may lie across the panel's edge.
       reach: roundOut({ x, y, width, height }),
+      letteringPlace: LETTERING_PLACES[silhouetteId][viewId]?.[panelId],
       seams: buildSeams(baked),
       cuts: baked.cuts.map((cut) => ({ path: cut.path ? pathOf(cut.path) : path, uniforms: cutUniforms(cut) })),
     };
   });
   return {
+    viewId,
+    side,
+    faces,
     grains,
     maps: { light, gloss, shadow },
     bounds: view.bounds,

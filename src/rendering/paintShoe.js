@@ -1,6 +1,7 @@
 // The one painter. It draws in artboard units; the caller sets the transform, and tells its `scale` in pixels a unit.
 import { PaintStyle, Skia } from '@shopify/react-native-skia';
 import { overlaps } from '../utils/rects';
+import { decorationOf } from './decoration';
 import { preparePanel, showsCut } from './panelShader';
 import { mapSeams } from './seams';
 import { dyeOf, lightFor } from './shoeLight';
@@ -44,6 +45,7 @@ export function paintPanels(canvas, art, panels, styles, { scale, seams, brushwo
       grains: art.grains,
       light: { shader: art.maps[map](), matrix },
       brushwork: brushwork?.panelIds.has(panel.panelId) && brushwork.shader,
+      decoration: decorationOf(art, panel, styles, look, scale),
       seams,
       scale,
     });

@@ -5,9 +5,11 @@ import { findTexture } from '../catalog/materials';
 import { findPattern } from '../catalog/patterns';
 import { tintOf } from '../design/panelStyle';
 import { once } from '../utils/once';
+import { DECORATION_SOURCE } from './decoration';
+import { lightUniforms } from './shoeLight';
 import { blankTile, grainTile, patternTile } from './tiles';
 
-const SOURCE = `
+const sourceWith = ({ uniforms = '', underPattern = '', overPattern = '' }) => `
 uniform shader pattern, brushwork, grain, light, seams;
 uniform float4 cutFrame;
 uniform float4x4 cutAlong, cutAcross;
@@ -19,8 +21,8 @@ uniform half patternSharpness, patternContrast;
 uniform half hasBrushwork;
 uniform float2x2 toGrain;
 uniform half grainStrength;
-uniform half3x3 response;
-uniform half3 exposure;
+uniform half4x4 dyeResponse;
+${uniforms}
 
 half3 hardLight(half3 base, half3 over) {
   return mix(2 * base * over, 1 - 2 * (1 - base) * (1 - over), step(0.5, over));
@@ -47,25 +49,30 @@ half3 sew(half3 lit, half3 ground, half paleness, half3 ink) {
 half4 main(float2 at) {
   float2 cloth = clothAt(at);
   half3 color = dye;
+  half4x4 response = dyeResponse;
+  // Lettering hides the grain and the seams that it is stitched over.
+  half bareness = 1;
+  ${underPattern}
   if (patternSharpness > 0) {
     half3 cover = saturate((pattern.eval(toPattern * cloth).rgb - 0.5) * patternSharpness + 0.5);
     half strength = mix(mix(layerStrengths.r * cover.r, layerStrengths.g, cover.g), layerStrengths.b, cover.b);
     color = mix(color, tint, strength);
   }
+  ${overPattern}
   if (hasBrushwork > 0) {
     half4 paint = brushwork.eval(at);
     color = color * (1 - paint.a) + paint.rgb;
   }
   half paleness = min(color.r, min(color.g, color.b));
   half relief = 0;
-  if (grainStrength > 0) relief = grainStrength * (grain.eval(toGrain * (grainTurn * cloth)).g - 0.5);
+  if (grainStrength > 0) relief = bareness * grainStrength * (grain.eval(toGrain * (grainTurn * cloth)).g - 0.5);
   half3 baked = light.eval(at).rgb;
   // A bold print camouflages seams and form, so the deeper shadows grow with its contrast.
   baked.r += patternContrast * clamp(baked.r - 0.15, 0, 0.3);
   // White can't be lightened, so there a grain's crests lift the shade instead.
-  half3 lamp = saturate(response * baked + exposure + 0.6 * max(relief, 0) * paleness * paleness);
+  half3 lamp = saturate((response * half4(baked, 1)).rgb + 0.6 * max(relief, 0) * paleness * paleness);
   half3 lit = hardLight(hardLight(color, half3(0.5 + relief)), lamp);
-  half3 ink = seams.eval(at).rgb;
+  half3 ink = bareness * seams.eval(at).rgb;
   if (ink.r + ink.b > 0) lit = sew(lit, color, paleness, ink);
   return half4(lit, 1);
 }`;
@@ -76,7 +83,9 @@ const USUAL_CROWDING = 1.15;
 // With fewer than this, a weave turns into moire.
 const PIXELS_PER_THREAD = 1.3;
 
-const effect = once(() => Skia.RuntimeEffect.Make(SOURCE));
+const [plainEffect, decoratedEffect] = [{}, DECORATION_SOURCE].map((additions) =>
+  once(() => Skia.RuntimeEffect.Make(sourceWith(additions))),
+);
 
 // Each part gives its input's `shader` and its `uniforms`, in the order that the source declares them.
 const switchedOff = (count, { shader } = blankTile()) => ({ shader, uniforms: Array(count).fill(0) });
@@ -112,11 +121,6 @@ function grainPart(grains, texture, colorHex, scale) {
   return { shader: tile.shader, uniforms: [...towards(tile, angle, 1), strength] };
 }
 
-const lightPart = ({ shader, matrix }) => ({
-  shader,
-  uniforms: [0, 1, 2, 4].flatMap((column) => [0, 5, 10].map((row) => matrix[row + column])),
-});
-
 /** Whether a look has anything on it that would show how it is cut. */
 export const showsCut = ({ style, textureId }) => Boolean(style.patternId || findTexture(textureId).textureAsset);
 
@@ -125,18 +129,20 @@ export const showsCut = ({ style, textureId }) => Boolean(style.patternId || fin
  * `light` is a map's `shader` and the colour `matrix` that it goes through. `seams` and `brushwork` are shaders, if
  * there are any.
  */
-export function preparePanel({ style, dye, textureId }, { grains, light, seams, brushwork, scale }) {
+export function preparePanel({ style, dye, textureId }, { grains, light, seams, brushwork, decoration, scale }) {
   const clothScale = scale / USUAL_CROWDING;
   const parts = [
     patternPart(style, dye, clothScale),
     // The light stands in because it is the same kind of shader, which saves the GPU a program.
     brushwork ? { shader: brushwork, uniforms: [1] } : switchedOff(1, light),
     grainPart(grains, findTexture(textureId), style.colorHex, clothScale),
-    lightPart(light),
+    { shader: light.shader, uniforms: lightUniforms(light.matrix) },
     seams ? { shader: seams, uniforms: [] } : switchedOff(0),
+    ...(decoration ? [{ ...decoration, shader: decoration.shader || light.shader }] : []),
   ];
   const uniforms = dye.concat(...parts.map((part) => part.uniforms));
   const inputs = parts.map((part) => part.shader);
+  const effect = decoration ? decoratedEffect : plainEffect;
   return (paint, cut) => {
     const shader = effect().makeShaderWithChildren(cut.uniforms.concat(uniforms), inputs);
     paint.setShader(shader);

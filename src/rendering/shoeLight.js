@@ -53,3 +53,7 @@ export function lightFor(textureId, dye, fillLight) {
   });
   return { map: MIRRORS[textureId] ? 'gloss' : 'light', matrix: [...rows, 0, 0, 0, 1, 0] };
 }
+
+/** Such a matrix as a shader takes it: four columns, of which the last is the constant. */
+export const lightUniforms = (matrix) =>
+  [0, 1, 2, 4].flatMap((column) => [matrix[column], matrix[5 + column], matrix[10 + column], 0]);

@@ -27,7 +27,8 @@ export const loadGrains = remembered(readGrains);
 const tiles = new Map();
 let keptPixels = 0;
 
-function keptTile(key, make) {
+/** What `make` gives, `{ shader, pixels }`, kept under `key` for as long as there is room. */
+export function keptTile(key, make) {
   const tile = tiles.get(key) ?? make();
   if (!tiles.delete(key)) keptPixels += tile.pixels;
   tiles.set(key, tile);

@@ -6,3 +6,5 @@ export function lowest(items, scoreOf) {
 
 /** Round and round the list, either way. */
 export const inTurn = (items, turn) => items.at(turn % items.length);
+
+export const replaceAt = (items, place, item) => items.map((other, index) => (index === place ? item : other));

@@ -9,7 +9,7 @@ import { createScene } from '../../src/rendering/editor/scene';
 import { drawStoryCard } from '../../src/rendering/exports/storyCard';
 import { drawPng } from '../../src/rendering/surfaces/offscreen';
 import { readQr } from '../../src/services/incoming/readQr';
-import { busyPanels } from '../support/busyPanels';
+import { busyPanels, fullestPanels } from '../support/busyPanels';
 import { frameOf, settle } from '../support/painting';
 import { QUARTER, scribbles } from '../support/samples';
 
@@ -56,13 +56,13 @@ test('every Skia method that the app calls exists on phones', async () => {
   const design = createDesign({
     silhouetteId: 'runnerA',
     name: 'A',
-    panels: busyPanels('runnerA'),
+    panels: fullestPanels('runnerA'),
     strokes: scribbles(QUARTER, 100, 5),
   });
   const art = await loadArtwork('runnerA');
   await readQr(await drawStoryCard(design, { backdrop: 'tint', watermark: true }));
   await drawColorWheel();
-  colorAt(art, design.panels[0], [], { x: 1400, y: 600 }, 1);
+  colorAt(art, design, 'toe', { x: 1400, y: 600 }, 1);
   await drawPng({ width: 160, height: 100 }, (canvas) => {
     const scene = createScene(art, { size: { width: 160, height: 100 }, pixelRatio: 1, wholeScale: 0.1 });
     const picture = {

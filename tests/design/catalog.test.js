@@ -1,4 +1,5 @@
 import { COLORWAYS } from '../../scripts/artwork/colorways';
+import { LETTERED_PANELS, LETTERING_PLACES } from '../../src/catalog/lettering';
 import { findFinish, findMaterial, MATERIALS } from '../../src/catalog/materials';
 import { PATTERNS } from '../../src/catalog/patterns';
 import { COLOR_BLOCKING, MATERIAL_SETS } from '../../src/catalog/schemes';
@@ -23,6 +24,10 @@ describe.each(SILHOUETTES)('the $name', ({ id, panels }) => {
     for (const scheme of COLOR_BLOCKING[id]) expect(listedIn(scheme)).toEqual(ids);
     expect(MATERIAL_SETS[id].length).toBeGreaterThan(0);
     for (const set of MATERIAL_SETS[id]) expect(ids).toEqual(expect.arrayContaining(listedIn(set)));
+  });
+
+  test('has a place for lettering on each panel that takes it', () => {
+    expect(Object.keys(LETTERING_PLACES[id].side)).toEqual(LETTERED_PANELS);
   });
 
   test('has each panel in one group', () => {

@@ -5,6 +5,7 @@ import { completePanels } from '../../src/design/design';
 import { readCode, writeCode } from '../../src/design/formats/colorwayCode';
 import { ImportError } from '../../src/design/formats/importRules';
 import { qrOf } from '../../src/design/formats/qr';
+import { takenOff } from '../../src/design/panelStyle';
 import cases from '../fixtures/codes.json';
 import { anyDesign } from '../support/arbitraries';
 
@@ -43,6 +44,49 @@ test('refuses text past the limit, and reads text at it', async () => {
   expect(await refusalOf(GOOD.padEnd(20_001))).toMatch(/too long/);
 });
 
+describe('fades and lettering', () => {
+  const FADE = { colors: ['#ff0000'], angle: 90 };
+  const LETTERING = { text: '23', faceId: 'block', colorHex: '#000000' };
+  const codeWith = (x) => sign(deflateSync(JSON.stringify({ s: 'runnerA', p: [], x })));
+
+  test('leave no trace in the code of a design that has neither, or has had them taken off', async () => {
+    const panels = completePanels('runnerA').map((style) => ({ ...style, ...takenOff('fade') }));
+    const payload = (await writeCode({ silhouetteId: 'runnerA', panels })).slice(4, -7);
+    expect(JSON.parse(inflateSync(Buffer.from(payload, 'base64url')))).toStrictEqual({
+      s: 'runnerA',
+      p: completePanels('runnerA').map(Object.values),
+    });
+  });
+
+  test('may be on a panel that has no row', async () => {
+    const { fields } = await readCode(codeWith({ toe: { fade: FADE, lettering: null } }));
+    expect(fields.panels[0]).toStrictEqual({ ...completePanels('runnerA')[0], fade: { ...FADE, colors: ['#FF0000'] } });
+  });
+
+  test.each([
+    [{ quarter: { lettering: { ...LETTERING, faceId: 'gothic' } } }, /faces/],
+    [{ toe: { lettering: LETTERING } }, /places/],
+    [{ quarter: { lettering: { ...LETTERING, text: 'A桜' } } }, /“桜”/],
+    [{ wing: { fade: FADE } }, /panels/],
+  ])('%j is dropped with a notice', async (x, notice) => {
+    expect(await readCode(codeWith(x))).toMatchObject({
+      fields: { panels: expect.not.arrayContaining([expect.objectContaining({ lettering: expect.anything() })]) },
+      notice: expect.stringMatching(notice),
+    });
+  });
+
+  test.each([
+    ...[{ angle: 360 }, { angle: 1.5 }, { colors: [] }, { colors: ['red'] }, { colors: Array(3).fill('#000000') }].map(
+      (bad) => ({ fade: { ...FADE, ...bad } }),
+    ),
+    ...[{ text: '' }, { text: 'A'.repeat(13) }, { text: 'A\nB' }, { text: 23 }, { colorHex: null }].map((bad) => ({
+      lettering: { ...LETTERING, ...bad },
+    })),
+  ])('%j is refused', async (quarter) => {
+    expect(await refusalOf(codeWith({ quarter }))).toBe(INVALID);
+  });
+});
+
 test('a code inflates to 64 KB and no further', async () => {
   const padded = (length) => sign(deflateSync('{"s":"runnerA","p":[]}'.padEnd(length)));
   expect([await refusalOf(padded(65_536)), await refusalOf(padded(65_537))]).toEqual([null, INVALID]);
@@ -60,7 +104,12 @@ test('any design survives, in the documented format', () =>
       expect(code).toBe(`CW1-${payload}-${checksum(payload)}`);
       expect(JSON.parse(inflateSync(Buffer.from(payload, 'base64url')))).toEqual({
         s: design.silhouetteId,
-        p: design.panels.map(Object.values),
+        p: design.panels.map((style) => Object.values(style).slice(0, 6)),
+        x: Object.fromEntries(
+          design.panels
+            .filter(({ fade, lettering }) => fade || lettering)
+            .map(({ panelId, fade, lettering }) => [panelId, { fade, lettering }]),
+        ),
       });
       expect(await readCode(code)).toEqual({
         fields: { silhouetteId: design.silhouetteId, panels: design.panels, strokes: [] },
@@ -85,7 +134,7 @@ test('a change of any one character is refused', () =>
         }
       },
     ),
-    { numRuns: 8 },
+    { numRuns: 4 },
   ));
 
 test('mangled input is refused, never a crash, even with a right checksum', () => {

@@ -14,7 +14,7 @@ import { QUARTER, scribbles, seededRandom } from '../support/samples';
 
 const panelColors = ({ panels }) => [...new Set(panels.map(({ colorHex }) => colorHex))].sort();
 const allButColors = ({ panels, strokes }) =>
-  [...panels, ...strokes].map(({ colorHex, patternTintHex, ...rest }) => rest);
+  JSON.stringify([...panels, ...strokes].map(({ patternTintHex, ...rest }) => rest)).replace(/#\w{6}/g, '');
 
 /** In 1 to 23 colours, which panels, tints and strokes share. */
 const anyColorway = fc

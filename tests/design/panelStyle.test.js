@@ -9,7 +9,9 @@ import { anyDesign } from '../support/arbitraries';
 const DOTS = { panelId: 'toe', patternId: 'dots', patternTintHex: '#123456', patternScale: 150 };
 
 test('the property tests’ designs have every property', () => {
-  expect(Object.keys(fc.sample(anyDesign, 1)[0].panels[0])).toEqual(STYLE_KEYS);
+  expect(new Set(fc.sample(anyDesign, 5).flatMap(({ panels }) => panels.flatMap(Object.keys)))).toEqual(
+    new Set(STYLE_KEYS),
+  );
 });
 
 test('any design comes back from the database as it went in', async () => {

@@ -12,8 +12,8 @@ import { opened, redone, undone } from '../../src/store/openDesign/designSlice';
 import { commitStroke, edit } from '../../src/store/openDesign/editThunks';
 import { chooseColor, choosePanels } from '../../src/store/openDesign/toolThunks';
 import { freshInstall, launch } from '../support/app';
-import { anyHex, anyStroke, idOrNone } from '../support/arbitraries';
-import { busyPanels } from '../support/busyPanels';
+import { anyFade, anyHex, anyLettering, anyStroke, idOrNone } from '../support/arbitraries';
+import { fullestPanels } from '../support/busyPanels';
 import { QUARTER, scribbles } from '../support/samples';
 
 let app;
@@ -38,6 +38,7 @@ test('any run of edits undoes and redoes exactly, 50 deep', () => {
     { arbitrary: anyStroke(panelIds).map(addStroke), weight: 4 },
     fc.integer({ min: 2, max: 5 }).map((nth) => removeStrokes(({ position }) => position % nth === 1)),
     panel.map(clearPanel),
+    fc.record({ fade: anyFade, lettering: anyLettering }).map((change) => restylePanel('quarter', change)),
     fc.tuple(fc.nat(), anyHex).map(
       ([at, hex]) =>
         (design) =>
@@ -100,7 +101,7 @@ test('the last 16 colours are stored, newest first, each once', async () => {
 });
 
 test('the largest design that the Editor allows imports again, and erasing makes room', async () => {
-  const longestPanels = busyPanels('runnerB').map((style) => ({
+  const longestPanels = fullestPanels('runnerB').map((style) => ({
     ...style,
     materialId: 'metallic',
     patternId: 'houndstooth',

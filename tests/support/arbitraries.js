@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { LETTERED_PANELS } from '../../src/catalog/lettering';
 import { MATERIALS } from '../../src/catalog/materials';
 import { PATTERNS } from '../../src/catalog/patterns';
 import { SILHOUETTES } from '../../src/catalog/silhouettes';
@@ -12,6 +13,16 @@ export const anyHex = fc.nat(0xffffff).map((value) => `#${value.toString(16).pad
 
 export const idOrNone = (items) => fc.constantFrom(null, ...items.map(({ id }) => id));
 
+const maybe = (fields) => fc.option(fc.record(fields), { nil: undefined, freq: 2 });
+
+export const anyFade = maybe({ colors: fc.array(anyHex, { minLength: 1, maxLength: 2 }), angle: fc.nat(359) });
+
+export const anyLettering = maybe({
+  text: fc.string({ unit: fc.constantFrom(...'Az07 éŁ<"\\&’€'), minLength: 1, maxLength: 12 }),
+  faceId: fc.constantFrom('block', 'script', 'sans'),
+  colorHex: anyHex,
+});
+
 const anyStyle = (panelId) =>
   fc.record({
     panelId: fc.constant(panelId),
@@ -20,6 +31,8 @@ const anyStyle = (panelId) =>
     patternId: idOrNone(PATTERNS),
     patternTintHex: fc.option(anyHex),
     patternScale: fc.integer({ min: 50, max: 200 }),
+    fade: anyFade,
+    lettering: LETTERED_PANELS.includes(panelId) ? anyLettering : fc.constant(undefined),
   });
 
 const fraction = fc.nat(10_000).map((value) => value / 10_000);

@@ -4,7 +4,7 @@ import { deflate, Inflate } from 'pako';
 import * as v from 'valibot';
 import { CODE_LIMITS } from '../../constants/limits';
 import { MESSAGES } from '../../constants/messages';
-import { STYLE_KEYS, STYLE_SCHEMAS } from '../panelStyle';
+import { EXTRA_KEYS, STYLE_KEYS, STYLE_SCHEMAS } from '../panelStyle';
 import { ImportError, keepKnown, panelListOf, silhouetteSchema } from './importRules';
 
 const PREFIX = 'CW1-';
@@ -14,17 +14,38 @@ const MOST_CANDIDATES = 32;
 // White space, invisible characters, and the marks that mail puts before a quoted line.
 const NOISE = /^[ >]+|[\s\p{Cf}]/gmu;
 
+const ROW_KEYS = STYLE_KEYS.filter((key) => !EXTRA_KEYS.includes(key));
+
 const rowSchema = v.pipe(
-  v.tuple(Object.values(STYLE_SCHEMAS)),
-  v.transform((row) => Object.fromEntries(STYLE_KEYS.map((name, index) => [name, row[index]]))),
+  v.tuple(ROW_KEYS.map((key) => STYLE_SCHEMAS[key])),
+  v.transform((row) => Object.fromEntries(ROW_KEYS.map((key, index) => [key, row[index]]))),
 );
-const payloadSchema = v.object({ s: silhouetteSchema, p: panelListOf(rowSchema) });
+const payloadSchema = v.object({
+  s: silhouetteSchema,
+  p: panelListOf(rowSchema),
+  x: v.nullish(v.record(v.string(), v.pick(v.object(STYLE_SCHEMAS), EXTRA_KEYS)), {}),
+});
+
+/** Undefined where there are none, which leaves `x` out of the code. */
+function extrasOf(panels) {
+  const extras = panels
+    .filter((style) => EXTRA_KEYS.some((key) => style[key]))
+    .map((style) => [style.panelId, Object.fromEntries(EXTRA_KEYS.map((key) => [key, style[key]]))]);
+  return extras.length > 0 ? Object.fromEntries(extras) : undefined;
+}
+
+function withExtras(rows, extras) {
+  const styles = new Map(rows.map((row) => [row.panelId, row]));
+  for (const [panelId, extra] of Object.entries(extras))
+    styles.set(panelId, { panelId, ...styles.get(panelId), ...extra });
+  return [...styles.values()];
+}
 
 const checksumOf = async (payload) => (await digestStringAsync(CryptoDigestAlgorithm.SHA256, payload)).slice(0, 6);
 
 export async function writeCode({ silhouetteId, panels }) {
-  const rows = panels.map((style) => STYLE_KEYS.map((name) => style[name]));
-  const payload = base64urlnopad.encode(deflate(JSON.stringify({ s: silhouetteId, p: rows })));
+  const rows = panels.map((style) => ROW_KEYS.map((key) => style[key]));
+  const payload = base64urlnopad.encode(deflate(JSON.stringify({ s: silhouetteId, p: rows, x: extrasOf(panels) })));
   return `${PREFIX}${payload}-${await checksumOf(payload)}`;
 }
 
@@ -65,8 +86,8 @@ export async function readCode(text) {
   if (text.length > CODE_LIMITS.pasted) throw new ImportError(`${MESSAGES.invalidCode}: the text is far too long`);
   try {
     const json = inflateWithinLimit(base64urlnopad.decode(await findPayload(text)));
-    const { s, p } = v.parse(payloadSchema, JSON.parse(json), { abortEarly: true });
-    return keepKnown({ silhouetteId: s, panels: p });
+    const { s, p, x } = v.parse(payloadSchema, JSON.parse(json), { abortEarly: true });
+    return keepKnown({ silhouetteId: s, panels: withExtras(p, x) });
   } catch (cause) {
     throw new ImportError(MESSAGES.invalidCode, { cause });
   }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { findTool, PENS } from '../../catalog/tools';
-import { KICKS_BYTES, STROKE_BUDGET_BYTES } from '../../constants/limits';
+import { KICKS_BYTES } from '../../constants/limits';
 import { MESSAGES } from '../../constants/messages';
 import { FORMAT_VERSION } from '../design';
 import { fitName } from '../names';
@@ -73,6 +73,13 @@ export function writeKicks({ id, name, silhouetteId, panels, strokes, createdAt,
   return new TextEncoder().encode(JSON.stringify({ format: 'kicks', version: FORMAT_VERSION, design }));
 }
 
+// Everything but the panels and strokes, with the longest name.
+const OTHER_BYTES = 512;
+
+/** Whether a design's file would be one that can be read again. */
+export const fitsInKicks = (panels, bytesOfStrokes) =>
+  OTHER_BYTES + new TextEncoder().encode(JSON.stringify(panels)).length + bytesOfStrokes <= KICKS_BYTES;
+
 export function checkKicksSize(bytes) {
   if (bytes > KICKS_BYTES) throw new ImportError(TOO_LARGE);
 }
@@ -108,6 +115,6 @@ export function readKicks(bytes) {
   if (!success) throw new ImportError(`This file is damaged: ${describe(issues[0])}`);
   const { fields, notice } = keepKnown(output);
   // Or the design could never be exported again.
-  if (strokeBytes(fields.strokes) > STROKE_BUDGET_BYTES) throw new ImportError(TOO_LARGE);
+  if (!fitsInKicks(fields.panels, strokeBytes(fields.strokes))) throw new ImportError(TOO_LARGE);
   return { fields: { ...fields, name: output.name, createdAt: output.createdAt }, notice };
 }

@@ -18,7 +18,8 @@ export function AboutScreen() {
           export its .kicks file.
         </Txt>
         <Txt variant="small" tone="muted">
-          Set in Inter and IBM Plex Mono, under the SIL Open Font License.
+          Set in Inter, IBM Plex Mono and Alfa Slab One, under the SIL Open Font License, and Yellowtail, under the
+          Apache License 2.0.
         </Txt>
       </Card>
     </Page>

@@ -9,6 +9,7 @@ export const STAGE_BAR_HEIGHT = 56;
 /** What the bar above the shoe and the hint below it take from the canvas. */
 export const STAGE_INSETS = { top: 48, bottom: 22 };
 export const SHEET_HEIGHT = 440;
+export const TYPING_SHEET_HEIGHT = 144;
 /** On a short screen, a sheet takes this share at most, and scrolls. */
 export const SHEET_SHARE = 0.6;
 

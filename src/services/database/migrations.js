@@ -56,4 +56,7 @@ export const MIGRATIONS = [
    );
    CREATE TABLE recent_colors (hex TEXT PRIMARY KEY, used_at TEXT NOT NULL);
    CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+
+  `ALTER TABLE panels ADD COLUMN fade TEXT;
+   ALTER TABLE panels ADD COLUMN lettering TEXT;`,
 ];

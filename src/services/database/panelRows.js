@@ -1,10 +1,13 @@
 // A PanelStyle as a row of the `panels` table.
-import { STYLE_KEYS } from '../../design/panelStyle';
+import { EXTRA_KEYS, STYLE_KEYS } from '../../design/panelStyle';
 
 const columnOf = (key) => key.replace(/[A-Z]/g, '_$&').toLowerCase();
+const isJson = (key) => EXTRA_KEYS.includes(key);
 
 export const PANEL_COLUMNS = STYLE_KEYS.map(columnOf).join(', ');
 
-export const rowOfStyle = (style) => STYLE_KEYS.map((key) => style[key]);
+export const rowOfStyle = (style) =>
+  STYLE_KEYS.map((key) => (isJson(key) && style[key] ? JSON.stringify(style[key]) : (style[key] ?? null)));
 
-export const styleOfRow = (row) => Object.fromEntries(STYLE_KEYS.map((key) => [key, row[columnOf(key)]]));
+export const styleOfRow = (row) =>
+  Object.fromEntries(STYLE_KEYS.map((key) => [key, isJson(key) ? JSON.parse(row[columnOf(key)]) : row[columnOf(key)]]));

@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import { HISTORY_LENGTH } from '../../constants/limits';
-import { applyDiff, reverseDiff } from '../../design/diff';
-import { strokeBytes } from '../../design/strokes';
+import { applyDiff, changedPanels, reverseDiff } from '../../design/diff';
+import { bytesAddedBy, strokeBytes } from '../../design/strokes';
 import { timestamp } from '../../utils/dates';
 
 const stamped = (payload) => ({ payload, meta: { at: timestamp() } });
@@ -21,9 +21,17 @@ const initialState = { design: null, preview: null, past: [], future: [], stroke
 const step = (state, diff, { at }, history) => ({
   design: { ...applyDiff(state.design, diff), updatedAt: at },
   preview: null,
-  strokeBytes: state.strokeBytes + strokeBytes(diff.added) - strokeBytes(diff.removed),
+  strokeBytes: state.strokeBytes + bytesAddedBy(diff),
   ...history,
 });
+
+function withEntry([last, ...older], diff) {
+  if (!last) return [diff];
+  if (!diff.run || diff.run !== last.run) return [diff, last, ...older].slice(0, HISTORY_LENGTH);
+  return changedPanels(last.oldPanels, diff.newPanels).length > 0
+    ? [{ ...diff, oldPanels: last.oldPanels }, ...older]
+    : older;
+}
 
 /** The open design and its history of diffs. Written without Immer, which would walk every stroke on every edit. */
 export function designReducer(state = initialState, { type, payload, meta }) {
@@ -34,7 +42,7 @@ export function designReducer(state = initialState, { type, payload, meta }) {
     case closed.type:
       return initialState;
     case changed.type:
-      return step(state, payload, meta, { past: [payload, ...past].slice(0, HISTORY_LENGTH), future: [] });
+      return step(state, payload, meta, { past: withEntry(past, payload), future: [] });
     case undone.type:
       if (past.length === 0) return state;
       return step(state, reverseDiff(past[0]), meta, { past: past.slice(1), future: [past[0], ...future] });

@@ -1,9 +1,9 @@
-import { STROKE_BUDGET_BYTES } from '../../constants/limits';
 import { MESSAGES } from '../../constants/messages';
 import { dailyPanels } from '../../design/daily';
 import { diffDesigns, isEmptyDiff } from '../../design/diff';
 import { addStroke, recolor, restyleEach } from '../../design/edits';
-import { strokeBytes } from '../../design/strokes';
+import { fitsInKicks } from '../../design/formats/kicks';
+import { bytesAddedBy } from '../../design/strokes';
 import { timestamp } from '../../utils/dates';
 import { changed, previewed, redone, selectDesign, selectShown, undone } from './designSlice';
 import { colorRemembered, selectSheet } from './toolsSlice';
@@ -11,14 +11,24 @@ import { revealPanels, showSheet } from './viewThunks';
 
 const revealDiff = ({ newPanels }) => revealPanels(newPanels.map(({ panelId }) => panelId));
 
-/** Applies an edit from design/edits.js to the open design, as one undo entry if it changes anything. */
-export const edit = (change) => (dispatch, getState) => {
-  const design = selectDesign(getState());
-  const diff = diffDesigns(design, change(design));
-  if (isEmptyDiff(diff)) return void dispatch(previewed(null));
-  dispatch(revealDiff(diff));
-  dispatch(changed(diff));
-};
+/**
+ * Applies an edit from design/edits.js to the open design, as one undo entry if it changes anything. Edits of one panel
+ * that follow each other with the same `run`, such as keystrokes, share an entry.
+ */
+export const edit =
+  (change, run) =>
+  (dispatch, getState, { notices }) => {
+    const { design, strokeBytes } = getState().openDesign;
+    const edited = change(design);
+    const diff = diffDesigns(design, edited);
+    if (isEmptyDiff(diff)) return void dispatch(previewed(null));
+    if (!fitsInKicks(edited.panels, strokeBytes + bytesAddedBy(diff))) {
+      dispatch(previewed(null));
+      return notices.error(MESSAGES.designFull);
+    }
+    dispatch(revealDiff(diff));
+    dispatch(changed({ ...diff, run }));
+  };
 
 /** Shows what an edit would do, without making it. Null ends the preview, and so does any edit. */
 export const preview = (change) => (dispatch, getState) => {
@@ -68,16 +78,10 @@ export const rememberColor =
     database.recentColors.add(hex, timestamp()).catch(() => {});
   };
 
-export const commitStroke =
-  (stroke) =>
-  (dispatch, getState, { notices }) => {
-    if (getState().openDesign.strokeBytes + strokeBytes([stroke]) > STROKE_BUDGET_BYTES) {
-      notices.error(MESSAGES.designFull);
-      return;
-    }
-    dispatch(edit(addStroke(stroke)));
-    dispatch(rememberColor(stroke.colorHex));
-  };
+export const commitStroke = (stroke) => (dispatch) => {
+  dispatch(edit(addStroke(stroke)));
+  dispatch(rememberColor(stroke.colorHex));
+};
 
 /** Colours only: the shoe keeps its materials, patterns and brushwork. */
 export const wearDailyPalette = (daily) => (dispatch, getState) => {

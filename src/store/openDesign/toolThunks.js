@@ -1,4 +1,5 @@
 // What a tap on a panel or a colour means with each tool.
+import { LETTERED_PANELS } from '../../catalog/lettering';
 import { restylePanels } from '../../design/edits';
 import { selectDesign } from './designSlice';
 import { edit, rememberColor } from './editThunks';
@@ -53,7 +54,8 @@ const seekPanels = (panelIds) => (dispatch) => {
 export const choosePanels = (panelIds) => (dispatch, getState) => {
   dispatch(putDownEyedropper());
   dispatch(seekPanels(panelIds));
-  dispatch(getState().tools.tool === 'fill' ? fillPanels(panelIds) : panelsOutlined(panelIds));
+  const { tool, sheet } = getState().tools;
+  dispatch(tool === 'fill' && !sheet ? fillPanels(panelIds) : panelsOutlined(panelIds));
 };
 
 /** A long press adds a panel to those outlined, or takes it out. With a tool that takes one panel, it is a tap. */
@@ -70,6 +72,13 @@ export const togglePanel =
     haptics.tick();
   };
 
+/** Lettering goes on one of a few panels, so its tab outlines one of those. */
+export const showPickerTab = (tab) => (dispatch, getState) => {
+  dispatch(showSheet({ name: 'picker', tab }));
+  if (tab !== 'lettering') return;
+  dispatch(choosePanels([LETTERED_PANELS.find((id) => getState().tools.outlined.includes(id)) ?? LETTERED_PANELS[0]]));
+};
+
 /** It acts on what is outlined, or else on the panels last outlined or filled. */
 export const openPicker = () => (dispatch, getState) => {
   const { lastPanelIds } = getState().tools;
@@ -77,7 +86,7 @@ export const openPicker = () => (dispatch, getState) => {
   dispatch(putDownEyedropper());
   dispatch(panelsOutlined(panelIds));
   dispatch(seekPanels(panelIds));
-  dispatch(showSheet({ name: 'picker' }));
+  dispatch(showPickerTab('material'));
 };
 
 export const openMixer = () => (dispatch, getState) => {

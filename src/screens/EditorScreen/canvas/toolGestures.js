@@ -2,7 +2,6 @@
 // and changes the design only when it finishes. It may take a long press in `hold()`, and say that it `isWork`, which a
 // stray touch mustn't throw away.
 import { SIDE_ONLY_BRUSHWORK } from '../../../constants/views';
-import { styleOf } from '../../../design/design';
 import { colorAt } from '../../../rendering/editor/colorAt';
 import { selectDesign } from '../../../store/openDesign/designSlice';
 import { selectTool } from '../../../store/openDesign/toolsSlice';
@@ -40,7 +39,9 @@ function pick(context, start) {
   const { art, viewpoint, strokes } = context.canvas;
   const design = selectDesign(context.store.getState());
   const tap = (panelId) =>
-    takeColor(colorAt(art, styleOf(design, panelId), strokes(), viewpoint.toArtboard(start), viewpoint.toUnits(2)));
+    takeColor(
+      colorAt(art, { ...design, strokes: strokes() }, panelId, viewpoint.toArtboard(start), viewpoint.toUnits(2)),
+    );
   return pressing({ tap })(context, start);
 }
 

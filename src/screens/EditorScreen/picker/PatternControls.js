@@ -1,8 +1,6 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { SWATCHES } from '../../../catalog/swatches';
-import { IconButton } from '../../../components/controls/Button';
 import { Row } from '../../../components/controls/layout';
 import { Slider } from '../../../components/controls/Slider';
 import { PATTERN_SCALE } from '../../../constants/limits';
@@ -13,17 +11,14 @@ import { tintOf } from '../../../design/panelStyle';
 import { selectShown } from '../../../store/openDesign/designSlice';
 import { edit, preview } from '../../../store/openDesign/editThunks';
 import { standoutTint } from '../../../utils/color';
-import { RowTitle, SwatchRow } from '../components/SwatchRow';
+import { RowTitle } from '../components/SwatchRow';
+import { ColorChoices } from './ColorChoices';
 
 /** Shows the tint and scale of `style`, and sets those of all the `panelIds`. */
 export function PatternControls({ panelIds, style, onMixTint }) {
   const dispatch = useDispatch();
   const scale = useSelector((state) => styleOf(selectShown(state), style.panelId).patternScale);
   const automatic = standoutTint(style.colorHex);
-  const tints = useMemo(
-    () => [{ name: 'Automatic', hex: automatic }, ...SWATCHES.filter(({ hex }) => hex !== automatic)],
-    [automatic],
-  );
   const pickTint = useCallback(
     (hex) => dispatch(edit(restylePatterns(panelIds, { patternTintHex: hex === automatic ? null : hex }))),
     [dispatch, panelIds, automatic],
@@ -32,9 +27,14 @@ export function PatternControls({ panelIds, style, onMixTint }) {
 
   return (
     <View style={styles.controls}>
-      <SwatchRow testID="pattern-tints" title="Tint" swatches={tints} current={tintOf(style)} onPick={pickTint}>
-        <IconButton testID="mix-tint" icon="palette" tone="action" label="Mix a tint" onPress={onMixTint} />
-      </SwatchRow>
+      <ColorChoices
+        part="tint"
+        title="Tint"
+        leading={[{ name: 'Automatic', hex: automatic }]}
+        current={tintOf(style)}
+        onPick={pickTint}
+        onMix={onMixTint}
+      />
       <Row style={styles.scale}>
         <RowTitle>{scale}%</RowTitle>
         <Slider

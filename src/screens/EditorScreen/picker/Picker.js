@@ -1,109 +1,55 @@
-import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { MATERIALS } from '../../../catalog/materials';
-import { PATTERNS } from '../../../catalog/patterns';
-import { findPanel } from '../../../catalog/silhouettes';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { Chip } from '../../../components/controls/Chip';
-import { Txt } from '../../../components/controls/Txt';
-import { UpgradeOffer } from '../../../components/paywall/UpgradeOffer';
+import { Strip } from '../../../components/controls/layout';
 import { space } from '../../../constants/theme';
-import { itemChange, setItem } from '../../../design/edits';
-import { decide } from '../../../design/plan';
-import { useSingleTask } from '../../../hooks/useSingleTask';
-import { edit } from '../../../store/openDesign/editThunks';
+import { showPickerTab } from '../../../store/openDesign/toolThunks';
 import { showSheet } from '../../../store/openDesign/viewThunks';
-import { selectPlan } from '../../../store/plan/planSlice';
-import { tryItem } from '../../../store/plan/rewardThunks';
 import { SheetHeader } from '../components/SheetHeader';
-import { ItemTile } from './ItemTile';
-import { PatternControls } from './PatternControls';
-import { useKeepInView } from './useKeepInView';
+import { FadeTab } from './FadeTab';
+import { ItemsTab } from './ItemsTab';
+import { LetteringTab } from './LetteringTab';
 import { useSelection } from './useSelection';
 
-const NONE = { id: null, name: 'None' };
-const GROUPS = [
-  { kind: 'material', title: 'Materials', items: [NONE, ...MATERIALS] },
-  { kind: 'pattern', title: 'Patterns', items: [NONE, ...PATTERNS] },
-];
+const TABS = {
+  material: { title: 'Materials', Contents: ItemsTab },
+  pattern: { title: 'Patterns', Contents: ItemsTab },
+  fade: { title: 'Fade', Contents: FadeTab },
+  lettering: { title: 'Lettering', Contents: LetteringTab },
+};
 
-export function Picker({ sheet, onClose }) {
+export function Picker({ sheet, isTyping, onClose }) {
   const dispatch = useDispatch();
-  const { design, name, panelIds, styles: worn } = useSelection();
-  const plan = useSelector(selectPlan);
-  const { run } = useSingleTask();
-  const [offer, setOffer] = useState(null);
-  const list = useRef(null);
-  const offsets = useRef({});
-  const tileFeet = useRef({});
-  const { follow, listProps } = useKeepInView(list);
-  const [first] = worn;
-  const patterned = worn.find(({ patternId }) => patternId);
-  const { finish } = findPanel(design.silhouetteId, first.panelId);
-  const mixTint = () => dispatch(showSheet({ name: 'tint', previews: true, returnTo: sheet }));
-
-  function renderTile(kind, item) {
-    const change = setItem(panelIds, kind, item.id);
-    const selected = worn.every((style) => style[`${kind}Id`] === item.id);
-    const isLocked = !decide(plan, { item: item.id, design }).allowed;
-    const apply = () => {
-      // A first pattern brings up its controls, which would cover the tile.
-      follow(kind === 'pattern' && item.id ? offsets.current.pattern + tileFeet.current[item.id] : 0);
-      dispatch(edit(change));
-    };
-    return (
-      <ItemTile
-        key={item.name}
-        testID={`${kind}-${item.id ?? 'none'}`}
-        name={item.name}
-        label={item.id ? item.name : `No ${kind}`}
-        sample={{ colorHex: first.colorHex, ...itemChange(first, kind, item.id) }}
-        finish={kind === 'material' ? finish : 'smooth'}
-        isLocked={isLocked}
-        selected={selected}
-        onLayout={({ nativeEvent }) => (tileFeet.current[item.id] = nativeEvent.layout.y + nativeEvent.layout.height)}
-        onPress={isLocked ? () => setOffer({ item, change }) : apply}
-      />
-    );
-  }
+  const { name } = useSelection();
+  const [scrolled, setScrolled] = useState(null);
+  const current = scrolled?.sheet === sheet ? scrolled.tab : sheet.tab;
+  const { Contents } = TABS[sheet.tab];
+  const mix = (target, tab = sheet.tab) =>
+    dispatch(showSheet({ name: 'part', ...target, previews: true, returnTo: { ...sheet, tab } }));
 
   return (
     <>
-      <SheetHeader title={name} isLive onClose={onClose}>
-        {GROUPS.map(({ kind, title }) => (
-          <Chip key={kind} title={title} onPress={() => list.current.scrollTo({ y: offsets.current[kind] })} />
-        ))}
-      </SheetHeader>
-      <ScrollView ref={list} {...listProps} contentContainerStyle={styles.body}>
-        {GROUPS.map(({ kind, title, items }) => (
-          <View
-            key={kind}
-            style={styles.grid}
-            onLayout={({ nativeEvent }) => (offsets.current[kind] = nativeEvent.layout.y)}
-          >
-            <Txt variant="caption" tone="muted" style={styles.groupTitle}>
-              {title}
-            </Txt>
-            {items.map((item) => renderTile(kind, item))}
-          </View>
-        ))}
-      </ScrollView>
-      {patterned && <PatternControls panelIds={panelIds} style={patterned} onMixTint={mixTint} />}
-      {offer && (
-        <UpgradeOffer
-          title={`${offer.item.name} comes with Pro`}
-          message="A video unlocks it to try in this design. Exporting it then takes Pro, or another video for one 4K picture."
-          watchTitle="Watch video to try"
-          onWatch={() => run(() => dispatch(tryItem(offer.item.id, offer.change)))}
-          onClose={() => setOffer(null)}
-        />
+      <SheetHeader title={name} isLive onClose={onClose} />
+      {!isTyping && (
+        <View>
+          <Strip role="tablist" contentStyle={styles.tabs}>
+            {Object.entries(TABS).map(([tab, { title }]) => (
+              <Chip
+                key={tab}
+                role="tab"
+                testID={`picker-${tab}`}
+                title={title}
+                selected={tab === current}
+                onPress={() => dispatch(showPickerTab(tab))}
+              />
+            ))}
+          </Strip>
+        </View>
       )}
+      <Contents sheet={sheet} onMix={mix} onScrolledTo={(tab) => tab !== current && setScrolled({ sheet, tab })} />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  body: { paddingHorizontal: space.sm },
-  groupTitle: { width: '100%', padding: space.xs },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-});
+const styles = StyleSheet.create({ tabs: { gap: 6, paddingHorizontal: space.md } });

@@ -1,9 +1,11 @@
+import { findFace } from '../../../catalog/lettering';
 import { findFinish, findMaterial } from '../../../catalog/materials';
 import { findPattern } from '../../../catalog/patterns';
 import { findPanel, findSilhouette } from '../../../catalog/silhouettes';
 import { MESSAGES } from '../../../constants/messages';
 import { SIDE_ONLY_BRUSHWORK, VIEW_NAMES } from '../../../constants/views';
 import { colorsIn } from '../../../design/design';
+import { FADE_DIRECTIONS, stopsOf } from '../../../design/fade';
 import { writeCode } from '../../../design/formats/colorwayCode';
 import { qrOf } from '../../../design/formats/qr';
 import { tintOf } from '../../../design/panelStyle';
@@ -19,15 +21,41 @@ const OTHER_WIDTH = 900;
 
 const color = (hex) => html`<span class="color mono"><i style="background: ${hex}"></i>${hex}</span>`;
 
+function colorsCell(style) {
+  const swatches = stopsOf(style).map((hex) => html`<div>${color(hex)}</div>`);
+  if (!style.fade) return swatches;
+  const { angle } = style.fade;
+  const direction =
+    FADE_DIRECTIONS.find((ready) => ready.angle === angle)?.name.toLowerCase() ?? `${angle}° from heel to toe`;
+  return html`${swatches}<span class="note">Fade, ${direction}</span>`;
+}
+
+function letteringSection({ silhouetteId, panels }) {
+  const lines = panels
+    .filter(({ lettering }) => lettering)
+    .map(
+      ({ panelId, lettering: { text, faceId, colorHex } }) =>
+        html`<p>
+          <b>${findPanel(silhouetteId, panelId).name}:</b> “${text}” in ${findFace(faceId).name} ${color(colorHex)}
+        </p>`,
+    );
+  return lines.length > 0
+    ? html`<section>
+        <h2>Lettering</h2>
+        ${lines}
+      </section>`
+    : null;
+}
+
 function panelRow(silhouetteId, style, index) {
-  const { panelId, colorHex, materialId, patternId, patternScale } = style;
+  const { panelId, materialId, patternId, patternScale } = style;
   const { name, finish } = findPanel(silhouetteId, panelId);
   const material = findMaterial(materialId);
   const pattern = findPattern(patternId);
   return html`<tr>
     <td><b>${index + 1}</b></td>
     <td class="tight"><b>${name}</b></td>
-    <td>${color(colorHex)}</td>
+    <td>${colorsCell(style)}</td>
     <td>
       ${material ? html`<b>${material.name}.</b> <span class="note">${material.specNote}</span>` : `Plain ${findFinish(finish).name}`}
     </td>
@@ -97,7 +125,7 @@ export async function writeSpecSheet(design) {
             ${panels.map((style, index) => panelRow(silhouetteId, style, index))}
           </tbody>
         </table>
-        ${brushColors(strokes)}
+        ${letteringSection(design)} ${brushColors(strokes)}
       </body>
     </html>`;
   return page.text;
