@@ -1,9 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import simplify from 'simplify-js';
 import { toStoredPoints } from './trail';
-
-// In artboard units: about one device pixel at the closest zoom.
-const THINNING = 0.25;
 
 export const createStroke = ({ panelId, tool, colorHex, width }, trail) => ({
   id: randomUUID(),
@@ -11,7 +7,7 @@ export const createStroke = ({ panelId, tool, colorHex, width }, trail) => ({
   tool,
   colorHex,
   width,
-  points: toStoredPoints(simplify(trail, THINNING, true)),
+  points: toStoredPoints(trail),
 });
 
 /** A stroke as a .kicks file holds it. */

@@ -1,18 +1,31 @@
+import simplify from 'simplify-js';
 import { ARTBOARD } from '../constants/artboard';
 import { clamp } from '../utils/numbers';
 import { between, distance } from '../utils/points';
 
 // In artboard units: close enough that a curve shows no corners.
 const SPACING = 6;
+// About one device pixel at the closest zoom.
+const THINNING = 0.25;
+// Points are thinned a stretch at a time, so that a long stroke costs no more to save or to finish.
+const STRETCH = 200;
+
+const thin = (points) => simplify(points, THINNING, true);
 
 /** Turns a finger's samples into a smooth line: a curve through their midpoints, which bends towards each sample. */
 export function createTrail(start) {
   const points = [start];
   const stored = toStoredPoints(points);
+  const kept = [];
+  let stretchStart = 0;
   let finger = start;
+  const lineFrom = (index) => points.slice(index).concat(finger === start ? [] : finger);
   return {
     /** The line so far, ending under the finger. */
-    points: () => (finger === start ? points : [...points, finger]),
+    points: () => lineFrom(0),
+
+    /** The same, without the points that its shape can spare. */
+    thinned: () => kept.concat(thin(lineFrom(stretchStart))),
 
     /** The same as stored: the `points` that are settled, in one list that only grows, and the `tip`. */
     growing: () => ({ points: stored, tip: toStoredPoints([finger])[0] }),
@@ -27,6 +40,9 @@ export function createTrail(start) {
       }
       stored.push(...toStoredPoints(points.slice(stored.length)));
       finger = sample;
+      if (points.length - stretchStart < STRETCH) return;
+      kept.push(...thin(points.slice(stretchStart)).slice(0, -1));
+      stretchStart = points.length - 1;
     },
   };
 }

@@ -104,7 +104,7 @@ test('a captured stroke is thinned to four decimals, and keeps its corners', () 
   const trail = createTrail({ x: 400, y: 400 });
   for (let step = 1; step <= 100; step++)
     trail.extend({ x: 400 + Math.min(step, 50) * 3, y: 400 + Math.max(0, step - 50) * 3 });
-  const stroke = createStroke({ panelId: 'quarter', tool: 'pencil', width: 1 }, trail.points());
+  const stroke = createStroke({ panelId: 'quarter', tool: 'pencil', width: 1 }, trail.thinned());
   expect(stroke.points.length).toBeLessThan(8);
   expect(stroke.points.at(-1)).toEqual([0.3438, 0.55]);
   expect(Math.min(...stroke.points.map(([px, py]) => Math.hypot(px * 1600 - 550, py * 1000 - 400)))).toBeLessThan(3);

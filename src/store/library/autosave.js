@@ -1,40 +1,33 @@
-import { opened, selectDesign } from '../openDesign/designSlice';
-import { drafted, saveFailed, saveRequested } from './draftsSlice';
+import { opened, selectDesignToSave } from '../openDesign/designSlice';
+import { drafted, saveFailed } from './draftsSlice';
 import { saveNow } from './saveThunks';
 
+// The net under the save that each change starts at once.
 const QUIET_DELAY = 2000;
-// Leaves time for the write itself, so that no edit is more than 3 s from the disk.
-const LONGEST_DELAY = 2400;
 const RETRY_DELAY = 5000;
 
-/** Middleware that turns each change to the open design into a draft, and decides when drafts are saved. */
+/** Middleware that turns each change to the open design into a draft, and saves it. */
 export function autosave({ dispatch, getState }) {
   const save = () => dispatch(saveNow());
-  let quietTimer = null;
-  let deadlineTimer = null;
+  let timer = null;
 
   function saveAfter(delay) {
-    clearTimeout(quietTimer);
-    quietTimer = setTimeout(save, delay);
-  }
-
-  function stopWaiting() {
-    clearTimeout(quietTimer);
-    clearTimeout(deadlineTimer);
-    deadlineTimer = null;
+    clearTimeout(timer);
+    timer = setTimeout(save, delay);
   }
 
   return (next) => (action) => {
-    if (saveRequested.match(action)) stopWaiting();
-    if (saveFailed.match(action)) saveAfter(RETRY_DELAY);
-
-    const before = selectDesign(getState());
+    const before = selectDesignToSave(getState());
     const result = next(action);
-    const design = selectDesign(getState());
+    const design = selectDesignToSave(getState());
     if (design && design !== before && !opened.match(action)) {
       dispatch(drafted({ design, stored: before }));
+      save();
       saveAfter(QUIET_DELAY);
-      deadlineTimer ??= setTimeout(save, LONGEST_DELAY);
+    } else if (saveFailed.match(action)) {
+      saveAfter(RETRY_DELAY);
+    } else if (Object.keys(getState().drafts).length === 0) {
+      clearTimeout(timer);
     }
     return result;
   };

@@ -2,7 +2,6 @@ import { createAction } from '@reduxjs/toolkit';
 
 /** `{ design, stored }`: a new version of a design, and the one in the database (null if there is none). */
 export const drafted = createAction('drafts/drafted');
-export const saveRequested = createAction('drafts/saveRequested');
 export const saveSucceeded = createAction('drafts/saveSucceeded');
 export const saveFailed = createAction('drafts/saveFailed');
 export const designDeleted = createAction('drafts/designDeleted');
@@ -41,6 +40,6 @@ export const libraryVersionReducer = (version = 0, { type }) =>
 export function selectSaveStatus({ drafts, openDesign }) {
   const draft = drafts[openDesign.design?.id];
   if (draft?.hasFailed) return 'failed';
-  if (openDesign.preview) return 'previewing';
+  if (openDesign.preview || openDesign.checkpoint) return 'previewing';
   return draft ? 'saving' : 'saved';
 }

@@ -1,5 +1,5 @@
 import { MESSAGES } from '../../constants/messages';
-import { saveFailed, saveRequested, saveSucceeded } from './draftsSlice';
+import { saveFailed, saveSucceeded } from './draftsSlice';
 
 const saveDraft =
   ({ design, stored, hasFailed }) =>
@@ -18,14 +18,12 @@ const saveDraft =
 /** Saves every draft, and resolves to whether all were saved. */
 export const saveNow =
   () =>
-  (dispatch, getState, { inLibraryTurn }) => {
-    dispatch(saveRequested());
-    return inLibraryTurn(async () => {
+  (dispatch, getState, { inLibraryTurn }) =>
+    inLibraryTurn(async () => {
       let allSaved = true;
       for (const draft of Object.values(getState().drafts)) allSaved = (await dispatch(saveDraft(draft))) && allSaved;
       return allSaved;
     });
-  };
 
 /** The Save button, which answers every time. Autosave speaks only of its first failure. */
 export const saveAndReport =

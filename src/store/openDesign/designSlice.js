@@ -16,11 +16,15 @@ export const renamed = createAction('openDesign/renamed', stamped);
 /** `{ panels, strokes }` to show in place of the design's while a finger or a sheet is deciding, or null. */
 export const previewed = createAction('openDesign/previewed');
 
-const initialState = { design: null, preview: null, past: [], future: [], strokeBytes: 0 };
+/** The design with a stroke that is still being drawn, to save in its place, or null. It is no part of the history. */
+export const checkpointed = createAction('openDesign/checkpointed', stamped);
+
+const initialState = { design: null, preview: null, checkpoint: null, past: [], future: [], strokeBytes: 0 };
 
 const step = (state, diff, { at }, history) => ({
   design: { ...applyDiff(state.design, diff), updatedAt: at },
   preview: null,
+  checkpoint: null,
   strokeBytes: state.strokeBytes + bytesAddedBy(diff),
   ...history,
 });
@@ -51,14 +55,19 @@ export function designReducer(state = initialState, { type, payload, meta }) {
       return step(state, future[0], meta, { past: [future[0], ...past], future: future.slice(1) });
     case previewed.type:
       return payload === state.preview ? state : { ...state, preview: payload };
+    case checkpointed.type:
+      return { ...state, checkpoint: payload && { ...payload, updatedAt: meta.at } };
     case renamed.type:
-      return payload === design.name ? state : { ...state, design: { ...design, name: payload, updatedAt: meta.at } };
+      if (payload === design.name) return state;
+      return { ...state, checkpoint: null, design: { ...design, name: payload, updatedAt: meta.at } };
     default:
       return state;
   }
 }
 
 export const selectDesign = (state) => state.openDesign.design;
+
+export const selectDesignToSave = ({ openDesign }) => openDesign.checkpoint ?? openDesign.design;
 
 /** The `{ panels, strokes }` that the canvas shows. */
 export const selectShown = ({ openDesign }) => openDesign.preview ?? openDesign.design;

@@ -5,7 +5,7 @@ import { addStroke, recolor, restyleEach } from '../../design/edits';
 import { fitsInKicks } from '../../design/formats/kicks';
 import { bytesAddedBy } from '../../design/strokes';
 import { timestamp } from '../../utils/dates';
-import { changed, previewed, redone, selectDesign, selectShown, undone } from './designSlice';
+import { changed, checkpointed, previewed, redone, selectDesign, selectShown, undone } from './designSlice';
 import { colorRemembered, selectSheet } from './toolsSlice';
 import { revealPanels, showSheet } from './viewThunks';
 
@@ -77,6 +77,15 @@ export const rememberColor =
     // A full disk is reported by the design's own save.
     database.recentColors.add(hex, timestamp()).catch(() => {});
   };
+
+/** Saves a stroke that is still being drawn, in case the app ends before the finger lifts. Null takes it back. */
+export const checkpointStroke = (stroke) => (dispatch, getState) => {
+  const { design, checkpoint, strokeBytes } = getState().openDesign;
+  if (!stroke) return void (checkpoint && dispatch(checkpointed(null)));
+  if (design && fitsInKicks(design.panels, strokeBytes + bytesAddedBy({ added: [stroke], removed: [] }))) {
+    dispatch(checkpointed(addStroke(stroke)(design)));
+  }
+};
 
 export const commitStroke = (stroke) => (dispatch) => {
   dispatch(edit(addStroke(stroke)));

@@ -5,11 +5,12 @@ import { createStroke } from '../../../design/strokes';
 import { createTrail } from '../../../design/trail';
 import { marksPanel, panelAt, strokesAt } from '../../../rendering/editor/hitTest';
 import { selectDesign } from '../../../store/openDesign/designSlice';
-import { commitStroke, edit, preview } from '../../../store/openDesign/editThunks';
+import { checkpointStroke, commitStroke, edit, preview } from '../../../store/openDesign/editThunks';
 import { explain, outlineOnly } from '../../../store/openDesign/toolThunks';
 import { between, distance } from '../../../utils/points';
 
 const ERASER_RADIUS = 9;
+const CHECKPOINT_INTERVAL = 1000;
 
 function whyNoMark({ silhouetteId }, panelId) {
   if (!panelId) return 'Draw on the shoe to leave a mark';
@@ -25,9 +26,25 @@ export function draw({ canvas, store }, start) {
   const trail = createTrail(viewpoint.toArtboard(start));
 
   const onlySelects = (isTap) => isTap && (touched !== selected || !touched);
-  const cancel = () => canvas.showLive(null);
+  let hasMarked = false;
+  const leavesMark = () =>
+    (hasMarked ||= pen.panelId && marksPanel(art, pen.panelId, trail.points(), widthInUnits(pen) / 2));
+
+  let hasGrown = false;
+  const checkpoints = setInterval(() => {
+    if (hasGrown && leavesMark()) store.dispatch(checkpointStroke(createStroke(pen, trail.thinned())));
+    hasGrown = false;
+  }, CHECKPOINT_INTERVAL);
+
   function showLive(isTap) {
-    if (pen.panelId && !onlySelects(isTap)) canvas.showLive({ ...pen, ...trail.growing() });
+    hasGrown = pen.panelId && !onlySelects(isTap);
+    if (hasGrown) canvas.showLive({ ...pen, ...trail.growing() });
+  }
+
+  function cancel() {
+    clearInterval(checkpoints);
+    store.dispatch(checkpointStroke(null));
+    canvas.showLive(null);
   }
 
   showLive(true);
@@ -42,11 +59,11 @@ export function draw({ canvas, store }, start) {
     finish(isTap) {
       cancel();
       if (onlySelects(isTap)) return store.dispatch(outlineOnly(touched));
-      if (!pen.panelId || !marksPanel(art, pen.panelId, trail.points(), widthInUnits(pen) / 2)) {
+      if (!leavesMark()) {
         return store.dispatch(explain(whyNoMark(selectDesign(store.getState()), selected)));
       }
       if (pen.panelId !== selected) store.dispatch(outlineOnly(pen.panelId));
-      store.dispatch(commitStroke(createStroke(pen, trail.points())));
+      store.dispatch(commitStroke(createStroke(pen, trail.thinned())));
     },
   };
 }
