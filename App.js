@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { ICON_FONT } from './src/components/controls/Icon';
 import { TapShield } from './src/components/controls/TapShield';
 import { StandInVideo } from './src/components/paywall/StandInVideo';
+import { LibraryTaskDialog } from './src/components/shell/LibraryTaskDialog';
 import { NoticeHost } from './src/components/shell/NoticeHost';
 import { FONT_FILES } from './src/constants/fontFiles';
 import { colors } from './src/constants/theme';
@@ -28,16 +29,17 @@ export function createApp() {
   const RootNavigator = createRootNavigator();
 
   return function App() {
-    const { store, problem, retry } = useStartup(loadStore, ALL_FONTS);
+    const { store, problem, retry, rescue } = useStartup(loadStore, ALL_FONTS);
     return (
       <SafeAreaProvider>
         <GestureHandlerRootView style={styles.root}>
           <StatusBar style="dark" />
-          {problem && <StartupProblemScreen problem={problem} onRetry={retry} />}
+          {problem && <StartupProblemScreen problem={problem} onRetry={retry} onRescue={rescue} />}
           {store && (
             <Provider store={store}>
               <RootNavigator />
               <StandInVideo />
+              <LibraryTaskDialog />
             </Provider>
           )}
           <NoticeHost />

@@ -26,7 +26,9 @@ const standIns = {
     onResolve({ filter: /^expo-sqlite$/ }, () => ({
       path: path.join(root, 'node_modules/expo-sqlite/build/SQLiteDatabase.js'),
     }));
-    onResolve({ filter: /^(react-native|expo|\.\/SQLiteDevToolsClient)$/ }, () => ({ path: headless('platform.js') }));
+    onResolve({ filter: /^(react-native|expo|expo-file-system|\.\/SQLiteDevToolsClient)$/ }, () => ({
+      path: headless('platform.js'),
+    }));
   },
 };
 

@@ -1,4 +1,5 @@
-// All that expo-sqlite's JavaScript layer asks of the platform.
+// All that the database and expo-sqlite's JavaScript layer import from the platform.
+export const File = null;
 export const Platform = { OS: 'ios' };
 export const registerDatabaseForDevToolsAsync = async () => {};
 export const unregisterDatabaseForDevToolsAsync = async () => {};

@@ -3,6 +3,16 @@
 /** Database contents by path. They outlive a connection, as files do. */
 export const disk = new Map();
 
+// sql.js can't export a damaged file, so its bytes are kept until a transaction or a setting is run on it.
+const untouched = new WeakMap();
+
+export function putFile(path, bytes) {
+  disk.set(path, new globalThis.SQL.Database(bytes.slice()));
+  untouched.set(disk.get(path), bytes.slice());
+}
+
+export const bytesOfFile = (path) => untouched.get(disk.get(path))?.slice() ?? disk.get(path)?.export();
+
 /** `beforeStatement(sql)` sees every statement first, and fails it by throwing. */
 export const faults = { beforeStatement: null };
 
@@ -45,9 +55,9 @@ class NativeStatement {
 }
 
 class NativeDatabase {
-  constructor(path) {
-    if (!disk.has(path)) disk.set(path, new globalThis.SQL.Database());
-    this.file = disk.get(path);
+  constructor(path, _options, bytes) {
+    this.file = disk.get(path) ?? new globalThis.SQL.Database(bytes);
+    if (path !== ':memory:') disk.set(path, this.file);
     handles.add(this);
   }
 
@@ -64,7 +74,12 @@ class NativeDatabase {
 
   async execAsync(source) {
     faults.beforeStatement?.(source);
+    untouched.delete(this.file);
     this.engine.exec(source);
+  }
+
+  async serializeAsync() {
+    return this.engine.export();
   }
 
   async prepareAsync(target, source) {

@@ -9,6 +9,7 @@ export const PATTERN_SCALE = { min: 50, max: 200, initial: 100 };
 export const MAX_ZOOM = 6;
 
 export const KICKS_BYTES = 5 * 1024 * 1024;
+export const BACKUP_BYTES = 1024 ** 3;
 
 /** A picture is decoded whole, at four bytes a pixel, before it can be scaled down. */
 export const PICTURE_MEGAPIXELS = 65;

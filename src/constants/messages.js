@@ -11,5 +11,13 @@ export const MESSAGES = {
   badName: `Use 1–${NAME_LENGTH} characters for the name`,
   designFull: 'This design is full — erase some strokes to add more',
   openFailed: "Couldn't open this design. It has been left as it is.",
+  damaged: {
+    title: 'Your designs’ file is damaged',
+    hint: 'Rescue copies all that can be read into a new file. The damaged one is set aside, never deleted.',
+  },
+  rescueFailed: {
+    title: 'Couldn’t rescue your designs',
+    hint: 'It takes room for a second copy of them. Free up space and try again. Nothing has been changed.',
+  },
   storageFailed: "Couldn't reach the app's storage. Try again.",
 };

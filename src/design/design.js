@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { findSilhouette } from '../catalog/silhouettes';
 import { timestamp } from '../utils/dates';
-import { colorsOfStyle, completeStyle } from './panelStyle';
+import { colorsOfStyle, completeStyle, isSameStyle } from './panelStyle';
+import { isSameStroke } from './strokes';
 
 export const FORMAT_VERSION = 1;
 
@@ -31,6 +32,12 @@ export function createDesign({ silhouetteId, name, panels, strokes = [], created
     formatVersion: FORMAT_VERSION,
   };
 }
+
+export const hasSameArtwork = (a, b) =>
+  a.silhouetteId === b.silhouetteId &&
+  a.strokes.length === b.strokes.length &&
+  a.panels.every((style, index) => isSameStyle(style, b.panels[index])) &&
+  a.strokes.every((stroke, index) => isSameStroke(stroke, b.strokes[index]));
 
 export const styleOf = (design, panelId) => design.panels.find((style) => style.panelId === panelId);
 

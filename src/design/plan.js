@@ -16,8 +16,12 @@ export const exportsLeft = ({ quota }) => Math.max(0, FREE_EXPORTS_PER_DAY - quo
 const allow = (terms) => ({ allowed: true, ...terms });
 const refuse = (reason, terms) => ({ allowed: false, reason, ...terms });
 
-const isOnTrial = ({ trials }, design, itemId) =>
-  trials.some((trial) => trial.designId === design.id && trial.itemId === itemId);
+/** One that came with a copy or a backup blocks exports as any does, but it isn't usable. */
+const findTrial = ({ trials }, design, itemId) =>
+  trials.find((trial) => trial.designId === design.id && trial.itemId === itemId);
+
+export const itemsOnTrial = ({ trials }, { id }) =>
+  trials.filter(({ designId }) => designId === id).map(({ itemId }) => itemId);
 
 function proItemsIn({ panels }) {
   const used = new Set(panels.flatMap((style) => ITEM_PROPERTIES.map(({ key }) => style[key])));
@@ -29,7 +33,7 @@ function decideFreeExport(plan, { free }, design) {
   const { watermark = false, cost = null, isBackup } = free;
   if (cost === 'reward') return plan.quota.hasRewardExport ? allow({ watermark, cost }) : refuse('needsPro');
 
-  const itemIds = proItemsIn(design).filter((id) => !isBackup || isOnTrial(plan, design, id));
+  const itemIds = proItemsIn(design).filter((id) => !isBackup || findTrial(plan, design, id));
   if (itemIds.length > 0) return refuse('proItems', { itemIds });
   return cost === 'freeExport' && exportsLeft(plan) === 0 ? refuse('exportCap') : allow({ watermark, cost });
 }
@@ -47,6 +51,6 @@ export function decide(plan, { item, view, reward, exportKind, design }) {
   if (plan.isPro) return reward ? refuse('noAdsForPro') : allow({ watermark: false, cost: null });
   if (reward) return plan.quota.rewardsUsed < REWARDS_PER_DAY ? allow() : refuse('rewardCap');
   if (kind) return decideFreeExport(plan, kind, design);
-  const isLocked = view ? view !== 'side' : findItem(item)?.isPro && !isOnTrial(plan, design, item);
+  const isLocked = view ? view !== 'side' : findItem(item)?.isPro && !findTrial(plan, design, item)?.isUsable;
   return isLocked ? refuse('needsPro') : allow();
 }

@@ -20,8 +20,11 @@ export const portableStroke = ({ id, panelId, tool, colorHex, width, points }) =
   points,
 });
 
+const textOf = (stroke) => JSON.stringify(portableStroke(stroke));
+
+export const isSameStroke = (a, b) => textOf(a) === textOf(b);
+
 /** What these strokes take in a .kicks file, commas included. Every field is ASCII. */
-export const strokeBytes = (strokes) =>
-  strokes.reduce((bytes, stroke) => bytes + JSON.stringify(portableStroke(stroke)).length + 1, 0);
+export const strokeBytes = (strokes) => strokes.reduce((bytes, stroke) => bytes + textOf(stroke).length + 1, 0);
 
 export const bytesAddedBy = ({ added, removed }) => strokeBytes(added) - strokeBytes(removed);

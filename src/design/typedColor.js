@@ -1,21 +1,10 @@
 // Colours and numbers as people type them on any keyboard, or paste them from other tools.
 import { colord } from 'colord';
 import { clamp } from '../utils/numbers';
-
-const isDigit = (code) => /\p{Nd}/u.test(String.fromCodePoint(code));
-
-/** Every script's digits stand in order, in runs of ten. */
-function valueOfDigit(digit) {
-  let zero = digit.codePointAt(0);
-  while (isDigit(zero - 1)) zero--;
-  return (digit.codePointAt(0) - zero) % 10;
-}
+import { withoutInvisibles, withPlainDigits } from '../utils/text';
 
 const plain = (text) =>
-  text
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\p{Nd}/gu, valueOfDigit)
+  withPlainDigits(withoutInvisibles(text.normalize('NFKC')))
     .replace(/[،、]/g, ',')
     .replace(/٫/g, '.')
     .trim()
@@ -36,6 +25,7 @@ function readHex(text) {
   const digits = text.replace(/\s/g, '').replace(/^0xff(?=\w{6}$)|^0x|^#+/, '');
   if (/[^0-9a-f]/.test(digits)) return { error: 'Hex uses only 0–9 and A–F' };
   if (digits.length === 6 || /^#\w{6}ff$/.test(text)) return { hex: `#${digits.slice(0, 6).toUpperCase()}` };
+  if (digits.length === 8 && /^(#|0x)/.test(text)) return SEE_THROUGH;
   return { error: `Hex needs 6 digits, not ${digits.length}`, isUnfinished: digits.length < 6 };
 }
 

@@ -1,8 +1,11 @@
 import { loadAsync } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { claimStorage } from '../services/startup/claimStorage';
+import { rescueDatabase } from '../services/database/rescue';
+import { claimStorage, startAgain } from '../services/startup/claimStorage';
 import { loadAssetsAhead } from '../services/startup/loadAssetsAhead';
+import { rescueReport } from '../store/library/rescueThunks';
+import { taskEnded } from '../store/library/taskSlice';
 
 async function start(loadStore, fontFiles, report) {
   const fontsLoaded = loadAsync(fontFiles).catch(console.error);
@@ -18,7 +21,14 @@ async function start(loadStore, fontFiles, report) {
   await hideAsync();
 }
 
-/** Waits for `loadStore()` and `fontFiles`. Gives `{ store }`, or `{ problem, retry }`, or neither yet. */
+async function rescueAnd(loadStore) {
+  const outcome = await rescueDatabase().catch((cause) => Promise.reject({ problem: 'rescueFailed', cause }));
+  const store = await loadStore();
+  store.dispatch(taskEnded(rescueReport(outcome)));
+  return store;
+}
+
+/** Waits for `loadStore()` and `fontFiles`. Gives `{ store }`, or `{ problem, retry, rescue }`, or neither yet. */
 export function useStartup(loadStore, fontFiles) {
   const [state, setState] = useState({});
 
@@ -26,5 +36,9 @@ export function useStartup(loadStore, fontFiles) {
     start(loadStore, fontFiles, setState);
   }, [loadStore, fontFiles]);
 
-  return { ...state, retry: () => start(loadStore, fontFiles, setState) };
+  return {
+    ...state,
+    retry: () => startAgain(() => start(loadStore, fontFiles, setState)),
+    rescue: () => start(() => rescueAnd(loadStore), fontFiles, setState),
+  };
 }

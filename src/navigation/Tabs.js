@@ -17,7 +17,7 @@ export function Tabs() {
         component={HomeScreen}
         options={{ title: 'Sneaker Design', headerRight: () => <PlanBadge /> }}
       />
-      <Tab.Screen name="Gallery" component={GalleryScreen} />
+      <Tab.Screen name="Gallery" component={GalleryScreen} options={{ headerShown: false }} />
       <Tab.Screen name="Daily" component={DailyScreen} options={{ title: 'Daily Inspiration' }} />
       <Tab.Screen name="Pro" component={ProScreen} />
     </Tab.Navigator>

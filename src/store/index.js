@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { createQueue } from '../utils/async';
 import { autosave } from './library/autosave';
 import { draftsReducer, libraryVersionReducer } from './library/draftsSlice';
+import { libraryTaskReducer } from './library/taskSlice';
 import { designReducer } from './openDesign/designSlice';
 import { recentColorsLoaded, toolsReducer } from './openDesign/toolsSlice';
 import { planReducer } from './plan/planSlice';
@@ -11,13 +12,14 @@ import { unpaidExportsReducer } from './sharing/exportsSlice';
 /** A store that has read what every screen needs from the database. */
 export async function startStore(services) {
   // Deletes and lists wait their turn behind saves, so that a late save can't bring a design back.
-  const extraArgument = { ...services, inLibraryTurn: createQueue() };
+  const extraArgument = { ...services, inLibraryTurn: createQueue(), inTaskTurn: createQueue() };
   const store = configureStore({
     reducer: {
       openDesign: designReducer,
       tools: toolsReducer,
       drafts: draftsReducer,
       libraryVersion: libraryVersionReducer,
+      libraryTask: libraryTaskReducer,
       plan: planReducer,
       unpaidExports: unpaidExportsReducer,
     },

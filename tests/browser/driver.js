@@ -121,9 +121,9 @@ export async function drive(page) {
       return JSON.parse(buffer).design;
     },
 
-    async choose(testID, file) {
+    async choose(testID, ...files) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(testID)]);
-      await chooser.setFiles({ mimeType: 'application/octet-stream', ...file });
+      await chooser.setFiles(files.map((file) => ({ mimeType: 'application/octet-stream', ...file })));
     },
 
     async importFile(buffer) {

@@ -8,8 +8,11 @@ const DRIVER_NOISE = /GL Driver Message|GPU stall|CONTEXT_LOST_WEBGL/;
 export const kicksFixture = (name) => readFileSync(`tests/fixtures/kicks/${name}`);
 
 export const test = base.extend({
+  /** What a test that breaks the browser's storage expects its libraries to log. */
+  expectedNoise: [null, { option: true }],
+
   /** Opens the app on a page. Every test then also shows a clean console and no request to another host. */
-  async openApp({ baseURL }, provide) {
+  async openApp({ baseURL, expectedNoise }, provide) {
     const faults = [];
     await provide(async (page) => {
       page.on('pageerror', (error) => faults.push(error.stack));
@@ -23,7 +26,7 @@ export const test = base.extend({
       await page.goto('/');
       return drive(page);
     });
-    expect(faults).toEqual([]);
+    expect(faults.filter((fault) => !expectedNoise?.test(fault))).toEqual([]);
   },
 
   app: async ({ page, openApp }, provide) => provide(await openApp(page)),

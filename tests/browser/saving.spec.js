@@ -1,5 +1,5 @@
 import { shifted } from './driver';
-import { expect, kicksFixture, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 /** As in a crash: the app never hears that it is leaving. */
 const endWithoutWarning = (page) =>
@@ -73,35 +73,4 @@ test('a second tab says so, and takes over when the first closes', async ({ app,
   await expect(second.text('open in another tab')).toBeVisible();
   await app.page.close();
   await expect(second.id('recent-item')).toBeVisible();
-});
-
-test('the Gallery renames, duplicates, sorts, searches and deletes', async ({ app }) => {
-  const items = app.id('gallery-item');
-  await app.importFile(kicksFixture('clean.kicks'));
-  await app.tap('design-menu');
-  await app.button('Save as a copy').tap();
-  await expect(app.id('design-name')).toHaveText('Harbour Fog copy');
-  await app.tap('back', 'tab-gallery');
-
-  await app.galleryAction('Harbour Fog copy', 'Rename');
-  for (const name of [' ', 'x'.repeat(41)]) {
-    await app.id('rename-text').fill(name);
-    await app.tap('rename-submit');
-    await expect(app.text('Use 1–40 characters')).toBeVisible();
-  }
-  await app.id('rename-text').fill('take 10');
-  await app.tap('rename-submit');
-  await app.galleryAction('take 10', 'Duplicate');
-  await expect(items).toHaveText([/^take 10 copy/, /^take 10/, /^Harbour Fog/]);
-  await expect(items.locator('img')).toHaveCount(3);
-  await app.button('Sort by name').tap();
-  await expect(items).toHaveText([/^Harbour Fog/, /^take 10Today/, /^take 10 copy/]);
-
-  await app.id('gallery-search').fill('FOG');
-  await expect(items).toHaveCount(1);
-  await app.galleryAction('Harbour Fog', 'Delete');
-  await app.button('Cancel').tap();
-  await app.galleryAction('Harbour Fog', 'Delete');
-  await app.tap('confirm-delete');
-  await expect(app.text('No matches')).toBeVisible();
 });

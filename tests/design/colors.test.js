@@ -63,7 +63,7 @@ test.each([
   ['rgba(0, 0, 0, 0.5)', /see-through/],
   ['12G456', /0–9 and A–F/],
   ['#ABC', /6 digits, not 3/],
-  ['#11223344', /6 digits, not 8/],
+  ['#11223344', /see-through/],
 ])('bad hex %s says what is wrong', (text, error) => {
   expect(readColorText(text).error).toMatch(error);
 });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { KICKS_BYTES } from '../../src/constants/limits';
-import { importOpenedFile, importPickedFile, importPickedPicture } from '../../src/store/library/importThunks';
+import { importOpenedFile, importPickedFiles, importPickedPicture } from '../../src/store/library/importThunks';
 import { closeDesign, startDesign } from '../../src/store/library/libraryThunks';
 import { deliverExport, prepareExport, sendKicks } from '../../src/store/sharing/exportThunks';
 import { failWrites, freshInstall, grantPro, launch, mendDisk, sql } from '../support/app';
@@ -100,9 +100,9 @@ test('shared files stay for late readers, and go after an hour', async () => {
 });
 
 test('a picked file makes a new design each time, and its copy is removed', async () => {
-  expect(await app.dispatch(importPickedFile())).toEqual({});
+  expect(await app.dispatch(importPickedFiles())).toEqual({});
   phone.picked = CLEAN;
-  const [first, second] = [await app.dispatch(importPickedFile()), await app.dispatch(importPickedFile())];
+  const [first, second] = [await app.dispatch(importPickedFiles()), await app.dispatch(importPickedFiles())];
   await app.dispatch(closeDesign());
   expect(first.design.id).not.toBe(second.design.id);
   expect([sql('SELECT count(*) FROM strokes'), storage.files.size]).toEqual([[[6]], 0]);

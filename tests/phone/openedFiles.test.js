@@ -61,7 +61,7 @@ test('recovering from a crash imports nothing again', async () => {
   const crash = jest.spyOn(color, 'inkOn').mockImplementation(() => {
     throw new Error('crash');
   });
-  await tap('tool-brush');
+  await tap('open-mixer');
   await see('Something went wrong');
   crash.mockRestore();
   await tapText('Try again');

@@ -1,45 +1,56 @@
-import { readFileSync } from 'node:fs';
-import { disk, faults } from '../../scripts/headless/sqlite';
+import { faults } from '../../scripts/headless/sqlite';
 import { readKicks } from '../../src/design/formats/kicks';
-import { connect, DATABASE_NAME } from '../../src/services/database/connection';
-import { MIGRATIONS } from '../../src/services/database/migrations';
-import { DATABASE_PATH, freshInstall, launch, sql } from '../support/app';
+import { allDesigns, databaseBytes, freshInstall, installDatabase, launch, mendDisk, sql } from '../support/app';
+import { fixture } from '../support/samples';
 
-const SCHEMA_1 = new Uint8Array(readFileSync('tests/fixtures/schema-1.db'));
-const install = (bytes) => disk.set(DATABASE_PATH, new globalThis.SQL.Database(bytes.slice()));
+const SCHEMA_1 = fixture('schema-1.db');
 
 beforeEach(freshInstall);
 
-test('a database of schema 1 opens whole', async () => {
-  install(SCHEMA_1);
+test.each([
+  [1, 'clean.kicks'],
+  [2, 'fade-and-lettering.kicks'],
+])('a database of schema %i opens whole', async (schema, design) => {
+  installDatabase(fixture(`schema-${schema}.db`));
   const { database, getState } = await launch();
   const [{ id }] = await database.designs.list({ limit: 9 });
-  expect(await database.designs.load(id)).toMatchObject(
-    readKicks(new Uint8Array(readFileSync('tests/fixtures/kicks/clean.kicks'))).fields,
-  );
+  expect(await database.designs.load(id)).toMatchObject(readKicks(fixture(`kicks/${design}`)).fields);
   expect(await database.plan.load('2027-01-06')).toEqual({
     entitlement: { isPro: true, plan: 'monthly', expiresAt: '2027-02-06T00:00:00.000Z' },
     quota: { date: '2027-01-06', freeExportsUsed: 1, rewardsUsed: 1, hasRewardExport: false },
-    trials: [{ designId: id, itemId: 'camo' }],
+    trials: [{ designId: id, itemId: 'camo', isUsable: true }],
   });
   expect(getState().tools.recentColors).toEqual(['#006EB7']);
 });
 
-test.each([
-  ['newer', (bytes) => bytes.fill(99, 63, 64)],
-  ['damaged', (bytes) => bytes.fill(7, 0, 16)],
-  ['damaged', (bytes) => bytes.fill(7, 100, 4096)],
-])('a %s database is refused and left untouched', async (problem, spoil) => {
-  install(spoil(SCHEMA_1.slice()));
-  const statements = [];
-  faults.beforeStatement = (statement) => statements.push(statement);
-  await expect(launch()).rejects.toMatchObject({ problem });
-  expect(statements.filter((statement) => !/^(SELECT .*|PRAGMA user_version)$/.test(statement))).toEqual([]);
+test('a newer database is refused and left untouched', async () => {
+  const newer = SCHEMA_1.slice().fill(99, 63, 64);
+  installDatabase(newer);
+  await expect(launch()).rejects.toMatchObject({ problem: 'newer' });
+  expect(Buffer.compare(databaseBytes(), newer)).toBe(0);
 });
 
-test('a migration that fails halfway changes nothing', async () => {
-  install(SCHEMA_1);
-  await expect(connect(DATABASE_NAME, [...MIGRATIONS, 'DELETE FROM strokes; SELECT nonsense'])).rejects.toThrow();
-  expect(sql('PRAGMA user_version')).toEqual([[MIGRATIONS.length]]);
-  expect(sql('SELECT count(*) FROM strokes')).toEqual([[3]]);
+test('a migration that is interrupted at any statement changes nothing, and the next start completes it', async () => {
+  installDatabase(SCHEMA_1);
+  const [whole] = await allDesigns(await launch());
+  installDatabase(SCHEMA_1);
+  sql("UPDATE designs SET name = 'Rider’s Blue', search_key = 'rider’s blue'");
+
+  let app;
+  let interruptions = 0;
+  for (; !app; interruptions++) {
+    expect([sql('PRAGMA user_version'), sql('SELECT search_key FROM designs')]).toEqual([[[1]], [['rider’s blue']]]);
+    let left = interruptions;
+    let hasBegun = false;
+    faults.beforeStatement = (statement) => {
+      hasBegun ||= statement.startsWith('BEGIN');
+      if (hasBegun && left-- === 0) throw new Error('disk I/O error');
+      hasBegun &&= statement !== 'COMMIT';
+    };
+    app = await launch().catch(() => null);
+  }
+  mendDisk();
+  expect(interruptions).toBeGreaterThan(5);
+  expect(await allDesigns(app)).toEqual([{ ...whole, name: 'Rider’s Blue' }]);
+  expect(await app.database.designs.list({ search: "rider's", limit: 9 })).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
-import { disk, dropHandles, faults } from '../../scripts/headless/sqlite';
+import { bytesOfFile, disk, dropHandles, faults, putFile } from '../../scripts/headless/sqlite';
 import { restylePanel } from '../../src/design/edits';
 import { createServices } from '../../src/services';
-import { DATABASE_NAME } from '../../src/services/database/connection';
+import { DATABASE_NAME } from '../../src/services/database/opening';
 import { startStore } from '../../src/store';
 import { edit } from '../../src/store/openDesign/editThunks';
 import { resetPhone } from './phone/modules';
@@ -56,3 +56,10 @@ export async function whileTimePasses(promise, milliseconds) {
   const [result] = await Promise.all([promise, jest.advanceTimersByTimeAsync(milliseconds)]);
   return result;
 }
+
+export const installDatabase = (bytes) => putFile(DATABASE_PATH, bytes);
+
+export const databaseBytes = () => bytesOfFile(DATABASE_PATH);
+
+/** Every stored design, whole, in the order that they were made. */
+export const allDesigns = async ({ database: { designs } }) => Promise.all((await designs.ids()).map(designs.load));

@@ -1,6 +1,9 @@
-// Seeded strokes, shared by the tests and the benchmarks.
+// Inputs that the tests and the benchmarks share.
+import { readFileSync } from 'node:fs';
 import { SWATCHES } from '../../src/catalog/swatches';
 import { toStoredPoints } from '../../src/design/trail';
+
+export const fixture = (name) => new Uint8Array(readFileSync(`tests/fixtures/${name}`));
 
 export function seededRandom(seed) {
   let state = seed;

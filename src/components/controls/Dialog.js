@@ -42,7 +42,7 @@ export function Dialog({ title, message, closeTitle = 'Cancel', onClose, closesO
           </Txt>
           {message && <Txt tone="muted">{message}</Txt>}
           {children}
-          <Button kind="quiet" title={closeTitle} onPress={onClose} />
+          {closeTitle && <Button kind="quiet" title={closeTitle} onPress={onClose} />}
         </ScrollView>
       </KeyboardAvoidingView>
       <TapShield />
@@ -50,7 +50,7 @@ export function Dialog({ title, message, closeTitle = 'Cancel', onClose, closesO
   );
 }
 
-/** A dialog that lists `actions`, each `{ title, icon, tone?, onPress }`, and closes when one is chosen. */
+/** A dialog that lists `actions`, each `{ title, icon, tone?, testID?, onPress }`, and closes when one is chosen. */
 export function ActionMenu({ title, actions, onClose }) {
   const choose = (action) => {
     onClose();
@@ -59,7 +59,12 @@ export function ActionMenu({ title, actions, onClose }) {
   return (
     <Dialog title={title} onClose={onClose}>
       {actions.map((action) => (
-        <Touchable key={action.title} onPress={() => choose(action)} style={[layout.row, styles.action]}>
+        <Touchable
+          key={action.title}
+          testID={action.testID}
+          onPress={() => choose(action)}
+          style={[layout.row, styles.action]}
+        >
           <Icon name={action.icon} tone={action.tone ?? 'muted'} />
           <Txt tone={action.tone} style={layout.fill}>
             {action.title}

@@ -34,9 +34,7 @@ export const DesignCard = memo(function DesignCard({ summary, columns = 2, testI
             {unsaved ? <ShoePicture design={unsaved} /> : <Thumbnail summary={summary} />}
           </View>
           <View style={[styles.caption, onMenu && styles.besideMenu]}>
-            <Txt variant="label" numberOfLines={2}>
-              {name}
-            </Txt>
+            <Txt variant="label">{name}</Txt>
             <Txt variant="caption" tone={unsaved ? 'danger' : 'muted'}>
               {status}
             </Txt>

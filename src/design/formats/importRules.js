@@ -7,6 +7,8 @@ import { withoutProperties } from '../panelStyle';
 /** A refusal whose message is fit to show. */
 export class ImportError extends Error {}
 
+export const causeOf = (error) => (error instanceof ImportError ? error.message : "This file couldn't be read");
+
 export const silhouetteSchema = v.picklist(SILHOUETTES.map(({ id }) => id));
 
 export const panelListOf = (panelSchema) =>

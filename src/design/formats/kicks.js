@@ -1,10 +1,10 @@
 import * as v from 'valibot';
-import { findTool, PENS } from '../../catalog/tools';
 import { KICKS_BYTES } from '../../constants/limits';
 import { MESSAGES } from '../../constants/messages';
 import { FORMAT_VERSION } from '../design';
 import { fitName } from '../names';
-import { hexSchema, PANEL_PROPERTIES, STYLE_SCHEMAS } from '../panelStyle';
+import { PANEL_PROPERTIES, STYLE_SCHEMAS } from '../panelStyle';
+import { dateSchema, strokeSchema } from '../schemas';
 import { portableStroke, strokeBytes } from '../strokes';
 import { ImportError, keepKnown, panelListOf, silhouetteSchema } from './importRules';
 
@@ -13,36 +13,12 @@ export const KICKS_MIME_TYPE = 'application/x-kicks';
 const NOT_KICKS = "This isn't a .kicks file";
 const TOO_LARGE = `This file is too large: the limit is ${KICKS_BYTES / 1024 / 1024} MB`;
 
-const isFraction = (value) => typeof value === 'number' && value >= 0 && value <= 1;
-const isPoint = (point) => Array.isArray(point) && point.length === 2 && isFraction(point[0]) && isFraction(point[1]);
-
-const strokeSchema = v.pipe(
-  v.object({
-    id: v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/)),
-    panelId: v.string(),
-    tool: v.picklist(PENS.map(({ id }) => id)),
-    colorHex: hexSchema,
-    width: v.number(),
-    // One check for the list, since a schema for each of 300,000 points is several times slower.
-    points: v.custom((points) => Array.isArray(points) && points.length > 0 && points.every(isPoint)),
-  }),
-  v.forward(
-    v.check(({ tool, width }) => width >= findTool(tool).widths.min && width <= findTool(tool).widths.max),
-    ['width'],
-  ),
-);
-
 const designSchema = v.object({
   name: v.pipe(v.string(), v.transform(fitName)),
   silhouetteId: silhouetteSchema,
   panels: panelListOf(v.object(STYLE_SCHEMAS)),
   strokes: v.array(strokeSchema),
-  createdAt: v.pipe(
-    v.string(),
-    v.isoTimestamp(),
-    v.transform((text) => new Date(text).toJSON()),
-    v.string(),
-  ),
+  createdAt: dateSchema,
 });
 
 const FIELD_WORDS = {
@@ -59,7 +35,8 @@ function describe({ path = [] }) {
   return `${list === 'strokes' ? 'stroke' : 'panel'} ${index + 1} has ${field ? `no valid ${word(field)}` : 'no data'}`;
 }
 
-export function writeKicks({ id, name, silhouetteId, panels, strokes, createdAt, updatedAt, formatVersion }) {
+/** `extras` are keys to write beside the design. */
+export function writeKicks({ id, name, silhouetteId, panels, strokes, createdAt, updatedAt, formatVersion }, extras) {
   const design = {
     id,
     name,
@@ -70,7 +47,7 @@ export function writeKicks({ id, name, silhouetteId, panels, strokes, createdAt,
     updatedAt,
     formatVersion,
   };
-  return new TextEncoder().encode(JSON.stringify({ format: 'kicks', version: FORMAT_VERSION, design }));
+  return new TextEncoder().encode(JSON.stringify({ format: 'kicks', version: FORMAT_VERSION, design, ...extras }));
 }
 
 // Everything but the panels and strokes, with the longest name.
@@ -84,7 +61,7 @@ export function checkKicksSize(bytes) {
   if (bytes > KICKS_BYTES) throw new ImportError(TOO_LARGE);
 }
 
-function parseJson(bytes) {
+export function parseJson(bytes) {
   let text;
   try {
     text = new TextDecoder('utf-8', { fatal: true }).decode(bytes).trim();
@@ -99,10 +76,8 @@ function parseJson(bytes) {
   }
 }
 
-/** Gives `{ fields, notice }`, or throws an ImportError that names the cause. */
-export function readKicks(bytes) {
-  checkKicksSize(bytes.length);
-  const file = parseJson(bytes);
+/** Gives `{ fields, notice }` for a file's JSON, or throws an ImportError that names the cause. */
+export function readParsedKicks(file) {
   if (file?.format !== 'kicks') throw new ImportError(NOT_KICKS);
   if (
     [file.version, file.design?.formatVersion].some((version) => Number.isFinite(version) && version > FORMAT_VERSION)
@@ -117,4 +92,9 @@ export function readKicks(bytes) {
   // Or the design could never be exported again.
   if (!fitsInKicks(fields.panels, strokeBytes(fields.strokes))) throw new ImportError(TOO_LARGE);
   return { fields: { ...fields, name: output.name, createdAt: output.createdAt }, notice };
+}
+
+export function readKicks(bytes) {
+  checkKicksSize(bytes.length);
+  return readParsedKicks(parseJson(bytes));
 }

@@ -1,67 +1,26 @@
-import { useCallback, useState } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
-import { Chip } from '../../components/controls/Chip';
+import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/controls/EmptyState';
-import { Input } from '../../components/controls/Field';
-import { layout, Row } from '../../components/controls/layout';
-import { DesignCard } from '../../components/designs/DesignCard';
+import { HeaderBar } from '../../components/shell/HeaderBar';
 import { MESSAGES } from '../../constants/messages';
 import { useEditorLauncher } from '../../hooks/useEditorLauncher';
-import { openDesign } from '../../store/library/libraryThunks';
-import { DesignActions } from './components/DesignActions';
+import { DesignGrid } from './components/DesignGrid';
+import { GalleryMenu } from './components/GalleryMenu';
 import { NoDesigns } from './components/NoDesigns';
-import { SORTS, WIDE_CARD } from './constants';
-import { styles } from './styles';
 import { useGallery } from './useGallery';
 
 export function GalleryScreen() {
   const launch = useEditorLauncher();
-  const open = useCallback((id) => launch(openDesign(id)), [launch]);
-  const { designs, hasFailed, isFiltered, sort, search, refine, showMore } = useGallery();
-  const [menuTarget, setMenuTarget] = useState(null);
-  const columns = Math.max(2, Math.floor(useWindowDimensions().width / WIDE_CARD));
-
-  if (hasFailed) return <EmptyState icon="database-alert-outline" title="No gallery" hint={MESSAGES.storageFailed} />;
-  if (!designs) return null;
-  if (designs.length === 0 && !isFiltered) return <NoDesigns launch={launch} />;
+  const gallery = useGallery();
   return (
-    <View style={layout.fill}>
-      <Row style={styles.controls}>
-        <Input
-          testID="gallery-search"
-          label="Search by name"
-          placeholder="Search"
-          inputMode="search"
-          value={search}
-          onChangeText={(text) => refine({ search: text })}
-          style={styles.search}
-        />
-        {Object.entries(SORTS).map(([id, title]) => (
-          <Chip
-            key={id}
-            title={title}
-            label={`Sort by ${id}`}
-            selected={id === sort}
-            onPress={() => refine({ sort: id })}
-          />
-        ))}
-      </Row>
-      <FlatList
-        key={columns}
-        data={designs}
-        numColumns={columns}
-        renderItem={({ item }) => (
-          <DesignCard testID="gallery-item" summary={item} columns={columns} onOpen={open} onMenu={setMenuTarget} />
-        )}
-        ListEmptyComponent={<EmptyState icon="magnify" title="No matches" hint="Try another part of the name." />}
-        onEndReached={showMore}
-        onEndReachedThreshold={0.3}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.grid}
-      />
-      <DesignActions target={menuTarget} launch={launch} onClose={() => setMenuTarget(null)} />
-    </View>
+    <>
+      <HeaderBar title="Gallery">{gallery.hasAny && <GalleryMenu />}</HeaderBar>
+      {gallery.hasFailed && (
+        <EmptyState icon="database-alert-outline" title="Couldn’t show your designs" hint={MESSAGES.storageFailed}>
+          <Button title="Try again" onPress={() => gallery.refine()} />
+        </EmptyState>
+      )}
+      {gallery.hasAny === false && <NoDesigns launch={launch} />}
+      {gallery.hasAny && <DesignGrid {...gallery} launch={launch} />}
+    </>
   );
 }

@@ -64,14 +64,14 @@ export function ImportScreen({ navigation }) {
       <Source
         testID="import-file"
         icon="file-outline"
-        title="Open a .kicks file"
-        hint="A .kicks file holds the whole design, brushwork included."
+        title="Open .kicks files"
+        hint="A .kicks file holds a whole design, brushwork included, or a backup of many."
         busy={running === 'file'}
         error={errors.file}
         onPress={chooseFile}
       />
       <Txt variant="small" tone="muted" center>
-        An import always makes a new design.
+        An import never changes the designs that you have.
       </Txt>
     </Page>
   );

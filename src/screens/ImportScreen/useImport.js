@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useSingleTask } from '../../hooks/useSingleTask';
-import { importCode, importPickedFile, importPickedPicture } from '../../store/library/importThunks';
+import { importCode, importPickedFiles, importPickedPicture } from '../../store/library/importThunks';
 import { pasteText } from '../../store/sharing/textThunks';
 
 export function useImport(navigation) {
@@ -15,8 +15,9 @@ export function useImport(navigation) {
       // The second half of a double tap can land while this screen slides away.
       if (!navigation.isFocused()) return;
       setErrors({});
-      const { design, error } = await dispatch(thunk);
+      const { design, added, error } = await dispatch(thunk);
       if (design) navigation.popTo('Editor');
+      else if (added) navigation.popTo('Tabs', { screen: 'Gallery' });
       else setErrors({ [source]: error });
     }, source);
 
@@ -31,7 +32,7 @@ export function useImport(navigation) {
     running,
     type,
     submit: () => (text.trim() ? attempt('code', importCode(text)) : setErrors({ code: 'Paste a code first' })),
-    chooseFile: () => attempt('file', importPickedFile()),
+    chooseFile: () => attempt('file', importPickedFiles()),
     choosePicture: () => attempt('picture', importPickedPicture()),
 
     async paste() {

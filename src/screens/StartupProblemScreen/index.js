@@ -1,5 +1,7 @@
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/controls/EmptyState';
+import { MESSAGES } from '../../constants/messages';
+import { useSingleTask } from '../../hooks/useSingleTask';
 
 const PROBLEMS = {
   otherTab: {
@@ -12,11 +14,8 @@ const PROBLEMS = {
     title: 'Update the app to open your designs',
     hint: 'They were saved by a newer version, and have been left as they are.',
   },
-  damaged: {
-    icon: 'database-alert-outline',
-    title: 'Your designs can’t be read',
-    hint: 'Their database is damaged. It has been left as it is, so that it can be recovered.',
-  },
+  damaged: { icon: 'database-alert-outline', ...MESSAGES.damaged },
+  rescueFailed: { icon: 'database-alert-outline', ...MESSAGES.rescueFailed },
   unavailable: {
     icon: 'database-alert-outline',
     title: 'Couldn’t open the app’s storage',
@@ -24,10 +23,14 @@ const PROBLEMS = {
   },
 };
 
-export function StartupProblemScreen({ problem, onRetry }) {
+export function StartupProblemScreen({ problem, onRetry, onRescue }) {
+  const { run, running } = useSingleTask();
   return (
     <EmptyState {...PROBLEMS[problem]}>
-      {problem === 'unavailable' && <Button title="Try again" onPress={onRetry} />}
+      {problem === 'unavailable' && <Button title="Try again" onPress={() => run(onRetry)} />}
+      {['damaged', 'rescueFailed'].includes(problem) && (
+        <Button testID="rescue" title="Rescue my designs" busy={Boolean(running)} onPress={() => run(onRescue)} />
+      )}
     </EmptyState>
   );
 }

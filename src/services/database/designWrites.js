@@ -1,20 +1,7 @@
 import { diffDesigns, isEmptyDiff } from '../../design/diff';
 import { searchKey, sortKey } from '../../design/names';
 import { PANEL_COLUMNS, rowOfStyle } from './panelRows';
-
-// Far below SQLite's limit on bound values, and few enough statements for a large import.
-const ROWS_PER_STATEMENT = 250;
-
-const marks = (values) => `(${values.map(() => '?').join(',')})`;
-
-async function inBatches(rows, run) {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await run(rows.slice(start, start + ROWS_PER_STATEMENT));
-  }
-}
-
-const replaceRows = (db, table, rows) =>
-  inBatches(rows, (batch) => db.runAsync(`REPLACE INTO ${table} VALUES ${batch.map(marks).join(',')}`, batch.flat()));
+import { inBatches, insertRows, marks } from './statements';
 
 /** Writes what differs between `design` and `stored`, the version in the database (null for a new design). */
 export async function writeDesign(db, design, stored) {
@@ -28,25 +15,26 @@ export async function writeDesign(db, design, stored) {
       [...label, isEmptyDiff(diff) ? 0 : 1, id],
     );
   } else {
+    // A restored design has its old id, so its revisions mustn't name a thumbnail that is still cached.
     await db.runAsync(
-      `INSERT INTO designs (name, search_key, sort_key, updated_at, id, silhouette_id, created_at, format_version)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-      [...label, id, silhouetteId, createdAt, formatVersion],
+      `INSERT INTO designs (name, search_key, sort_key, updated_at, id, silhouette_id, created_at, format_version, revision)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      [...label, id, silhouetteId, createdAt, formatVersion, Date.now()],
     );
   }
 
-  await replaceRows(
+  await insertRows(
     db,
-    `panels (design_id, ${PANEL_COLUMNS})`,
+    `REPLACE INTO panels (design_id, ${PANEL_COLUMNS})`,
     diff.newPanels.map((style) => [id, ...rowOfStyle(style)]),
   );
   await inBatches(
     diff.removed.map((stroke) => stroke.position),
     (batch) => db.runAsync(`DELETE FROM strokes WHERE design_id = ? AND position IN ${marks(batch)}`, [id, ...batch]),
   );
-  await replaceRows(
+  await insertRows(
     db,
-    'strokes (design_id, position, id, panel_id, tool, color_hex, width, points)',
+    'REPLACE INTO strokes (design_id, position, id, panel_id, tool, color_hex, width, points)',
     diff.added.map((s) => [id, s.position, s.id, s.panelId, s.tool, s.colorHex, s.width, JSON.stringify(s.points)]),
   );
 }

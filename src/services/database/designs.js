@@ -1,29 +1,24 @@
-import { completePanels } from '../../design/design';
-import { searchKey } from '../../design/names';
+import { searchKey, sortKey } from '../../design/names';
+import { readDesign } from './designReads';
 import { writeDesign } from './designWrites';
-import { PANEL_COLUMNS, styleOfRow } from './panelRows';
+import { blockItems } from './plan';
 
 const ORDERS = { date: 'updated_at DESC, rowid DESC', name: 'sort_key, rowid' };
 
-async function readDesign(db, id) {
-  const design = await db.getFirstAsync(
-    `SELECT id, name, silhouette_id AS silhouetteId, created_at AS createdAt, updated_at AS updatedAt,
-       format_version AS formatVersion FROM designs WHERE id = ?`,
-    [id],
-  );
-  if (!design) return null;
-  const panels = await db.getAllAsync(`SELECT ${PANEL_COLUMNS} FROM panels WHERE design_id = ?`, [id]);
-  const strokes = await db.getAllAsync(
-    `SELECT id, panel_id AS panelId, tool, color_hex AS colorHex, width, points, position
-     FROM strokes WHERE design_id = ? ORDER BY position`,
-    [id],
-  );
-  for (const stroke of strokes) stroke.points = JSON.parse(stroke.points);
-  return { ...design, panels: completePanels(design.silhouetteId, panels.map(styleOfRow)), strokes };
-}
+const idsOf = (rows) => rows.map(({ id }) => id);
 
-export const designRecords = ({ read, write }) => ({
-  load: (id) => read((db) => readDesign(db, id)),
+export const designRecords = ({ read, write, writeToFreeRoom }) => ({
+  /** Resolves to `{ design, isWhole }`. */
+  inspect: (id) => read((db) => readDesign(db, id)),
+
+  load: (id) => read(async (db) => (await readDesign(db, id)).design),
+
+  /** A design from a backup, with the items that it had on trial. */
+  restore: (design, trialItemIds) =>
+    write(async (db) => {
+      await writeDesign(db, design, null);
+      await blockItems(db, design, trialItemIds);
+    }),
 
   save: (design, stored) => write((db) => writeDesign(db, design, stored)),
 
@@ -34,7 +29,22 @@ export const designRecords = ({ read, write }) => ({
         `SELECT id, name, silhouette_id AS silhouetteId, updated_at AS updatedAt, revision,
            thumbnail_path AS thumbnailPath
          FROM designs WHERE instr(search_key, ?) ORDER BY ${ORDERS[sort]} LIMIT ?`,
-        [searchKey(search.trim()), limit],
+        [searchKey(search), limit],
+      ),
+    ),
+
+  ids: () => read(async (db) => idsOf(await db.getAllAsync('SELECT id FROM designs ORDER BY rowid'))),
+
+  has: (id) => read(async (db) => Boolean(await db.getFirstAsync('SELECT 1 FROM designs WHERE id = ?', [id]))),
+
+  /** The ids of the designs that have this one's name and birth, its own first. */
+  namesakes: ({ id, name, createdAt }) =>
+    read(async (db) =>
+      idsOf(
+        await db.getAllAsync(
+          'SELECT id FROM designs WHERE sort_key = ? AND name = ? AND created_at = ? ORDER BY id != ?',
+          [sortKey(name), name, createdAt, id],
+        ),
       ),
     ),
 
@@ -51,7 +61,7 @@ export const designRecords = ({ read, write }) => ({
 
   /** Resolves to the thumbnail's path, for the caller to remove. */
   remove: (id) =>
-    write(async (db) => {
+    writeToFreeRoom(async (db) => {
       const row = await db.getFirstAsync('SELECT thumbnail_path AS path FROM designs WHERE id = ?', [id]);
       // No foreign key: a trial can be earned for a design whose first save has yet to succeed.
       await db.runAsync('DELETE FROM trial_unlocks WHERE design_id = ?', [id]);

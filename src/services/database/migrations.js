@@ -1,6 +1,6 @@
-/** Entry N takes the schema from version N to N + 1. Released entries never change: add one. */
-export const MIGRATIONS = [
-  `CREATE TABLE designs (
+import { searchKey, sortKey } from '../../design/names';
+
+const SCHEMA_1 = `CREATE TABLE designs (
      id TEXT PRIMARY KEY,
      name TEXT NOT NULL,
      search_key TEXT NOT NULL,
@@ -55,8 +55,30 @@ export const MIGRATIONS = [
      last_checked_at TEXT NOT NULL
    );
    CREATE TABLE recent_colors (hex TEXT PRIMARY KEY, used_at TEXT NOT NULL);
-   CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+   CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL);`;
 
-  `ALTER TABLE panels ADD COLUMN fade TEXT;
-   ALTER TABLE panels ADD COLUMN lettering TEXT;`,
+const SCHEMA_2 = `ALTER TABLE panels ADD COLUMN fade TEXT;
+   ALTER TABLE panels ADD COLUMN lettering TEXT;
+   ALTER TABLE trial_unlocks ADD COLUMN is_usable INTEGER NOT NULL DEFAULT 1;`;
+
+async function renewNameKeys(db) {
+  for (const { id, name, key } of await db.getAllAsync('SELECT id, name, search_key AS key FROM designs')) {
+    if (key === searchKey(name)) continue;
+    await db.runAsync('UPDATE designs SET search_key = ?, sort_key = ? WHERE id = ?', [
+      searchKey(name),
+      sortKey(name),
+      id,
+    ]);
+  }
+}
+
+/** Entry N takes the schema from version N to N + 1. Released entries never change: add one. */
+export const MIGRATIONS = [
+  (db) => db.execAsync(SCHEMA_1),
+  (db) => db.execAsync(SCHEMA_2).then(() => renewNameKeys(db)),
 ];
+
+export async function migrate(db, version = 0) {
+  for (const migration of MIGRATIONS.slice(version)) await migration(db);
+  await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}

@@ -1,9 +1,18 @@
 import { FREE_ENTITLEMENT } from '../../design/plan';
+import { insertRows } from './statements';
 
 const countUse = (db, column, date) =>
   db.runAsync(
     `INSERT INTO daily_quota (date, ${column}) VALUES (?, 1) ON CONFLICT DO UPDATE SET ${column} = ${column} + 1`,
     [date],
+  );
+
+/** The design's exports are blocked as if it had these items on trial, but it can't put them on more panels. */
+export const blockItems = (db, { id, updatedAt }, itemIds) =>
+  insertRows(
+    db,
+    'INSERT OR IGNORE INTO trial_unlocks',
+    itemIds.map((itemId) => [id, itemId, updatedAt, 0]),
   );
 
 export const planRecords = ({ read, write }) => ({
@@ -15,10 +24,13 @@ export const planRecords = ({ read, write }) => ({
          FROM daily_quota WHERE date = ?`,
         [date],
       );
+      const trials = await db.getAllAsync(
+        'SELECT design_id AS designId, item_id AS itemId, is_usable AS isUsable FROM trial_unlocks',
+      );
       return {
         entitlement: cached ? { ...cached, isPro: cached.isPro === 1 } : FREE_ENTITLEMENT,
         quota: { date, freeExportsUsed: 0, rewardsUsed: 0, ...used, hasRewardExport: used?.hasRewardExport === 1 },
-        trials: await db.getAllAsync('SELECT design_id AS designId, item_id AS itemId FROM trial_unlocks'),
+        trials: trials.map((trial) => ({ ...trial, isUsable: trial.isUsable === 1 })),
       };
     }),
 
@@ -29,7 +41,7 @@ export const planRecords = ({ read, write }) => ({
     write(async (db) => {
       await countUse(db, 'rewards_used', date);
       await (trial
-        ? db.runAsync('REPLACE INTO trial_unlocks VALUES (?, ?, ?)', [trial.designId, trial.itemId, trial.grantedAt])
+        ? db.runAsync('REPLACE INTO trial_unlocks VALUES (?, ?, ?, 1)', [trial.designId, trial.itemId, trial.grantedAt])
         : db.runAsync('UPDATE daily_quota SET has_reward_export = 1 WHERE date = ?', [date]));
     }),
 

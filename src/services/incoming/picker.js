@@ -1,15 +1,15 @@
-// Files on their way into the app. Each is `{ size, read(), release() }`; an unknown size is 0.
+// Lists of files on their way into the app. Each is `{ name, size, read(length, start), release() }`; an unknown size is 0.
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import { openAsset } from './openAsset';
 
-const firstOf = ({ canceled, assets }) => (canceled ? null : openAsset(assets[0]));
+const openAll = ({ canceled, assets }) => (canceled ? [] : assets.map(openAsset));
 
 export const picker = {
-  open: (uri) => openAsset({ uri }),
+  open: async (uri) => [openAsset({ uri })],
 
   // Any type, since phones know none for .kicks and would grey the file out.
-  pickFile: () => getDocumentAsync({ type: '*/*', base64: false }).then(firstOf),
+  pickFiles: () => getDocumentAsync({ type: '*/*', multiple: true, base64: false }).then(openAll),
 
   pickPicture: () =>
     launchImageLibraryAsync({
@@ -17,5 +17,5 @@ export const picker = {
       // Skia can't decode HEIC. Android converts it for any quality below 1, and iOS for this mode.
       quality: 0.95,
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-    }).then(firstOf),
+    }).then(openAll),
 };

@@ -30,6 +30,17 @@ export const sender = {
     return file.uri;
   },
 
+  /** For a file too large to hold. `finish` gives its URI. */
+  writeInParts(name) {
+    const file = freshFile(name);
+    file.create({ overwrite: true });
+    return {
+      append: (bytes) => file.write(bytes, { append: true }),
+      finish: async () => file.uri,
+      discard: () => file.delete(),
+    };
+  },
+
   async print(name, html) {
     const { uri } = await printToFileAsync({ html, margins: MARGINS });
     const file = freshFile(name);

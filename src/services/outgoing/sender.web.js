@@ -23,6 +23,20 @@ async function download({ uri, name, mimeType }) {
 
 export const sender = {
   write: async (_name, bytes, mimeType) => hold(bytes, mimeType),
+  writeInParts(_name, mimeType) {
+    // A blob's bytes leave the page's memory.
+    const parts = [];
+    return {
+      append: (bytes) => parts.push(new Blob([bytes])),
+      async finish() {
+        const whole = new Blob(parts);
+        // A blob for which there was no room fails only when it is read.
+        await whole.slice(-1).arrayBuffer();
+        return hold(whole, mimeType);
+      },
+      discard() {},
+    };
+  },
   print: async (_name, html) => hold(html, 'text/html'),
   share: download,
   saveToPhotos: download,

@@ -1,3 +1,5 @@
+import { dropEmptyPool } from '../database/filePool.web';
+
 // Long enough for the page that is being reloaded to let go.
 const PATIENCE = 1200;
 
@@ -13,6 +15,9 @@ export function claimStorage(onWaiting) {
       resolve();
       return new Promise(() => {});
     });
-  });
+  }).then(dropEmptyPool);
   return claim;
 }
+
+/** The database's worker doesn't recover from a failed start. */
+export const startAgain = (_start) => location.reload();

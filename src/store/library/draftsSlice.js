@@ -5,6 +5,7 @@ export const drafted = createAction('drafts/drafted');
 export const saveSucceeded = createAction('drafts/saveSucceeded');
 export const saveFailed = createAction('drafts/saveFailed');
 export const designDeleted = createAction('drafts/designDeleted');
+export const libraryChanged = createAction('drafts/libraryChanged');
 
 function without(drafts, id) {
   const { [id]: dropped, ...rest } = drafts;
@@ -32,9 +33,11 @@ export function draftsReducer(drafts = {}, { type, payload }) {
   }
 }
 
+export const selectDraftDesigns = (state) => Object.values(state.drafts).map(({ design }) => design);
+
 /** Rises whenever a list of designs may have changed. */
 export const libraryVersionReducer = (version = 0, { type }) =>
-  [saveSucceeded.type, saveFailed.type, designDeleted.type].includes(type) ? version + 1 : version;
+  [saveSucceeded.type, saveFailed.type, designDeleted.type, libraryChanged.type].includes(type) ? version + 1 : version;
 
 /** 'saved', 'saving' or 'failed' for the open design, or 'previewing' while the shoe shows something else. */
 export function selectSaveStatus({ drafts, openDesign }) {

@@ -1,47 +1,53 @@
-// Each import resolves to `{ design }` once it is open, `{ error }` with a message, or `{}` if the user backed out.
+// Each import resolves to `{ design }` once it is open, `{ added }` for many, `{ error }` with a message, or `{}` if the
+// user backed out.
 import { readCode } from '../../design/formats/colorwayCode';
-import { ImportError } from '../../design/formats/importRules';
-import { checkKicksSize, readKicks } from '../../design/formats/kicks';
+import { headingOf, readKicksFile } from '../../design/formats/designFiles';
+import { causeOf } from '../../design/formats/importRules';
 import { startDesign } from './libraryThunks';
+import { restoreFiles } from './restoreThunks';
 
 // Enough to show across a phone, and to touch.
 const PHOTO_SIDE = 640;
 
-const causeOf = (error) => (error instanceof ImportError ? error.message : "This file couldn't be read");
-
+/** `read(services, dispatch)` resolves to `{ fields, notice }`, or else to the import's result. */
 const importWith = (read) => async (dispatch, _getState, services) => {
   let result;
   try {
-    result = await read(services);
+    result = await read(services, dispatch);
   } catch (error) {
     return { error: causeOf(error) };
   }
-  if (!result) return {};
+  if (!result?.fields) return result ?? {};
   const design = await dispatch(startDesign(result.fields));
   if (result.notice) services.notices.info(result.notice);
   return { design };
 };
 
-async function consume(file, read) {
+async function consume(picking, read) {
+  const files = await picking;
   try {
-    return file && (await read(file));
+    return files.length > 0 ? await read(files) : null;
   } finally {
-    file?.release();
+    for (const file of files) file.release();
   }
 }
 
-async function readKicksFile(file) {
-  checkKicksSize(file.size);
-  return readKicks(await file.read());
-}
+const importFiles = (pick) =>
+  importWith(({ picker }, dispatch) =>
+    consume(pick(picker), async (files) =>
+      files.length > 1 || (await headingOf(files[0]))
+        ? { added: await dispatch(restoreFiles(files)) }
+        : readKicksFile(files[0]),
+    ),
+  );
 
 export const importCode = (text) => importWith(() => readCode(text));
 
-export const importPickedFile = () => importWith(async ({ picker }) => consume(await picker.pickFile(), readKicksFile));
+export const importPickedFiles = () => importFiles((picker) => picker.pickFiles());
 
 export const importPickedPicture = () =>
-  importWith(async ({ picker, readQr }) =>
-    consume(await picker.pickPicture(), async (file) => readCode(await readQr(await file.read()))),
+  importWith(({ picker, readQr }) =>
+    consume(picker.pickPicture(), async ([file]) => readCode(await readQr(await file.read(file.size)))),
   );
 
 /** Resolves to the pixels of a picture to take colours from. Null if the user backs out, or after a notice. */
@@ -49,8 +55,8 @@ export const pickPhoto =
   () =>
   async (_dispatch, _getState, { picker, readPicture, notices }) => {
     try {
-      return await consume(await picker.pickPicture(), async (file) =>
-        readPicture(await file.read(), (pixelsAt) => pixelsAt(PHOTO_SIDE)),
+      return await consume(picker.pickPicture(), async ([file]) =>
+        readPicture(await file.read(file.size), (pixelsAt) => pixelsAt(PHOTO_SIDE)),
       );
     } catch (error) {
       notices.error(causeOf(error));
@@ -62,7 +68,7 @@ export const pickPhoto =
 export const importOpenedFile =
   (uri) =>
   async (dispatch, _getState, { notices }) => {
-    const { design, error } = await dispatch(importWith(({ picker }) => consume(picker.open(uri), readKicksFile)));
+    const { design, error } = await dispatch(importFiles((picker) => picker.open(uri)));
     if (error) notices.error(error);
     return design;
   };

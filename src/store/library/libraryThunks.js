@@ -4,17 +4,17 @@ import { createDesign } from '../../design/design';
 import { copyName, distinctName, searchKey } from '../../design/names';
 import { timestamp } from '../../utils/dates';
 import { closed, opened, selectDesign } from '../openDesign/designSlice';
-import { designDeleted, drafted } from './draftsSlice';
+import { designDeleted, drafted, selectDraftDesigns } from './draftsSlice';
 import { saveNow } from './saveThunks';
-
-const draftDesigns = (state) => Object.values(state.drafts).map(({ design }) => design);
+import { damageFound } from './taskSlice';
+import { reportStorageFailure } from './taskThunks';
 
 const takenNames =
   () =>
   async (_dispatch, getState, { database }) => {
     // A name that repeats is better than no new design.
     const stored = await database.designs.names().catch(() => []);
-    return new Set([...stored, ...draftDesigns(getState()).map(({ name }) => name)]);
+    return new Set([...stored, ...selectDraftDesigns(getState()).map(({ name }) => name)]);
   };
 
 const keep =
@@ -27,10 +27,13 @@ const keep =
 /** The newest version of a design, saved or not. Null, after a notice, if it can't be read. */
 export const loadDesign =
   (id) =>
-  async (_dispatch, getState, { database, notices }) => {
-    const design = getState().drafts[id]?.design ?? (await database.designs.load(id).catch(console.error));
-    if (!design) notices.error(MESSAGES.openFailed);
-    return design ?? null;
+  async (dispatch, getState, { database, notices }) => {
+    const draft = getState().drafts[id];
+    if (draft) return draft.design;
+    const { design, isWhole, error } = await database.designs.inspect(id).catch((error) => ({ design: null, error }));
+    if (!design) dispatch(reportStorageFailure(error, MESSAGES.openFailed));
+    else if (!isWhole) notices.info('Part of this design couldn’t be read, and is left out');
+    return design;
   };
 
 export const openDesign = (id) => async (dispatch) => {
@@ -72,6 +75,14 @@ export const duplicateDesign = (id) => async (dispatch) => {
   return copy;
 };
 
+export const duplicateInGallery =
+  (id) =>
+  async (dispatch, getState, { notices }) => {
+    const copy = await dispatch(duplicateDesign(id));
+    if (copy && !getState().drafts[copy.id]) notices.success(`Made “${copy.name}”`);
+    return copy;
+  };
+
 /** Leaves the open design as it stands, and goes on in a copy. */
 export const continueInCopy =
   () =>
@@ -90,19 +101,24 @@ export const renameDesign = (id, name) => async (dispatch) => {
 
 export const deleteDesign =
   (id) =>
-  (dispatch, _getState, { database, thumbnails, notices, inLibraryTurn }) =>
+  (dispatch, _getState, { database, thumbnails, inLibraryTurn }) =>
     inLibraryTurn(async () => {
       const thumbnailPath = await database.designs.remove(id);
       dispatch(designDeleted(id));
       await thumbnails.remove(thumbnailPath);
-    }).catch(() => notices.error("Couldn't delete this design. Try again."));
+      // There may be room now for what couldn't be saved.
+      dispatch(saveNow());
+    }).catch((error) => dispatch(reportStorageFailure(error, "Couldn't delete this design. Try again.")));
 
 /** Summaries for a list. Designs that couldn't be saved come first, whole, as `unsaved`. */
 export const listDesigns =
   (query) =>
   async (dispatch, getState, { database, inLibraryTurn }) => {
-    const rows = await inLibraryTurn(() => database.designs.list(query));
-    const wanted = searchKey(query.search?.trim() ?? '');
+    const rows = await inLibraryTurn(() => database.designs.list(query)).catch((error) => {
+      if (error.problem === 'damaged') dispatch(damageFound());
+      throw error;
+    });
+    const wanted = searchKey(query.search ?? '');
     const failed = Object.values(getState().drafts).filter(({ hasFailed }) => hasFailed);
     const unsaved = failed
       .filter(({ design }) => searchKey(design.name).includes(wanted))

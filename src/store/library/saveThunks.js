@@ -1,34 +1,36 @@
 import { MESSAGES } from '../../constants/messages';
 import { saveFailed, saveSucceeded } from './draftsSlice';
+import { reportStorageFailure } from './taskThunks';
 
 const saveDraft =
-  ({ design, stored, hasFailed }) =>
-  async (dispatch, _getState, { database, notices }) => {
+  ({ design, stored, hasFailed }, isAsked) =>
+  async (dispatch, _getState, { database }) => {
     try {
       await database.designs.save(design, stored);
-    } catch {
+    } catch (error) {
       dispatch(saveFailed(design.id));
-      if (!hasFailed) notices.error(MESSAGES.saveFailed);
+      if (isAsked || !hasFailed) dispatch(reportStorageFailure(error, MESSAGES.saveFailed));
       return false;
     }
     dispatch(saveSucceeded(design));
     return true;
   };
 
-/** Saves every draft, and resolves to whether all were saved. */
+/** Saves every draft, and resolves to whether all were saved. Unless it `isAsked` for, only a first failure is told. */
 export const saveNow =
-  () =>
+  ({ isAsked } = {}) =>
   (dispatch, getState, { inLibraryTurn }) =>
     inLibraryTurn(async () => {
       let allSaved = true;
-      for (const draft of Object.values(getState().drafts)) allSaved = (await dispatch(saveDraft(draft))) && allSaved;
+      for (const draft of Object.values(getState().drafts)) {
+        allSaved = (await dispatch(saveDraft(draft, isAsked))) && allSaved;
+      }
       return allSaved;
     });
 
-/** The Save button, which answers every time. Autosave speaks only of its first failure. */
+/** The Save button. */
 export const saveAndReport =
   () =>
   async (dispatch, _getState, { notices }) => {
-    if (await dispatch(saveNow())) notices.success('Saved to your gallery');
-    else notices.error(MESSAGES.saveFailed);
+    if (await dispatch(saveNow({ isAsked: true }))) notices.success('Saved to your gallery');
   };

@@ -1,4 +1,8 @@
 // expo-file-system in memory, refusing what the real module refuses.
+import { bytesOfFile } from '../../../scripts/headless/sqlite';
+
+export const FileMode = { ReadOnly: 'r' };
+
 export const storage = { files: new Map(), folders: new Set(), isFull: false };
 
 const join = (parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, '')).join('/');
@@ -27,14 +31,35 @@ export class File extends Entry {
     return this.uri.startsWith('content:') ? null : (storage.files.get(this.uri)?.length ?? 0);
   }
 
-  write(content, { encoding } = {}) {
+  create({ overwrite } = {}) {
+    if (this.exists && !overwrite) throw new Error('The file exists');
+    this.write('');
+  }
+
+  write(content, { encoding, append } = {}) {
     if (typeof content !== 'string' && !ArrayBuffer.isView(content)) throw new TypeError('Not a string or bytes');
     if (!folderExists(parentOf(this.uri))) throw new Error('The folder does not exist');
     if (storage.isFull) throw new Error('Unable to write');
-    storage.files.set(this.uri, Buffer.from(content, encoding));
+    const before = append ? [storage.files.get(this.uri)] : [];
+    storage.files.set(this.uri, Buffer.concat([...before, Buffer.from(content, encoding)]));
+  }
+
+  open(mode) {
+    if (!this.exists || this.uri.startsWith('content:') || mode !== FileMode.ReadOnly)
+      throw new Error('Unable to open');
+    const content = storage.files.get(this.uri);
+    return {
+      offset: 0,
+      readBytes(length) {
+        return new Uint8Array(content.subarray(this.offset, this.offset + length));
+      },
+      close() {},
+    };
   }
 
   async bytes() {
+    const database = bytesOfFile(this.uri.replace('file://', ''));
+    if (database) return database;
     if (!this.exists) throw new Error('The file does not exist');
     return new Uint8Array(storage.files.get(this.uri));
   }
@@ -43,10 +68,14 @@ export class File extends Entry {
     if (!storage.files.delete(this.uri)) throw new Error('The file does not exist');
   }
 
-  async move(target) {
+  async copy(target) {
     const bytes = await this.bytes();
     if (target.exists) throw new Error('The destination exists');
     target.write(bytes);
+  }
+
+  async move(target) {
+    await this.copy(target);
     this.delete();
   }
 }

@@ -64,11 +64,15 @@ export const print = {
   },
 };
 
-function pick(bytes = phone.picked) {
-  if (!bytes) return { canceled: true, assets: null };
-  const uri = 'file:///cache/picked';
-  storage.files.set(uri, Buffer.from(bytes));
-  return { canceled: false, assets: [{ uri }] };
+/** `picked` is one file's bytes, or a list of several. */
+function pick(picked = phone.picked) {
+  if (!picked) return { canceled: true, assets: null };
+  const assets = [picked].flat().map((bytes, index) => {
+    const uri = `file:///cache/picked-${index}`;
+    storage.files.set(uri, Buffer.from(bytes));
+    return { uri, name: `file-${index + 1}.kicks` };
+  });
+  return { canceled: false, assets };
 }
 
 export const documentPicker = {

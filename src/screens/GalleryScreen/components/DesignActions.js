@@ -7,7 +7,7 @@ import { ExportRefusal } from '../../../components/paywall/ExportRefusal';
 import { useSingleTask } from '../../../hooks/useSingleTask';
 import {
   deleteDesign,
-  duplicateDesign,
+  duplicateInGallery,
   loadDesign,
   openDesign,
   renameDesign,
@@ -15,7 +15,7 @@ import {
 import { openWithoutItems, sendKicks } from '../../../store/sharing/exportThunks';
 
 /** The menu for `target`, a design's summary, and the dialogs that it leads to. */
-export function DesignActions({ target, launch, onClose }) {
+export function DesignActions({ target, launch, onDuplicated, onClose }) {
   const dispatch = useDispatch();
   const { run } = useSingleTask();
   const [followUp, setFollowUp] = useState(null);
@@ -31,7 +31,11 @@ export function DesignActions({ target, launch, onClose }) {
     const actions = [
       { title: 'Open', icon: 'pencil-outline', onPress: () => launch(openDesign(id)) },
       { title: 'Rename', icon: 'form-textbox', onPress: () => setFollowUp({ id, name, step: 'rename' }) },
-      { title: 'Duplicate', icon: 'content-copy', onPress: () => dispatch(duplicateDesign(id)) },
+      {
+        title: 'Duplicate',
+        icon: 'content-copy',
+        onPress: async () => (await dispatch(duplicateInGallery(id))) && onDuplicated(),
+      },
       { title: 'Export .kicks', icon: 'download', onPress: () => run(exportKicks) },
       {
         title: 'Delete',
