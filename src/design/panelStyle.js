@@ -31,7 +31,7 @@ function unknownInLettering({ text, faceId }, { panelId }) {
   if (!findFace(faceId)) return 'lettering faces';
   if (!LETTERED_PANELS.includes(panelId)) return 'places for lettering';
   const lack = lackedBy(faceId, text);
-  return lack && `letters (${lack})`;
+  return lack && `letters (${lack}) and their lettering`;
 }
 
 const catalogueItem = (word, find) => ({

@@ -4,7 +4,8 @@ import { SILHOUETTES } from '../../src/catalog/silhouettes';
 import { SWATCHES } from '../../src/catalog/swatches';
 import { createDesign } from '../../src/design/design';
 import { applyDiff, diffDesigns, reverseDiff } from '../../src/design/diff';
-import { recolor } from '../../src/design/edits';
+import { recolor, setFade } from '../../src/design/edits';
+import { runKeyOf } from '../../src/design/fade';
 import { paletteOf, shuffleColors, turning, wearPalette } from '../../src/design/palette/edits';
 import { inventPalette, PALETTE_HARMONIES } from '../../src/design/palette/invent';
 import { photoColors } from '../../src/design/palette/photoColors';
@@ -75,6 +76,19 @@ describe.each(SILHOUETTES)('on the $name', ({ id: silhouetteId, panels }) => {
     }
     expect(seen.size).toBeGreaterThanOrEqual(6);
   });
+});
+
+test('a fade across panels stays one fade through Shuffle and a new palette', () => {
+  const faded = setFade(
+    ['toe', 'quarter', 'heelCounter'],
+    ['#C8202F', '#F2B632'],
+    0,
+  )(createDesign({ silhouetteId: 'highTop' }));
+  for (let turn = 0; turn < 8; turn++) {
+    for (const change of [shuffleColors(turn), wearPalette(SWATCHES.slice(4, 9), { locked: [], turn })]) {
+      expect(new Set(change(faded).panels.map(runKeyOf).filter(Boolean)).size).toBe(1);
+    }
+  }
 });
 
 test('a new palette is built round a locked hue', () => {

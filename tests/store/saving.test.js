@@ -94,7 +94,8 @@ test('a save that fails at any statement leaves the old design whole, and the ne
   for (;;) {
     let seen = 0;
     const failAt = failures;
-    faults.beforeStatement = () => {
+    faults.beforeStatement = (statement) => {
+      if (statement.startsWith('BEGIN')) seen = 0;
       if (seen++ === failAt) throw new Error('disk I/O error');
     };
     const isSaved = await app.dispatch(saveNow());

@@ -4,8 +4,9 @@ import { hexOf, hslOf, lightnessOf, turnedBy } from '../../utils/color';
 import { inTurn, lowest } from '../../utils/lists';
 import { changedPanels } from '../diff';
 import { recolor, restyleEach } from '../edits';
+import { runKeyOf } from '../fade';
 import { colorsOfStyle } from '../panelStyle';
-import { isNeutral, layPalette } from './layout';
+import { isNeutral, layPalette, timesWorn } from './layout';
 
 // As shares of one panel.
 const USE = { panel: 1, overPanel: 0.4, stroke: 0.01 };
@@ -36,9 +37,24 @@ function keepMarksVisible({ panels, strokes }, worn) {
   }
 }
 
+/** Panels that share a fade take one colour, or its run would break. A colour that loses its place takes another. */
+function keepFadesWhole({ panels }, worn) {
+  for (const style of panels.filter(({ fade }) => fade)) {
+    const leader = panels.find((other) => runKeyOf(other) === runKeyOf(style));
+    if (leader === style) continue;
+    if (timesWorn(worn, worn[style.panelId]) === 1) {
+      const spare = panels.findLast(({ panelId, fade }) => !fade && timesWorn(worn, worn[panelId]) > 1);
+      if (!spare) continue;
+      worn[spare.panelId] = worn[style.panelId];
+    }
+    worn[style.panelId] = worn[leader.panelId];
+  }
+}
+
 function lay(design, colors, options) {
   const worn = layPalette(design.silhouetteId, colors, options);
   keepMarksVisible(design, worn);
+  keepFadesWhole(design, worn);
   return restyleEach(Object.entries(worn).map(([panelId, colorHex]) => ({ panelId, colorHex })))(design);
 }
 

@@ -55,6 +55,8 @@ function castRoles(colors, addsNeutrals) {
   return cast;
 }
 
+export const timesWorn = (worn, hex) => Object.values(worn).filter((other) => other === hex).length;
+
 /**
  * Each panel's colour, by its id, in the scheme whose `turn` it is. `colors` are `{ hex, role? }`, most important
  * first. All are worn, if the shoe has panels enough. With `addsNeutrals`, so may white, black and gum be.
@@ -65,13 +67,12 @@ export function layPalette(silhouetteId, colors, { turn, addsNeutrals }) {
   const worn = Object.fromEntries(
     scheme.flatMap(([role, panelIds]) => panelIds.split(' ').map((panelId) => [panelId, cast[role]])),
   );
-  const timesWorn = (hex) => Object.values(worn).filter((other) => other === hex).length;
   const prominence = (panelId) => PROMINENCE[PANEL_GROUPS.find(({ panelIds }) => panelIds.includes(panelId)).id];
 
   for (const { hex } of colors) {
-    if (timesWorn(hex) > 0) continue;
+    if (timesWorn(worn, hex) > 0) continue;
     const spare = Object.keys(worn).filter(
-      (panelId) => timesWorn(worn[panelId]) > 1 || !colors.some((color) => color.hex === worn[panelId]),
+      (panelId) => timesWorn(worn, worn[panelId]) > 1 || !colors.some((color) => color.hex === worn[panelId]),
     );
     const panelId = lowest(spare, (id) => differenceOf(worn[id], hex) * prominence(id));
     if (panelId) worn[panelId] = hex;

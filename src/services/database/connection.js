@@ -1,12 +1,16 @@
 import { createQueue } from '../../utils/async';
 import { isCausedByDamage } from './damage';
-import { DatabaseError, JOURNAL, openLatest } from './opening';
+import { DatabaseError, openLatest, USUAL_WRITES } from './opening';
 import { rescueDatabase } from './rescue';
 import { inTransaction } from './statements';
 
-async function withJournalInMemory(db, work) {
-  await db.execAsync('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY');
-  return inTransaction(db, work).finally(() => db.execAsync(JOURNAL));
+/**
+ * On a full disk there is no room for a journal, so no design could be deleted, nor its pages used again. This keeps the
+ * journal in memory, and forbids growth, so that a write that won't fit fails before it touches the file.
+ */
+async function withinFile(db, work) {
+  await db.execAsync('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY; PRAGMA max_page_count = 1');
+  return inTransaction(db, work).finally(() => db.execAsync(USUAL_WRITES));
 }
 
 /** One connection, used by one task at a time: on it, overlapping transactions would undo each other. */
@@ -24,17 +28,10 @@ export async function connect(name) {
       }
     });
 
-  const write = (work) => inTurn(() => inTransaction(db, work));
-
   return {
     read: (work) => inTurn(() => work(db)),
-    write,
 
-    /** A write that must succeed on a full disk, where there is no room for its journal. */
-    writeToFreeRoom: (work) =>
-      write(work).catch((error) =>
-        error.problem ? Promise.reject(error) : inTurn(() => withJournalInMemory(db, work)),
-      ),
+    write: (work) => inTurn(() => inTransaction(db, work).catch(() => withinFile(db, work))),
 
     rescue: (heldDesigns) =>
       queue(async () => {

@@ -7,7 +7,7 @@ const ORDERS = { date: 'updated_at DESC, rowid DESC', name: 'sort_key, rowid' };
 
 const idsOf = (rows) => rows.map(({ id }) => id);
 
-export const designRecords = ({ read, write, writeToFreeRoom }) => ({
+export const designRecords = ({ read, write }) => ({
   /** Resolves to `{ design, isWhole }`. */
   inspect: (id) => read((db) => readDesign(db, id)),
 
@@ -61,7 +61,7 @@ export const designRecords = ({ read, write, writeToFreeRoom }) => ({
 
   /** Resolves to the thumbnail's path, for the caller to remove. */
   remove: (id) =>
-    writeToFreeRoom(async (db) => {
+    write(async (db) => {
       const row = await db.getFirstAsync('SELECT thumbnail_path AS path FROM designs WHERE id = ?', [id]);
       // No foreign key: a trial can be earned for a design whose first save has yet to succeed.
       await db.runAsync('DELETE FROM trial_unlocks WHERE design_id = ?', [id]);

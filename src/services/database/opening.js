@@ -47,11 +47,11 @@ export async function latestGeneration(firstName) {
   return generation;
 }
 
-// The journal keeps its room between saves, so that on a full disk they can use what a delete has freed.
-export const JOURNAL = 'PRAGMA journal_mode = PERSIST; PRAGMA journal_size_limit = 1000000';
+// Not a write-ahead log, which would keep the newest work from a rescue.
+export const USUAL_WRITES = 'PRAGMA journal_mode = DELETE; PRAGMA max_page_count = 1000000000';
 
 /** Only a new database takes the page size. */
-export const setUp = (db) => db.execAsync(`PRAGMA page_size = ${PAGE_SIZE}; PRAGMA foreign_keys = ON; ${JOURNAL}`);
+export const setUp = (db) => db.execAsync(`PRAGMA page_size = ${PAGE_SIZE}; PRAGMA foreign_keys = ON; ${USUAL_WRITES}`);
 
 async function makeReady(db) {
   // These come before any write, so that a file that we can't use stays as it is.

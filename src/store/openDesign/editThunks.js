@@ -1,7 +1,6 @@
 import { MESSAGES } from '../../constants/messages';
-import { dailyPanels } from '../../design/daily';
 import { diffDesigns, isEmptyDiff } from '../../design/diff';
-import { addStroke, recolor, restyleEach } from '../../design/edits';
+import { addStroke, recolor } from '../../design/edits';
 import { fitsInKicks } from '../../design/formats/kicks';
 import { bytesAddedBy } from '../../design/strokes';
 import { timestamp } from '../../utils/dates';
@@ -90,10 +89,4 @@ export const checkpointStroke = (stroke) => (dispatch, getState) => {
 export const commitStroke = (stroke) => (dispatch) => {
   dispatch(edit(addStroke(stroke)));
   dispatch(rememberColor(stroke.colorHex));
-};
-
-/** Colours only: the shoe keeps its materials, patterns and brushwork. */
-export const wearDailyPalette = (daily) => (dispatch, getState) => {
-  const panels = dailyPanels(daily, { silhouetteId: selectDesign(getState()).silhouetteId });
-  dispatch(edit(restyleEach(panels.map(({ panelId, colorHex }) => ({ panelId, colorHex })))));
 };

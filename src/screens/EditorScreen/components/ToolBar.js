@@ -42,7 +42,7 @@ export const ToolBar = memo(function ToolBar() {
       <BarButton
         testID="open-picker"
         title="Material"
-        label="Material and pattern"
+        label="Material, pattern, fade and lettering"
         icon="texture-box"
         onPress={() => dispatch(openPicker())}
       />

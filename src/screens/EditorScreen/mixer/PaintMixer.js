@@ -3,9 +3,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { findPanel } from '../../../catalog/silhouettes';
 import { styleOf } from '../../../design/design';
 import { restylePanels } from '../../../design/edits';
+import { paletteOf, wearPalette } from '../../../design/palette/edits';
+import { isNeutral } from '../../../design/palette/layout';
 import { nameOfSelection } from '../../../design/selection';
 import { selectDesign } from '../../../store/openDesign/designSlice';
-import { preview, wearDailyPalette } from '../../../store/openDesign/editThunks';
+import { edit, preview } from '../../../store/openDesign/editThunks';
 import { selectOutlined, selectTool } from '../../../store/openDesign/toolsSlice';
 import { chooseColor } from '../../../store/openDesign/toolThunks';
 import { Mixer } from './Mixer';
@@ -30,7 +32,9 @@ export function PaintMixer({ onClose }) {
   );
 
   function wear(daily) {
-    dispatch(wearDailyPalette(daily));
+    dispatch(
+      edit(wearPalette(daily.palette, { locked: paletteOf(design).filter(isNeutral), turn: daily.firstLayout })),
+    );
     onClose();
   }
 
