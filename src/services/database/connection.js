@@ -1,6 +1,6 @@
 import { createQueue } from '../../utils/async';
 import { isCausedByDamage } from './damage';
-import { DatabaseError, openLatest, USUAL_WRITES } from './opening';
+import { DatabaseError, JOURNAL, openLatest } from './opening';
 import { rescueDatabase } from './rescue';
 import { inTransaction } from './statements';
 
@@ -9,8 +9,9 @@ import { inTransaction } from './statements';
  * journal in memory, and forbids growth, so that a write that won't fit fails before it touches the file.
  */
 async function withinFile(db, work) {
+  const { max_page_count: most } = await db.getFirstAsync('PRAGMA max_page_count');
   await db.execAsync('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY; PRAGMA max_page_count = 1');
-  return inTransaction(db, work).finally(() => db.execAsync(USUAL_WRITES));
+  return inTransaction(db, work).finally(() => db.execAsync(`${JOURNAL}; PRAGMA max_page_count = ${most}`));
 }
 
 /** One connection, used by one task at a time: on it, overlapping transactions would undo each other. */

@@ -48,10 +48,10 @@ export async function latestGeneration(firstName) {
 }
 
 // Not a write-ahead log, which would keep the newest work from a rescue.
-export const USUAL_WRITES = 'PRAGMA journal_mode = DELETE; PRAGMA max_page_count = 1000000000';
+export const JOURNAL = 'PRAGMA journal_mode = DELETE';
 
 /** Only a new database takes the page size. */
-export const setUp = (db) => db.execAsync(`PRAGMA page_size = ${PAGE_SIZE}; PRAGMA foreign_keys = ON; ${USUAL_WRITES}`);
+export const setUp = (db) => db.execAsync(`PRAGMA page_size = ${PAGE_SIZE}; PRAGMA foreign_keys = ON; ${JOURNAL}`);
 
 async function makeReady(db) {
   // These come before any write, so that a file that we can't use stays as it is.
