@@ -44,12 +44,9 @@ module.exports = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/app/adaptive-icon.png', backgroundColor: '#C0392B' },
-    blockedPermissions: [
-      'CAMERA',
-      'READ_EXTERNAL_STORAGE',
-      'READ_MEDIA_VISUAL_USER_SELECTED',
-      'SYSTEM_ALERT_WINDOW',
-    ].map((name) => `android.permission.${name}`),
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'READ_MEDIA_VISUAL_USER_SELECTED', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
     intentFilters: [
       {
         action: 'VIEW',

@@ -80,6 +80,7 @@ module.exports = [
       'no-restricted-syntax': ['error', { selector: iteratorHelper, message }, ...browserOnlyProps],
     },
   },
+  { files: ['src/**/*.web.js'], rules: { 'no-restricted-properties': 'off' } },
   {
     files: ['src/design/**', 'src/catalog/**', 'src/utils/**'],
     rules: { 'no-restricted-imports': ['error', 'react', 'react-native', 'react-redux'] },

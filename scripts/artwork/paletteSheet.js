@@ -62,7 +62,8 @@ const KINDS = {
   new: () => upTo(options.count).map((index) => onBlankShoe(inventPalette([], options.harmony, Math.random), index)),
   photos: () =>
     files.map(async (file, index) => {
-      const photo = await readPicture(new Uint8Array(readFileSync(file)), (pixelsAt) => pixelsAt(PHOTO.side));
+      const bytes = new Uint8Array(readFileSync(file));
+      const photo = await readPicture({ size: bytes.length, read: () => bytes }, (pixelsAt) => pixelsAt(PHOTO.side));
       return {
         ...onBlankShoe(photoColors(photo), index),
         photo,

@@ -13,6 +13,9 @@ export const BACKUP_BYTES = 1024 ** 3;
 
 /** A picture is decoded whole, at four bytes a pixel, before it can be scaled down. */
 export const PICTURE_MEGAPIXELS = 65;
+export const PICTURE_BYTES = 50 * 1024 * 1024;
+
+export const COMPARED_DESIGNS = { min: 2, max: 4 };
 
 export const FREE_EXPORTS_PER_DAY = 3;
 export const REWARDS_PER_DAY = 5;

@@ -8,6 +8,8 @@ export const MESSAGES = {
   noVideo: 'No video available right now — try later or go Pro',
   purchaseOffline: 'Connect to the internet to purchase',
   noAffiliation: 'Sneaker Design is not affiliated with any footwear brand.',
+  strokesStay: 'Brush and pencil strokes don’t travel in the code or QR.',
+  lockedViews: 'Top and Heel views come with Pro',
   badName: `Use 1–${NAME_LENGTH} characters for the name`,
   designFull: 'This design is full — erase some strokes to add more',
   openFailed: "Couldn't open this design. It has been left as it is.",

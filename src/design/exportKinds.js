@@ -5,7 +5,7 @@ const PNG = 'image/png';
 /**
  * What can be exported, in the Export screen's order. `content` names what makes the file, and pictures have a `size`.
  * `free` is its terms on the free plan, where a kind without any needs Pro: whether it has a `watermark`, the `cost`
- * that it takes, and whether it `isBackup`, which may hold Pro items that aren't on trial.
+ * that it takes, and which Pro items `block` it: 'all' unless it says 'trials' or 'none'.
  */
 export const EXPORT_KINDS = [
   {
@@ -59,11 +59,44 @@ export const EXPORT_KINDS = [
     content: 'kicks',
     ending: '.kicks',
     mimeType: KICKS_MIME_TYPE,
-    free: { isBackup: true },
+    free: { block: 'trials' },
   },
 ];
 
-export const findExportKind = (id) => EXPORT_KINDS.find((kind) => kind.id === id);
+// Sent from Share. It is sharing, which stays open on every plan.
+const QR_KIND = {
+  id: 'qr',
+  content: 'qrCard',
+  size: { width: 1080, height: 1350 },
+  ending: '-QR.png',
+  mimeType: PNG,
+  free: { block: 'none' },
+};
+
+export const findExportKind = (id) => [...EXPORT_KINDS, QR_KIND].find((kind) => kind.id === id);
+
+export const SHAPE_NAMES = { wide: 'Wide', square: 'Square' };
+
+export const FIRST_LOOK = { backdrop: 'light', shape: 'wide', view: 'side' };
+
+const isSquare = ({ content }, { shape }) => content === 'shot' && shape === 'square';
+
+/** A square keeps the width. */
+export const sizeOf = (kind, look) => (isSquare(kind, look) ? { ...kind.size, height: kind.size.width } : kind.size);
+
+export const endingOf = (kind, look) =>
+  (kind.size && look.view !== 'side' ? `-${look.view}` : '') + (isSquare(kind, look) ? '-square' : '') + kind.ending;
+
+/** Several designs in one shot. It has all their `panels`, so that the plan judges it as it would each of them. */
+export const lineupOf = (designs) => ({
+  name: 'Colorways',
+  lineup: designs,
+  panels: designs.flatMap(({ panels }) => panels),
+});
+
+export const LINEUP_LETTERS = 'ABCD';
+
+export const designsIn = (subject) => subject.lineup ?? [subject];
 
 /** The kind that a video earns. */
 export const REWARDED_EXPORT = EXPORT_KINDS.find(({ free }) => free?.cost === 'reward');

@@ -30,11 +30,14 @@ function proItemsIn({ panels }) {
 
 function decideFreeExport(plan, { free }, design) {
   if (!free) return refuse('needsPro');
-  const { watermark = false, cost = null, isBackup } = free;
+  const { watermark = false, cost = null, block = 'all' } = free;
   if (cost === 'reward') return plan.quota.hasRewardExport ? allow({ watermark, cost }) : refuse('needsPro');
 
-  const itemIds = proItemsIn(design).filter((id) => !isBackup || findTrial(plan, design, id));
-  if (itemIds.length > 0) return refuse('proItems', { itemIds });
+  const itemIds = proItemsIn(design).filter(
+    (id) => block === 'all' || (block === 'trials' && findTrial(plan, design, id)),
+  );
+  const names = design.lineup?.filter((each) => proItemsIn(each).length > 0).map(({ name }) => name);
+  if (itemIds.length > 0) return refuse('proItems', { itemIds, names });
   return cost === 'freeExport' && exportsLeft(plan) === 0 ? refuse('exportCap') : allow({ watermark, cost });
 }
 
@@ -42,7 +45,7 @@ function decideFreeExport(plan, { free }, design) {
  * The one judge of what a plan allows.
  *
  * `plan` is `{ isPro, quota, trials }`. `request` is one of `{ item, design }`, `{ view }`, `{ reward: true }` and
- * `{ exportKind, design }`. An allowed export says whether it has a `watermark`, and its `cost`: 'freeExport',
+ * `{ exportKind, design, view }`. An allowed export says whether it has a `watermark`, and its `cost`: 'freeExport',
  * 'reward' or null. A refusal has a `reason`.
  */
 export function decide(plan, { item, view, reward, exportKind, design }) {
@@ -50,7 +53,8 @@ export function decide(plan, { item, view, reward, exportKind, design }) {
   if (exportKind !== undefined && !kind) return refuse('unknownKind');
   if (plan.isPro) return reward ? refuse('noAdsForPro') : allow({ watermark: false, cost: null });
   if (reward) return plan.quota.rewardsUsed < REWARDS_PER_DAY ? allow() : refuse('rewardCap');
+  if (view && view !== 'side') return refuse('lockedView');
   if (kind) return decideFreeExport(plan, kind, design);
-  const isLocked = view ? view !== 'side' : findItem(item)?.isPro && !findTrial(plan, design, item)?.isUsable;
+  const isLocked = findItem(item)?.isPro && !findTrial(plan, design, item)?.isUsable;
   return isLocked ? refuse('needsPro') : allow();
 }

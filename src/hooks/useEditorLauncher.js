@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
-import { useSingleTask } from './useSingleTask';
+import { useScreenTask } from './useScreenTask';
 
-/** `launch(thunk)` runs a thunk that opens a design, and then shows the Editor. A double tap launches once. */
+/** `launch(open, subject)` runs the thunk `open(subject, signal)`, which opens a design, and then shows the Editor. */
 export function useEditorLauncher() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { run } = useSingleTask();
+  const { run } = useScreenTask();
 
   return useCallback(
-    (opening) =>
-      run(async () => {
-        if (navigation.isFocused() && (await dispatch(opening))) navigation.navigate('Editor');
-      }),
+    (open, subject) => run(async (signal) => (await dispatch(open(subject, signal))) && navigation.navigate('Editor')),
     [dispatch, navigation, run],
   );
 }

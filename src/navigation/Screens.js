@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { AboutScreen } from '../screens/AboutScreen';
 import { EditorScreen } from '../screens/EditorScreen';
-import { ExportScreen } from '../screens/ExportScreen';
+import { ExportScreen, LineupExportScreen } from '../screens/ExportScreen';
 import { ImportScreen } from '../screens/ImportScreen';
 import { PreviewScreen } from '../screens/PreviewScreen';
 import { ProScreen } from '../screens/ProScreen';
@@ -39,6 +39,7 @@ export function Screens() {
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
       </Stack.Group>
+      <Stack.Screen name="ExportLineup" component={LineupExportScreen} options={{ title: 'Export' }} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Upgrade" component={ProScreen} options={{ title: 'Pro' }} />
       <Stack.Screen name="About" component={AboutScreen} />

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DailyScreen } from '../screens/DailyScreen';
 import { GalleryScreen } from '../screens/GalleryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
-import { PlanBadge } from '../screens/HomeScreen/components/PlanBadge';
+import { HomeActions } from '../screens/HomeScreen/components/HomeActions';
 import { ProScreen } from '../screens/ProScreen';
 import { screenOptions } from './options';
 import { TabBar } from './TabBar';
@@ -15,7 +15,7 @@ export function Tabs() {
       <Tab.Screen
         name="Home"
         component={HomeScreen}
-        options={{ title: 'Sneaker Design', headerRight: () => <PlanBadge /> }}
+        options={{ title: 'Sneaker Design', headerRight: () => <HomeActions /> }}
       />
       <Tab.Screen name="Gallery" component={GalleryScreen} options={{ headerShown: false }} />
       <Tab.Screen name="Daily" component={DailyScreen} options={{ title: 'Daily Inspiration' }} />

@@ -7,7 +7,7 @@ import { designReducer } from './openDesign/designSlice';
 import { recentColorsLoaded, toolsReducer } from './openDesign/toolsSlice';
 import { planReducer } from './plan/planSlice';
 import { refreshPlan } from './plan/planThunks';
-import { unpaidExportsReducer } from './sharing/exportsSlice';
+import { exportsReducer } from './sharing/exportsSlice';
 
 /** A store that has read what every screen needs from the database. */
 export async function startStore(services) {
@@ -21,7 +21,7 @@ export async function startStore(services) {
       libraryVersion: libraryVersionReducer,
       libraryTask: libraryTaskReducer,
       plan: planReducer,
-      unpaidExports: unpaidExportsReducer,
+      exports: exportsReducer,
     },
     // The development checks would walk every point of every stroke on each action.
     middleware: (defaults) =>

@@ -60,8 +60,9 @@ test('Android asks for nothing that the app does not use, and opens .kicks files
   expect(permissions(false).sort()).toEqual(['INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
   // Libraries' own manifests would add these.
   expect(permissions(true)).toEqual(
-    expect.arrayContaining(['CAMERA', 'READ_EXTERNAL_STORAGE', 'READ_MEDIA_VISUAL_USER_SELECTED']),
+    expect.arrayContaining(['READ_EXTERNAL_STORAGE', 'READ_MEDIA_VISUAL_USER_SELECTED']),
   );
+  expect(permissions(true)).not.toContain('CAMERA');
 
   const opens = manifest.application[0].activity[0]['intent-filter'].flatMap(({ data = [] }) => data);
   expect(opens.map(({ $ }) => `${$['android:scheme']} ${$['android:mimeType']}`)).toEqual([

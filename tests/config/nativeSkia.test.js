@@ -11,7 +11,7 @@ import { drawPng } from '../../src/rendering/surfaces/offscreen';
 import { readQr } from '../../src/services/incoming/readQr';
 import { busyPanels, fullestPanels } from '../support/busyPanels';
 import { frameOf, settle } from '../support/painting';
-import { QUARTER, scribbles } from '../support/samples';
+import { asFile, QUARTER, scribbles } from '../support/samples';
 
 const LIBRARY = `${process.cwd()}/node_modules/@shopify/react-native-skia`;
 const WRAPPERS = `${LIBRARY}/lib/module/skia/web`;
@@ -60,7 +60,7 @@ test('every Skia method that the app calls exists on phones', async () => {
     strokes: scribbles(QUARTER, 100, 5),
   });
   const art = await loadArtwork('runnerA');
-  await readQr(await drawStoryCard(design, { backdrop: 'tint', watermark: true }));
+  await readQr(asFile(await drawStoryCard(design, { backdrop: 'tint', watermark: true })));
   await drawColorWheel();
   colorAt(art, design, 'toe', { x: 1400, y: 600 }, 1);
   await drawPng({ width: 160, height: 100 }, (canvas) => {

@@ -1,9 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { KICKS_BYTES } from '../../src/constants/limits';
-import { importOpenedFile, importPickedFiles, importPickedPicture } from '../../src/store/library/importThunks';
+import {
+  importOpenedFile,
+  importPickedFiles,
+  importPickedPicture,
+  importTakenPhoto,
+} from '../../src/store/library/importThunks';
 import { closeDesign, startDesign } from '../../src/store/library/libraryThunks';
-import { deliverExport, prepareExport, sendKicks } from '../../src/store/sharing/exportThunks';
+import { deliverExport, prepareExport, sendKicks, sendQr } from '../../src/store/sharing/exportThunks';
 import { failWrites, freshInstall, grantPro, launch, mendDisk, sql } from '../support/app';
 import { storage } from '../support/phone/fileSystem';
 import { phone } from '../support/phone/modules';
@@ -11,7 +16,7 @@ import { decodePng, differenceBetween } from '../support/pixels';
 
 const CLEAN = readFileSync('tests/fixtures/kicks/clean.kicks');
 let app;
-const prepare = async (kind) => (await app.dispatch(prepareExport(kind, app.design(), 'light'))).file;
+const prepare = async (kind) => (await app.dispatch(prepareExport(kind, app.design()))).file;
 const used = () => app.getState().plan.quota.freeExportsUsed;
 
 beforeEach(async () => {
@@ -97,6 +102,30 @@ test('shared files stay for late readers, and go after an hour', async () => {
     await app.dispatch(sendKicks(app.design()));
   }
   expect(phone.shared.map(({ uri }) => storage.files.has(uri))).toEqual([false, true, true]);
+});
+
+test('the last counted file stays past that hour, to be sent again for nothing', async () => {
+  const file = await prepare('1080p');
+  await app.dispatch(deliverExport(file, 'share'));
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 80 * 60_000);
+  await app.dispatch(sendKicks(app.design()));
+  expect(await app.dispatch(deliverExport(app.getState().exports.lastCounted, 'photos'))).toBe('delivered');
+  expect([used(), phone.photos]).toEqual([1, [phone.shared[0].bytes]]);
+});
+
+test('a QR is sent on any plan at no cost, and imports from the camera once that is allowed', async () => {
+  app.restyle('toe', { materialId: 'patent' });
+  const { panels } = app.design();
+  expect(await app.dispatch(sendQr(app.design(), 'share'))).toBe('delivered');
+  expect([used(), phone.shared[0].uri]).toEqual([0, expect.stringMatching(/Night-Day-QR\.png$/)]);
+
+  phone.picked = phone.shared[0].bytes;
+  phone.permission = { granted: false, canAskAgain: true };
+  expect(await app.dispatch(importTakenPhoto())).toEqual({ denial: 'retry' });
+  phone.permission.canAskAgain = false;
+  expect(await app.dispatch(importTakenPhoto())).toEqual({ denial: 'settings' });
+  phone.permission.granted = true;
+  expect((await app.dispatch(importTakenPhoto())).design.panels).toEqual(panels);
 });
 
 test('a picked file makes a new design each time, and its copy is removed', async () => {

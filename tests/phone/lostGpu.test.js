@@ -43,8 +43,8 @@ test.each([
 test('a picture that can be drawn nowhere is neither stored nor charged', async () => {
   jest.spyOn(images, 'readPixels').mockReturnValue(null);
   await expect(thumbnail()).rejects.toThrow('could not be drawn');
-  expect(await app.dispatch(prepareExport('1080p', app.design(), 'light'))).toEqual({});
-  expect([storage.files.size, app.getState().unpaidExports]).toEqual([0, {}]);
+  expect(await app.dispatch(prepareExport('1080p', app.design()))).toEqual({});
+  expect([storage.files.size, app.getState().exports.unpaid]).toEqual([0, {}]);
 });
 
 test('a texture that cannot be copied is reported, and the next scene does without the GPU', async () => {

@@ -1,5 +1,7 @@
 import { MESSAGES } from '../../src/constants/messages';
+import { createDesign } from '../../src/design/design';
 import { setItem } from '../../src/design/edits';
+import { lineupOf } from '../../src/design/exportKinds';
 import { duplicateDesign, startDesign } from '../../src/store/library/libraryThunks';
 import { loadPlans, restorePurchase, subscribe, syncEntitlement } from '../../src/store/plan/billingThunks';
 import { checkPlan, payForExport, refreshPlan } from '../../src/store/plan/planThunks';
@@ -156,6 +158,23 @@ describe('what a free plan allows', () => {
     expect(await views()).toEqual([true, false, false]);
     await grantPro(app, null);
     expect(await views()).toEqual([true, true, true]);
+  });
+
+  test('a lineup, and another view, follow the same rules', async () => {
+    const patent = createDesign({
+      silhouetteId: 'highTop',
+      name: 'Gloss',
+      panels: [{ panelId: 'toe', materialId: 'patent' }],
+    });
+    const verdictOn = (designs, view) =>
+      app.dispatch(checkPlan({ exportKind: '1080p', design: lineupOf(designs), view }));
+    expect(await verdictOn([app.design(), app.design()])).toEqual({
+      allowed: true,
+      watermark: true,
+      cost: 'freeExport',
+    });
+    expect(await verdictOn([app.design(), patent])).toMatchObject({ itemIds: ['patent'], names: ['Gloss'] });
+    expect(await verdictOn([app.design(), app.design()], 'heel')).toMatchObject({ reason: 'lockedView' });
   });
 
   test('a trial that is earned after another design has opened leaves that one alone', async () => {

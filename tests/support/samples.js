@@ -5,6 +5,9 @@ import { toStoredPoints } from '../../src/design/trail';
 
 export const fixture = (name) => new Uint8Array(readFileSync(`tests/fixtures/${name}`));
 
+/** As the picker hands one over. */
+export const asFile = (bytes) => ({ size: bytes.length, read: async () => new Uint8Array(bytes) });
+
 export function seededRandom(seed) {
   let state = seed;
   const next = () => (state = (state * 48271) % 2147483647) / 2147483647;

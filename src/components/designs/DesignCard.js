@@ -21,15 +21,25 @@ function Thumbnail({ summary }) {
   );
 }
 
-/** One cell of a grid of designs. With `onMenu`, it has a button for the design's actions. */
-export const DesignCard = memo(function DesignCard({ summary, columns = 2, testID, onOpen, onMenu }) {
+/**
+ * One cell of a grid of designs. With `onMenu`, it has a button for the design's actions. While designs are being
+ * chosen it has a `letter`, which is empty unless this is one of them.
+ */
+export const DesignCard = memo(function DesignCard({ summary, columns = 2, testID, letter, onOpen, onMenu }) {
   const { id, name, updatedAt, unsaved } = summary;
   const today = useSelector(selectToday);
+  const isChoice = letter !== undefined;
   const status = unsaved ? 'Not saved' : formatMoment(updatedAt, today);
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
       <View style={[layout.card, layout.grow]}>
-        <Touchable testID={testID} label={`${name}, ${status}`} onPress={() => onOpen(id)} style={layout.grow}>
+        <Touchable
+          testID={testID}
+          label={`${name}, ${status}`}
+          selected={isChoice ? letter !== '' : undefined}
+          onPress={() => onOpen(id)}
+          style={layout.grow}
+        >
           <View style={styles.stage}>
             {unsaved ? <ShoePicture design={unsaved} /> : <Thumbnail summary={summary} />}
           </View>
@@ -39,6 +49,13 @@ export const DesignCard = memo(function DesignCard({ summary, columns = 2, testI
               {status}
             </Txt>
           </View>
+          {isChoice && (
+            <View style={[styles.choice, letter !== '' && styles.chosen]}>
+              <Txt variant="label" tone="onAccent" allowFontScaling={false}>
+                {letter}
+              </Txt>
+            </View>
+          )}
         </Touchable>
         {onMenu && (
           <IconButton
@@ -63,5 +80,19 @@ const styles = StyleSheet.create({
   thumbnail: { aspectRatio: PICTURE_ASPECT },
   caption: { padding: space.md, paddingTop: space.sm },
   besideMenu: { paddingRight: TOUCH_TARGET - space.md },
+  choice: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 13,
+    borderWidth: 1.5,
+    borderColor: colors.muted,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.selected, backgroundColor: colors.selected },
   menu: { position: 'absolute', right: -space.xs, bottom: space.xs },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { MESSAGES } from '../../constants/messages';
 import { colors, space } from '../../constants/theme';
 import { Button } from '../controls/Button';
 import { Icon } from '../controls/Icon';
@@ -14,7 +15,7 @@ export function LockedView() {
       <Card style={styles.offer}>
         <Icon name="lock" />
         <Txt variant="strong" center>
-          Top and Heel views come with Pro
+          {MESSAGES.lockedViews}
         </Txt>
         <Button title="Upgrade to Pro" onPress={() => navigation.navigate('Upgrade')} />
       </Card>

@@ -6,13 +6,13 @@ import { CODE_LIMITS } from '../../constants/limits';
 import { MESSAGES } from '../../constants/messages';
 import { EXTRA_KEYS, STYLE_KEYS, STYLE_SCHEMAS } from '../panelStyle';
 import { ImportError, keepKnown, panelListOf, silhouetteSchema } from './importRules';
+import { candidatesIn, PREFIX } from './pastedCode';
 
-const PREFIX = 'CW1-';
-// A real paste has one or two places where a code could end. Each one costs a digest.
-const MOST_CANDIDATES = 32;
+// Each one costs a digest.
+const MOST_CANDIDATES = 300;
 
-// White space, invisible characters, and the marks that mail puts before a quoted line.
-const NOISE = /^[ >]+|[\s\p{Cf}]/gmu;
+// Chats take these for Markdown, and keyboards join them into a dash.
+const FRAGILE = /[-_]{2}/;
 
 const ROW_KEYS = STYLE_KEYS.filter((key) => !EXTRA_KEYS.includes(key));
 
@@ -43,24 +43,22 @@ function withExtras(rows, extras) {
 
 const checksumOf = async (payload) => (await digestStringAsync(CryptoDigestAlgorithm.SHA256, payload)).slice(0, 6);
 
+/** The panels may come in any order, so they are turned until nothing in the code is fragile. */
 export async function writeCode({ silhouetteId, panels }) {
   const rows = panels.map((style) => ROW_KEYS.map((key) => style[key]));
-  const payload = base64urlnopad.encode(deflate(JSON.stringify({ s: silhouetteId, p: rows, x: extrasOf(panels) })));
-  return `${PREFIX}${payload}-${await checksumOf(payload)}`;
-}
-
-/** With spaces gone, the words after a code run into it, so only the checksum can tell where it ends. */
-function* candidatesIn(text) {
-  for (let start = text.indexOf(PREFIX); start >= 0; start = text.indexOf(PREFIX, start + 1)) {
-    const [run] = text.slice(start + PREFIX.length, start + CODE_LIMITS.code).match(/^[\w-]*/);
-    for (const { 1: checksum, index } of run.matchAll(/-([0-9a-f]{6})/g))
-      yield { payload: run.slice(0, index), checksum };
+  let payload;
+  for (let turn = 1; turn <= 2 * rows.length; turn++) {
+    payload = base64urlnopad.encode(deflate(JSON.stringify({ s: silhouetteId, p: rows, x: extrasOf(panels) })));
+    if (!FRAGILE.test(`${payload}-`)) break;
+    rows.push(rows.shift());
+    if (turn === rows.length) rows.reverse();
   }
+  return `${PREFIX}${payload}-${await checksumOf(payload)}`;
 }
 
 async function findPayload(text) {
   let tried = 0;
-  for (const { payload, checksum } of candidatesIn(text.replace(NOISE, ''))) {
+  for (const { payload, checksum } of candidatesIn(text)) {
     if ((await checksumOf(payload)) === checksum) return payload;
     if (++tried === MOST_CANDIDATES) break;
   }

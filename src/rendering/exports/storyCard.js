@@ -1,16 +1,19 @@
-import { Skia } from '@shopify/react-native-skia';
 import { findSilhouette } from '../../catalog/silhouettes';
-import { colors, fonts } from '../../constants/theme';
-import { backdropFor } from '../../design/backdrops';
-import { colorsIn } from '../../design/design';
+import { MESSAGES } from '../../constants/messages';
+import { fonts } from '../../constants/theme';
+import { backdropFor, haloFor } from '../../design/backdrops';
 import { findExportKind } from '../../design/exportKinds';
 import { writeCode } from '../../design/formats/colorwayCode';
 import { qrOf } from '../../design/formats/qr';
+import { searchKey } from '../../design/names';
+import { paletteOf } from '../../design/palette/edits';
+import { centerOf, rectAround } from '../../utils/rects';
 import { paintDesign } from '../shoePicture';
 import { drawPng } from '../surfaces/offscreen';
 import { loadTypesetter, paintText } from '../text';
 import { paintBackdrop } from './backdrop';
-import { paintBox } from './shapes';
+import { paintName } from './name';
+import { paintBox, paintQr } from './shapes';
 import { paintWatermark } from './watermark';
 
 const SIZE = findExportKind('story').size;
@@ -18,86 +21,73 @@ const SIZE = findExportKind('story').size;
 const TOP = 254;
 const BOTTOM = 1666;
 const LEFT = 64;
-const WIDTH = SIZE.width - 2 * LEFT;
-const FOOTER = 56;
+const RIGHT = SIZE.width - LEFT;
+const GAP = 32;
+// The least that scans when the card is shown at a third of its size.
 const MODULE = 5;
-const MOST_SWATCHES = 9;
+// The watermark stands beside the code. IBM Plex Mono's letters are 0.6 of its size wide.
+const CODE = { size: 12, leading: 1.3, lettersPerLine: 116, width: 840 };
+const SWATCH = { size: 40, step: 52 };
 
-const band = (y, height) => ({ x: LEFT, y, width: WIDTH, height });
-
-function paintSwatches(canvas, design, { ink }, y) {
-  const hexes = colorsIn({ ...design, strokes: [] }).slice(0, MOST_SWATCHES);
-  const [size, gap] = [56, 16];
-  const left = (SIZE.width - hexes.length * (size + gap) + gap) / 2;
-  hexes.forEach((hex, index) => {
-    const x = left + index * (size + gap);
-    paintBox(canvas, { x: x - 2, y: y - 2, width: size + 4, height: size + 4 }, `${ink}40`, size);
-    paintBox(canvas, { x, y, width: size, height: size }, hex, size);
-  });
+function paintSwatches(canvas, design, ink, { x, y, width }) {
+  const radius = SWATCH.size / 2;
+  paletteOf({ ...design, strokes: [] })
+    .slice(0, width / SWATCH.step)
+    .forEach((hex, index) => {
+      const centre = { x: x + radius + index * SWATCH.step, y: y + radius };
+      paintBox(canvas, rectAround(centre, radius + 2), `${ink}40`, SWATCH.size);
+      paintBox(canvas, rectAround(centre, radius), hex, SWATCH.size);
+    });
 }
 
-function paintQr(canvas, qr, { x, y }) {
-  const path = Skia.Path.MakeFromSVGString(qr.path);
-  const paint = Skia.Paint();
-  paint.setAntiAlias(false);
-  canvas.save();
-  canvas.translate(x, y);
-  canvas.scale(MODULE, MODULE);
-  canvas.drawPath(path, paint);
-  canvas.restore();
-  paint.dispose();
-  path.dispose();
+function kickerFor({ name, silhouetteId }) {
+  const shoe = findSilhouette(silhouetteId).name;
+  return (searchKey(name).includes(searchKey(shoe)) ? 'Custom colorway' : shoe).toUpperCase();
 }
 
-/** The white ticket, with the QR on its left and the code as text on its right. */
-function paintTicket(canvas, typeset, code, qr, box) {
-  paintBox(canvas, box, '#FFFFFF', 24);
-  paintQr(canvas, qr, { x: box.x + 8, y: box.y + 8 });
-
-  const column = { x: box.x + box.height + 4, width: box.width - box.height - 32 };
-  const heading = { family: fonts.bold, size: 26, color: colors.text };
-  paintText(canvas, typeset, 'Make it yours', heading, { ...column, y: box.y + 22, height: 36 });
-  const hint = { family: fonts.medium, size: 18, color: colors.muted };
-  paintText(canvas, typeset, 'Save this card, then import it in the app.', hint, {
-    ...column,
-    y: box.y + 58,
-    height: 28,
-  });
-
-  // Broken by hand into even lines, or they would break at every hyphen.
-  const height = box.height - 124;
-  const perLine = Math.ceil(Math.sqrt((code.length * column.width * 1.3) / (height * 0.6)));
-  const style = { family: fonts.mono, size: (column.width - 2) / perLine / 0.6, color: colors.text, leading: 1.3 };
-  paintText(canvas, typeset, code.match(new RegExp(`.{1,${perLine}}`, 'g')).join('\n'), style, {
-    ...column,
-    y: box.y + 98,
-    height,
-  });
+/** What stands beside the QR. */
+async function paintCaption(canvas, typeset, design, ink, box) {
+  const band = (y, height) => ({ ...box, y: box.y + (y < 0 ? box.height + y : y), height });
+  const quiet = { family: fonts.medium, size: 22, color: `${ink}C0` };
+  const hints = [
+    'Save this card, then import it in Sneaker Design.',
+    design.strokes.length > 0 && MESSAGES.strokesStay,
+  ];
+  paintText(canvas, typeset, kickerFor(design), { ...quiet, spacing: 0.18 }, band(0, 30));
+  await paintName(canvas, design.name, { size: 92, color: ink }, band(38, box.height - 210));
+  paintSwatches(canvas, design, ink, band(-156));
+  paintText(canvas, typeset, hints.filter(Boolean).join(' '), { ...quiet, leading: 1.3 }, band(-90, 90));
 }
 
-export async function drawStoryCard(design, { backdrop, watermark }) {
+export async function drawStoryCard(design, { backdrop, watermark, view = 'side' }) {
   const [code, typeset] = await Promise.all([writeCode(design), loadTypesetter()]);
   const tones = backdropFor(backdrop, design);
   const qr = qrOf(code);
-  const ticketHeight = qr.modules * MODULE + 16;
-  const ticket = band(BOTTOM - FOOTER - ticketHeight, ticketHeight);
-  const swatchesTop = ticket.y - 88;
-  const centred = { color: tones.ink, align: 'Center' };
+  // Broken into even lines here, or they would break at every hyphen.
+  const lines = code.match(new RegExp(`.{1,${CODE.lettersPerLine}}`, 'g'));
+  const codeHeight = lines.length * Math.ceil(CODE.size * CODE.leading);
+  const side = qr.modules * MODULE;
+  const qrTop = BOTTOM - codeHeight - GAP / 2 - side;
+  const stage = { x: GAP, y: TOP, width: SIZE.width - 2 * GAP, height: qrTop - 1.5 * GAP - TOP };
 
   return drawPng({ ...SIZE, isOpaque: true }, async (canvas) => {
-    paintBackdrop(canvas, SIZE, tones, swatchesTop - 160);
-    const kicker = `${findSilhouette(design.silhouetteId).name} · custom colorway`.toUpperCase();
-    paintText(canvas, typeset, kicker, { ...centred, family: fonts.medium, size: 24, spacing: 0.2 }, band(TOP, 34));
+    paintBackdrop(canvas, SIZE, tones, centerOf(stage).y);
+    paintBox(canvas, rectAround(centerOf(stage), stage.height / 2), haloFor(design), stage.height);
+    await paintDesign(canvas, design, { ...stage, y: TOP + GAP, height: stage.height - 3 * GAP }, { view });
+    await paintCaption(canvas, typeset, design, tones.ink, {
+      x: LEFT,
+      y: qrTop,
+      width: RIGHT - side - GAP - LEFT,
+      height: side,
+    });
+    paintQr(canvas, qr, { x: RIGHT - side, y: qrTop }, MODULE);
     paintText(
       canvas,
       typeset,
-      design.name,
-      { ...centred, family: fonts.bold, size: 116, spacing: -0.03, leading: 1.08 },
-      band(TOP + 40, 136),
+      lines.join('\n'),
+      { ...CODE, family: fonts.mono, color: `${tones.ink}B0` },
+      { x: LEFT, y: BOTTOM - codeHeight, width: CODE.width, height: codeHeight },
     );
-    await paintDesign(canvas, design, band(TOP + 190, swatchesTop - TOP - 190 - 44));
-    paintSwatches(canvas, design, tones, swatchesTop);
-    paintTicket(canvas, typeset, code, qr, ticket);
-    if (watermark) paintWatermark(canvas, typeset, SIZE.width, { x: LEFT + WIDTH, y: BOTTOM });
+    if (watermark) paintWatermark(canvas, typeset, SIZE.width, { x: RIGHT, y: BOTTOM });
   });
 }

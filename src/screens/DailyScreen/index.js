@@ -55,7 +55,7 @@ function Inspiration({ daily }) {
           <Button
             testID="start-daily"
             title="Start from this"
-            onPress={() => launch(startDesign(shoe))}
+            onPress={() => launch(startDesign, shoe)}
             style={layout.grow}
           />
         </Row>

@@ -1,69 +1,44 @@
-import { StyleSheet, View } from 'react-native';
+import { useCallback } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Page } from '../../components/controls/layout';
-import { ExportRefusal } from '../../components/paywall/ExportRefusal';
-import { FREE_EXPORTS_PER_DAY } from '../../constants/limits';
-import { space } from '../../constants/theme';
-import { EXPORT_KINDS, findExportKind } from '../../design/exportKinds';
-import { decide, exportsLeft } from '../../design/plan';
-import { selectPlan } from '../../store/plan/planSlice';
+import { layout } from '../../components/controls/layout';
+import { colors } from '../../constants/theme';
+import { EXPORT_KINDS, lineupOf } from '../../design/exportKinds';
+import { useResolved } from '../../hooks/useResolved';
+import { loadDesign } from '../../store/library/libraryThunks';
+import { selectDesign } from '../../store/openDesign/designSlice';
 import { replaceItems } from '../../store/sharing/exportThunks';
-import { BackdropPreview } from './components/BackdropPreview';
-import { ExportOption } from './components/ExportOption';
-import { ExportResult } from './components/ExportResult';
-import { useExport } from './useExport';
+import { Exporter } from './components/Exporter';
 
-function noteFor({ free }, plan) {
-  if (plan.isPro) return null;
-  if (free?.cost === 'reward' && plan.quota.hasRewardExport) return 'Reward ready';
-  return free?.cost === 'freeExport' ? `${exportsLeft(plan)} of ${FREE_EXPORTS_PER_DAY} left` : null;
-}
+const SHOTS = EXPORT_KINDS.filter(({ content }) => content === 'shot');
 
 export function ExportScreen() {
   const dispatch = useDispatch();
-  const plan = useSelector(selectPlan);
-  const { design, backdrop, outcome, running, setBackdrop, start, deliver, watchVideo, dismiss } = useExport();
-  const { kind, file, status, refusal } = outcome;
-
-  if (file) {
-    const option = findExportKind(kind);
-    return (
-      <Page key="result">
-        <ExportResult
-          {...{ design, option, file, status, running }}
-          note={noteFor(option, plan)}
-          onDeliver={deliver}
-          onDone={dismiss}
-        />
-      </Page>
-    );
-  }
-
+  const design = useSelector(selectDesign);
+  const view = useSelector((state) => state.tools.view);
   return (
-    <Page>
-      <BackdropPreview design={design} backdrop={backdrop} onChoose={setBackdrop} />
-      <View style={styles.options}>
-        {EXPORT_KINDS.map((option) => (
-          <ExportOption
-            key={option.id}
-            option={option}
-            note={noteFor(option, plan)}
-            isLocked={decide(plan, { exportKind: option.id, design }).reason === 'needsPro'}
-            isRunning={running === option.id}
-            onStart={start}
-          />
-        ))}
-      </View>
-      {refusal && (
-        <ExportRefusal
-          refusal={refusal}
-          onReplace={(ids) => dispatch(replaceItems(ids))}
-          onWatch={watchVideo}
-          onClose={dismiss}
-        />
-      )}
-    </Page>
+    <Exporter
+      design={design}
+      kinds={EXPORT_KINDS}
+      firstView={view}
+      onReplace={(itemIds) => dispatch(replaceItems(itemIds))}
+    />
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: space.sm } });
+/** The same screen, for the designs that were chosen in the Gallery. */
+export function LineupExportScreen({ route, navigation }) {
+  const dispatch = useDispatch();
+  const { ids } = route.params;
+  const load = useCallback(
+    async (signal) => {
+      const designs = await Promise.all(ids.map((id) => dispatch(loadDesign(id))));
+      if (designs.every(Boolean)) return lineupOf(designs);
+      return void (signal.aborted || navigation.goBack());
+    },
+    [dispatch, navigation, ids],
+  );
+  const lineup = useResolved(load);
+  if (!lineup) return <ActivityIndicator aria-label="Loading" color={colors.brand} style={layout.fill} />;
+  return <Exporter design={lineup} kinds={SHOTS} firstView="side" />;
+}

@@ -1,21 +1,24 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { REWARDED_EXPORT } from '../../design/exportKinds';
-import { useSingleTask } from '../../hooks/useSingleTask';
-import { selectDesign } from '../../store/openDesign/designSlice';
+import { FIRST_LOOK, REWARDED_EXPORT } from '../../design/exportKinds';
+import { decide } from '../../design/plan';
+import { useScreenTask } from '../../hooks/useScreenTask';
+import { selectPlan } from '../../store/plan/planSlice';
 import { refreshPlan } from '../../store/plan/planThunks';
 import { earnReward } from '../../store/plan/rewardThunks';
-import { deliverExport, prepareExport } from '../../store/sharing/exportThunks';
+import { prepareExport } from '../../store/sharing/exportThunks';
 import { delay } from '../../utils/async';
 
 // Lets the spinner reach the screen before drawing takes the thread.
 const PAINT_PAUSE = 30;
 
-export function useExport() {
+export function useExport(design, firstView) {
   const dispatch = useDispatch();
-  const design = useSelector(selectDesign);
-  const { run, running } = useSingleTask();
-  const [backdrop, setBackdrop] = useState('light');
+  const plan = useSelector(selectPlan);
+  const { run, running } = useScreenTask();
+  const [look, setLook] = useState(
+    decide(plan, { view: firstView }).allowed ? { ...FIRST_LOOK, view: firstView } : FIRST_LOOK,
+  );
   const [outcome, setOutcome] = useState({});
 
   useEffect(() => {
@@ -24,24 +27,25 @@ export function useExport() {
 
   async function prepare(kind) {
     await delay(PAINT_PAUSE);
-    setOutcome({ kind, ...(await dispatch(prepareExport(kind, design, backdrop))) });
+    setOutcome(await dispatch(prepareExport(kind, design, look)));
   }
 
-  async function deliver(destination) {
-    const status = await dispatch(deliverExport(outcome.file, destination));
-    setOutcome((now) => (now === outcome ? { ...now, status } : now));
+  function changeLook(change) {
+    const { allowed, ...refusal } = decide(plan, { view: change.view });
+    if (allowed) setLook({ ...look, ...change });
+    else setOutcome({ refusal });
   }
 
   return {
-    design,
-    backdrop,
-    outcome,
+    ...outcome,
+    plan,
+    look,
     running,
-    setBackdrop,
+    changeLook,
     start: (kind) => run(() => prepare(kind), kind),
-    deliver: (destination) => run(() => deliver(destination), destination),
     watchVideo: () =>
       run(async () => (await dispatch(earnReward())) && prepare(REWARDED_EXPORT.id), REWARDED_EXPORT.id),
+    show: (file) => setOutcome({ file }),
     dismiss: () => setOutcome({}),
   };
 }

@@ -18,7 +18,7 @@ const RECENT_DESIGNS = 4;
 
 export function HomeScreen({ navigation }) {
   const launch = useEditorLauncher();
-  const open = useCallback((id) => launch(openDesign(id)), [launch]);
+  const open = useCallback((id) => launch(openDesign, id), [launch]);
   const daily = useDaily();
   const shoe = useDailyShoe(daily);
   const { designs, hasFailed } = useDesignList({ limit: RECENT_DESIGNS });
@@ -34,14 +34,14 @@ export function HomeScreen({ navigation }) {
           <Button
             testID="use-daily"
             title="Use daily shoe"
-            onPress={() => launch(startDesign(shoe))}
+            onPress={() => launch(startDesign, shoe)}
             style={layout.grow}
           />
         </Row>
       </DailyHero>
 
       <Section title="Start a design">
-        <ShoeTiles testIDPrefix="new" onPick={(silhouetteId) => launch(startDesign({ silhouetteId }))} />
+        <ShoeTiles testIDPrefix="new" onPick={(silhouetteId) => launch(startDesign, { silhouetteId })} />
       </Section>
 
       <Section title="Recent" action={<Button kind="quiet" title="Gallery" onPress={goTo('Gallery')} />}>
@@ -57,17 +57,7 @@ export function HomeScreen({ navigation }) {
         </View>
       </Section>
 
-      <Row style={layout.wrap}>
-        <Button
-          testID="open-import"
-          kind="secondary"
-          icon="import"
-          title="Import"
-          onPress={goTo('Import')}
-          style={layout.grow}
-        />
-        <Button kind="secondary" icon="information-outline" title="About" onPress={goTo('About')} style={layout.grow} />
-      </Row>
+      <Button kind="quiet" icon="information-outline" title="About" onPress={goTo('About')} />
     </Page>
   );
 }

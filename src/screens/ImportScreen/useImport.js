@@ -1,24 +1,23 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useSingleTask } from '../../hooks/useSingleTask';
-import { importCode, importPickedFiles, importPickedPicture } from '../../store/library/importThunks';
+import { useScreenTask } from '../../hooks/useScreenTask';
+import { importCode, importPickedFiles, importPickedPicture, importTakenPhoto } from '../../store/library/importThunks';
 import { pasteText } from '../../store/sharing/textThunks';
 
 export function useImport(navigation) {
   const dispatch = useDispatch();
-  const { run, running } = useSingleTask();
+  const { run, running } = useScreenTask();
   const [text, setText] = useState('');
   const [errors, setErrors] = useState({});
 
-  const attempt = (source, thunk) =>
-    run(async () => {
-      // The second half of a double tap can land while this screen slides away.
-      if (!navigation.isFocused()) return;
+  const attempt = (source, importing) =>
+    run(async (signal) => {
       setErrors({});
-      const { design, added, error } = await dispatch(thunk);
+      const { design, added, error, denial } = await dispatch(importing(signal));
+      if (signal.aborted) return;
       if (design) navigation.popTo('Editor');
       else if (added) navigation.popTo('Tabs', { screen: 'Gallery' });
-      else setErrors({ [source]: error });
+      else setErrors({ [source]: error, denial });
     }, source);
 
   function type(next) {
@@ -31,9 +30,11 @@ export function useImport(navigation) {
     errors,
     running,
     type,
-    submit: () => (text.trim() ? attempt('code', importCode(text)) : setErrors({ code: 'Paste a code first' })),
-    chooseFile: () => attempt('file', importPickedFiles()),
-    choosePicture: () => attempt('picture', importPickedPicture()),
+    submit: () =>
+      text.trim() ? attempt('code', (signal) => importCode(text, signal)) : setErrors({ code: 'Paste a code first' }),
+    chooseFile: () => attempt('file', importPickedFiles),
+    choosePicture: () => attempt('picture', importPickedPicture),
+    takePhoto: () => attempt('camera', importTakenPhoto),
 
     async paste() {
       const pasted = await dispatch(pasteText());

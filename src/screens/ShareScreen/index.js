@@ -6,22 +6,28 @@ import { Card, layout, Page, Row } from '../../components/controls/layout';
 import { Txt } from '../../components/controls/Txt';
 import { ShoePicture } from '../../components/designs/ShoePicture';
 import { ExportRefusal } from '../../components/paywall/ExportRefusal';
+import { Delivery } from '../../components/sharing/Delivery';
 import { colors, space } from '../../constants/theme';
 import { writeCode } from '../../design/formats/colorwayCode';
 import { useResolved } from '../../hooks/useResolved';
-import { useSingleTask } from '../../hooks/useSingleTask';
+import { useScreenTask } from '../../hooks/useScreenTask';
 import { selectDesign } from '../../store/openDesign/designSlice';
-import { replaceItems, sendKicks } from '../../store/sharing/exportThunks';
+import { replaceItems, sendKicks, sendQr } from '../../store/sharing/exportThunks';
 import { copyText, shareCode } from '../../store/sharing/textThunks';
 import { CodeQr } from './components/CodeQr';
+
+const QR_BUTTONS = {
+  photos: { testID: 'save-qr', kind: 'secondary', title: 'Save QR' },
+  share: { testID: 'send-qr', kind: 'secondary', icon: 'qrcode', title: 'Share QR' },
+};
 
 export function ShareScreen({ navigation }) {
   const dispatch = useDispatch();
   const design = useSelector(selectDesign);
   const code = useResolved(useCallback(() => writeCode(design), [design]));
-  const { run, running } = useSingleTask();
+  const { run, running } = useScreenTask();
   const [refusal, setRefusal] = useState(null);
-  const sendFile = () => run(async () => setRefusal(await dispatch(sendKicks(design))), 'file');
+  const sendFile = () => run(async (signal) => setRefusal(await dispatch(sendKicks(design, signal))), 'file');
 
   if (!code) return null;
   return (
@@ -54,6 +60,7 @@ export function ShareScreen({ navigation }) {
           style={layout.grow}
         />
       </Row>
+      <Delivery send={(destination, signal) => sendQr(design, destination, signal)} buttons={QR_BUTTONS} />
 
       {design.strokes.length > 0 && (
         <Card>

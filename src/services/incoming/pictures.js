@@ -1,14 +1,29 @@
 // Opens the pictures that users choose, for Import and for the Palette.
 import { AlphaType, ColorType, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
 import { imageDimensionsFromData } from 'image-dimensions';
-import { PICTURE_MEGAPIXELS } from '../../constants/limits';
+import { PICTURE_BYTES, PICTURE_MEGAPIXELS } from '../../constants/limits';
 import { ImportError } from '../../design/formats/importRules';
 import { withImage } from '../../rendering/surfaces/offscreen';
 
-function checkSize(size) {
-  if (size && size.width * size.height > PICTURE_MEGAPIXELS * 1e6) {
-    throw new ImportError(`This picture is over ${PICTURE_MEGAPIXELS} megapixels. Use a screenshot of it.`);
-  }
+const CANT_OPEN = "This picture can't be opened. Use a PNG or JPEG.";
+
+const tooLarge = (limit) => new ImportError(`This picture is over ${limit}. Use a screenshot of it.`);
+
+/** The one common format that Skia reads and the library doesn't. */
+function sizeOfBmp(bytes) {
+  const header = new DataView(bytes.buffer, bytes.byteOffset);
+  if (bytes.length < 26 || header.getUint16(0) !== 0x424d) return null;
+  return { width: header.getUint32(18, true), height: Math.abs(header.getInt32(22, true)) };
+}
+
+/** In a browser, Skia decodes a whole picture before it tells its size, so one whose header is unknown is refused. */
+async function readWithinLimits(file) {
+  if (file.size > PICTURE_BYTES) throw tooLarge(`${PICTURE_BYTES / 1024 / 1024} MB`);
+  const bytes = await file.read(file.size);
+  const size = sizeOfBmp(bytes) ?? imageDimensionsFromData(bytes);
+  if (!size) throw new ImportError(CANT_OPEN);
+  if (size.width * size.height > PICTURE_MEGAPIXELS * 1e6) throw tooLarge(`${PICTURE_MEGAPIXELS} megapixels`);
+  return bytes;
 }
 
 function scaledPixels(picture, longestSide) {
@@ -23,18 +38,14 @@ function scaledPixels(picture, longestSide) {
   return withImage(size, paint, (image) => ({ ...size, data: image.readPixels(0, 0, layout) }));
 }
 
-/** Gives `read` a function that resolves to the picture's pixels, on white, for any length of its longest side. */
-export async function readPicture(bytes, read) {
-  // In a browser, Skia decodes the whole picture before it tells its size.
-  checkSize(imageDimensionsFromData(bytes));
-  const data = Skia.Data.fromBytes(bytes);
+/** Calls `read(pixelsAt, longestSide)`. The first resolves to the picture's pixels, on white, for any longest side. */
+export async function readPicture(file, read) {
+  const data = Skia.Data.fromBytes(await readWithinLimits(file));
   const picture = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
-  if (!picture) throw new ImportError("This picture can't be opened. Use a PNG or JPEG.");
+  if (!picture) throw new ImportError(CANT_OPEN);
   try {
-    // For a format whose header wasn't understood.
-    checkSize({ width: picture.width(), height: picture.height() });
-    return await read((longestSide) => scaledPixels(picture, longestSide));
+    return await read((side) => scaledPixels(picture, side), Math.max(picture.width(), picture.height()));
   } finally {
     picture.dispose();
   }

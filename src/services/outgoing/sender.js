@@ -4,17 +4,22 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform, Share } from 'react-native';
+import { denialOf } from '../permissions';
 
 // Another app may read a shared file well after the share sheet has closed.
 const KEEP_FOR = 60 * 60 * 1000;
 // In points. iOS ignores the page's own margins, and Android these.
 const MARGINS = { top: 37, right: 37, bottom: 37, left: 37 };
 
+let keptUri = '';
+
+const isStale = (folder) => Math.abs(Date.now() - Number(folder.name)) > KEEP_FOR && !keptUri.startsWith(folder.uri);
+
 /** Each export has a folder named for its time, so that the file's own name can be the design's. */
 function freshFile(name) {
   const root = new Directory(Paths.cache, 'exports');
   root.create({ idempotent: true });
-  for (const old of root.list()) if (Math.abs(Date.now() - Number(old.name)) > KEEP_FOR) old.delete();
+  for (const old of root.list().filter(isStale)) old.delete();
   const folder = new Directory(root, String(Date.now()));
   folder.create({ idempotent: true });
   return new File(folder, name);
@@ -48,14 +53,17 @@ export const sender = {
     return file.uri;
   },
 
+  /** This file stays until another is kept. */
+  keep(uri) {
+    keptUri = uri;
+  },
+
   share: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
 
   /** Resolves to 'saved', or to what would get the permission: 'retry' or 'settings'. */
   async saveToPhotos({ uri }) {
-    if (needsPermission()) {
-      const { granted, canAskAgain } = await requestPermissionsAsync(true);
-      if (!granted) return canAskAgain ? 'retry' : 'settings';
-    }
+    const denial = needsPermission() && denialOf(await requestPermissionsAsync(true));
+    if (denial) return denial;
     await Asset.create(uri);
     return 'saved';
   },

@@ -1,8 +1,9 @@
 // A browser has no share sheet or photo library for files, so both are downloads. A PDF comes from its print dialog.
 let latest = null;
+let kept = null;
 
 function hold(content, type) {
-  if (latest) URL.revokeObjectURL(latest);
+  if (latest !== kept) URL.revokeObjectURL(latest);
   latest = URL.createObjectURL(new Blob([content], { type }));
   return latest;
 }
@@ -38,6 +39,10 @@ export const sender = {
     };
   },
   print: async (_name, html) => hold(html, 'text/html'),
+  keep(uri) {
+    if (kept !== uri) URL.revokeObjectURL(kept);
+    kept = uri;
+  },
   share: download,
   saveToPhotos: download,
   shareText: async (text) => navigator.share({ text }),

@@ -1,8 +1,8 @@
 // Each import resolves to `{ design }` once it is open, `{ added }` for many, `{ error }` with a message, or `{}` if the
-// user backed out.
+// user backed out. Once its `signal` has aborted, it opens nothing.
 import { readCode } from '../../design/formats/colorwayCode';
 import { headingOf, readKicksFile } from '../../design/formats/designFiles';
-import { causeOf } from '../../design/formats/importRules';
+import { causeOf, ImportError } from '../../design/formats/importRules';
 import { startDesign } from './libraryThunks';
 import { restoreFiles } from './restoreThunks';
 
@@ -10,7 +10,7 @@ import { restoreFiles } from './restoreThunks';
 const PHOTO_SIDE = 640;
 
 /** `read(services, dispatch)` resolves to `{ fields, notice }`, or else to the import's result. */
-const importWith = (read) => async (dispatch, _getState, services) => {
+const importWith = (signal, read) => async (dispatch, _getState, services) => {
   let result;
   try {
     result = await read(services, dispatch);
@@ -18,9 +18,9 @@ const importWith = (read) => async (dispatch, _getState, services) => {
     return { error: causeOf(error) };
   }
   if (!result?.fields) return result ?? {};
-  const design = await dispatch(startDesign(result.fields));
-  if (result.notice) services.notices.info(result.notice);
-  return { design };
+  const design = await dispatch(startDesign(result.fields, signal));
+  if (design && result.notice) services.notices.info(result.notice);
+  return design ? { design } : {};
 };
 
 async function consume(picking, read) {
@@ -32,8 +32,8 @@ async function consume(picking, read) {
   }
 }
 
-const importFiles = (pick) =>
-  importWith(({ picker }, dispatch) =>
+const importFiles = (pick, signal) =>
+  importWith(signal, ({ picker }, dispatch) =>
     consume(pick(picker), async (files) =>
       files.length > 1 || (await headingOf(files[0]))
         ? { added: await dispatch(restoreFiles(files)) }
@@ -41,23 +41,29 @@ const importFiles = (pick) =>
     ),
   );
 
-export const importCode = (text) => importWith(() => readCode(text));
+export const importCode = (text, signal) => importWith(signal, () => readCode(text));
 
-export const importPickedFiles = () => importFiles((picker) => picker.pickFiles());
+export const importPickedFiles = (signal) => importFiles((picker) => picker.pickFiles(), signal);
 
-export const importPickedPicture = () =>
-  importWith(({ picker, readQr }) =>
-    consume(picker.pickPicture(), async ([file]) => readCode(await readQr(await file.read(file.size)))),
-  );
+const scan = (picking, readQr, signal) => consume(picking, async ([file]) => readCode(await readQr(file, signal)));
+
+export const importPickedPicture = (signal) =>
+  importWith(signal, ({ picker, readQr }) => scan(picker.pickPicture(), readQr, signal));
+
+/** It may also resolve to the `{ denial }` of the camera. */
+export const importTakenPhoto = (signal) =>
+  importWith(signal, async ({ picker, readQr }) => {
+    const denial = await picker.askForCamera();
+    const cantOpen = (cause) => Promise.reject(new ImportError('The camera couldn’t be opened', { cause }));
+    return denial ? { denial } : scan(picker.takePhoto().catch(cantOpen), readQr, signal);
+  });
 
 /** Resolves to the pixels of a picture to take colours from. Null if the user backs out, or after a notice. */
 export const pickPhoto =
   () =>
   async (_dispatch, _getState, { picker, readPicture, notices }) => {
     try {
-      return await consume(picker.pickPicture(), async ([file]) =>
-        readPicture(await file.read(file.size), (pixelsAt) => pixelsAt(PHOTO_SIDE)),
-      );
+      return await consume(picker.pickPicture(), ([file]) => readPicture(file, (pixelsAt) => pixelsAt(PHOTO_SIDE)));
     } catch (error) {
       notices.error(causeOf(error));
       return null;

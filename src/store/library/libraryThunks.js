@@ -36,9 +36,11 @@ export const loadDesign =
     return design;
   };
 
-export const openDesign = (id) => async (dispatch) => {
+/** Like `startDesign`, it does nothing and resolves to null once `signal` has aborted. */
+export const openDesign = (id, signal) => async (dispatch) => {
   const design = await dispatch(loadDesign(id));
-  if (design) dispatch(opened(design));
+  if (!design || signal?.aborted) return null;
+  dispatch(opened(design));
   return design;
 };
 
@@ -47,10 +49,11 @@ export const openDesign = (id) => async (dispatch) => {
  * Without a `name`, it gets a distinct one from `baseName` or the shoe's.
  */
 export const startDesign =
-  ({ name, baseName, ...fields }) =>
+  ({ name, baseName, ...fields }, signal) =>
   async (dispatch) => {
     const base = baseName ?? findSilhouette(fields.silhouetteId).name;
     const design = createDesign({ ...fields, name: name || distinctName(base, await dispatch(takenNames())) });
+    if (signal?.aborted) return null;
     dispatch(keep(design));
     dispatch(opened(design));
     return design;
@@ -87,8 +90,9 @@ export const duplicateInGallery =
 export const continueInCopy =
   () =>
   async (dispatch, getState, { notices }) => {
-    const copy = await dispatch(duplicateDesign(selectDesign(getState()).id));
-    if (!copy || !selectDesign(getState())) return;
+    const original = selectDesign(getState());
+    const copy = await dispatch(duplicateDesign(original.id));
+    if (!copy || selectDesign(getState())?.id !== original.id) return;
     dispatch(opened(copy));
     if (!getState().drafts[copy.id]) notices.success(`Now editing “${copy.name}”`);
   };

@@ -1,18 +1,20 @@
 import { removeItems } from '../../design/edits';
-import { findExportKind } from '../../design/exportKinds';
+import { findExportKind, FIRST_LOOK } from '../../design/exportKinds';
 import { openDesign } from '../library/libraryThunks';
 import { edit } from '../openDesign/editThunks';
 import { checkPlan, payForExport } from '../plan/planThunks';
-import { exportDelivered, exportMade } from './exportsSlice';
+import { exportCounted, exportMade } from './exportsSlice';
 
 /** Resolves to `{ file }`, or `{ refusal }` from the plan, or `{}` after a notice of failure. It costs nothing yet. */
 export const prepareExport =
-  (exportKind, design, backdrop) =>
+  (exportKind, design, look = FIRST_LOOK) =>
   async (dispatch, _getState, { makeExportFile, notices }) => {
     try {
-      const { allowed, watermark, cost, ...refusal } = await dispatch(checkPlan({ exportKind, design }));
+      const { allowed, watermark, cost, ...refusal } = await dispatch(
+        checkPlan({ exportKind, design, view: look.view }),
+      );
       if (!allowed) return { refusal: { ...refusal, exportKind } };
-      const file = await makeExportFile(findExportKind(exportKind), design, { backdrop, watermark });
+      const file = await makeExportFile(findExportKind(exportKind), design, { ...look, watermark });
       if (cost) dispatch(exportMade({ uri: file.uri, cost }));
       return { file };
     } catch {
@@ -40,18 +42,27 @@ export const deliverExport =
       notices.error("Couldn't send the file. Try again.");
       return 'failed';
     }
-    const cost = getState().unpaidExports[file.uri];
-    dispatch(exportDelivered(file.uri));
+    const cost = getState().exports.unpaid[file.uri];
+    if (!cost) return 'delivered';
+    // A phone doesn't tell whether a share was cancelled.
+    sender.keep(file.uri);
+    dispatch(exportCounted(file));
     // The user has the file, so a count that can't be stored is our loss.
-    if (cost) await dispatch(payForExport(cost)).catch(() => {});
+    await dispatch(payForExport(cost)).catch(() => {});
     return 'delivered';
   };
 
 /** Straight to the share sheet. Resolves to the plan's refusal, if there is one. */
-export const sendKicks = (design) => async (dispatch) => {
+export const sendKicks = (design, signal) => async (dispatch) => {
   const { refusal, file } = await dispatch(prepareExport('kicks', design));
+  if (signal?.aborted) return null;
   if (file) await dispatch(deliverExport(file, 'share'));
   return refusal;
+};
+
+export const sendQr = (design, destination, signal) => async (dispatch) => {
+  const { file } = await dispatch(prepareExport('qr', design));
+  return file && !signal?.aborted ? dispatch(deliverExport(file, destination)) : 'failed';
 };
 
 export const replaceItems =
@@ -62,11 +73,13 @@ export const replaceItems =
   };
 
 /** The replacement is made in the Editor, where it can be undone. */
-export const openWithoutItems = (id, itemIds) => async (dispatch) => {
-  const design = await dispatch(openDesign(id));
-  if (design) dispatch(replaceItems(itemIds));
-  return design;
-};
+export const openWithoutItems =
+  ({ id, itemIds }, signal) =>
+  async (dispatch) => {
+    const design = await dispatch(openDesign(id, signal));
+    if (design) dispatch(replaceItems(itemIds));
+    return design;
+  };
 
 export const openPhoneSettings =
   () =>

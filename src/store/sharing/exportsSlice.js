@@ -1,18 +1,19 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** What each exported file will cost when it is first delivered, by its URI. */
+/** `unpaid` is what each file will cost when it is first delivered, by its URI. `lastCounted` can be sent again. */
 const slice = createSlice({
-  name: 'unpaidExports',
-  initialState: {},
+  name: 'exports',
+  initialState: { unpaid: {}, lastCounted: null },
   reducers: {
     exportMade(state, { payload: { uri, cost } }) {
-      state[uri] = cost;
+      state.unpaid[uri] = cost;
     },
-    exportDelivered(state, { payload: uri }) {
-      delete state[uri];
+    exportCounted(state, { payload: file }) {
+      delete state.unpaid[file.uri];
+      state.lastCounted = file;
     },
   },
 });
 
-export const unpaidExportsReducer = slice.reducer;
-export const { exportMade, exportDelivered } = slice.actions;
+export const exportsReducer = slice.reducer;
+export const { exportMade, exportCounted } = slice.actions;

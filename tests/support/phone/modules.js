@@ -87,6 +87,14 @@ export const imagePicker = {
     const isConverted = isAndroid ? quality < 1 : preferredAssetRepresentationMode === 'compatible';
     return phone.isPickedHeic && !isConverted ? pick(HEIC) : pick();
   },
+  async requestCameraPermissionsAsync() {
+    phone.prompts++;
+    return phone.permission;
+  },
+  async launchCameraAsync() {
+    if (!phone.permission.granted) throw new Error('Missing camera permission');
+    return pick();
+  },
 };
 
 export const clipboard = {

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows } from '../../../constants/theme';
-import { useBackButton } from '../useBackButton';
+import { useBackButton } from '../../../hooks/useBackButton';
 
 const TIMING = { duration: 200 };
 const NUDGE_INTERVAL = 500;

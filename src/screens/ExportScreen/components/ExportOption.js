@@ -5,7 +5,7 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { Txt } from '../../../components/controls/Txt';
 import { colors, radius, space } from '../../../constants/theme';
 
-export function ExportOption({ option: { id, icon, title, size, detail }, note, isLocked, isRunning, onStart }) {
+export function ExportOption({ option: { id, icon, title, detail }, note, isLocked, isRunning, onStart }) {
   return (
     <Touchable
       testID={`export-${id}`}
@@ -23,7 +23,7 @@ export function ExportOption({ option: { id, icon, title, size, detail }, note, 
       <View style={layout.fill}>
         <Txt variant="strong">{title}</Txt>
         <Txt variant="caption" tone="muted">
-          {isRunning ? 'Working…' : [size && `${size.width} × ${size.height}`, detail].filter(Boolean).join(', ')}
+          {isRunning ? 'Working…' : detail}
         </Txt>
       </View>
       {note && (

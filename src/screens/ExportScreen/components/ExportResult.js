@@ -1,72 +1,44 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/controls/Button';
-import { ErrorText } from '../../../components/controls/Field';
-import { Card, layout, Row } from '../../../components/controls/layout';
+import { Card, layout } from '../../../components/controls/layout';
 import { Txt } from '../../../components/controls/Txt';
 import { ShoePicture } from '../../../components/designs/ShoePicture';
+import { Delivery } from '../../../components/sharing/Delivery';
 import { colors } from '../../../constants/theme';
-import { openPhoneSettings } from '../../../store/sharing/exportThunks';
-import { PERMISSION_HELP } from '../constants';
+import { deliverExport } from '../../../store/sharing/exportThunks';
+import { SheetPreview } from './SheetPreview';
 
-export function ExportResult({ design, option: { title, size }, file, status, note, running, onDeliver, onDone }) {
-  const dispatch = useDispatch();
-  const aspect = size && size.width / size.height;
-  const help = PERMISSION_HELP[status];
-  const deliveryButton = (destination) => ({
-    busy: running === destination,
-    onPress: () => onDeliver(destination),
-    style: layout.grow,
-  });
+const PICTURE_BUTTONS = {
+  share: { testID: 'export-share', kind: 'secondary', title: 'Share' },
+  photos: { testID: 'export-save', title: 'Save', label: 'Save to photos' },
+};
+const DOCUMENT_BUTTONS = { share: { testID: 'export-save', icon: 'tray-arrow-up', title: 'Save or share' } };
 
+export function ExportResult({ design, kind, file, note, onDone }) {
+  const aspect = file.size && file.size.width / file.size.height;
+  const DocumentPreview = kind.content === 'specSheet' ? SheetPreview : ShoePicture;
   return (
     <>
       <View testID="export-result" style={[layout.card, styles.picture, aspect < 1 && styles.tall]}>
         {aspect ? (
-          <Image source={{ uri: file.uri }} alt={title} style={{ aspectRatio: aspect }} />
+          <Image source={{ uri: file.uri }} alt={kind.title} style={{ aspectRatio: aspect }} />
         ) : (
-          <ShoePicture design={design} />
+          <DocumentPreview design={design} />
         )}
       </View>
       <Card>
-        <Row>
-          <Txt variant="label" style={layout.fill}>
-            {file.name}
-          </Txt>
+        <View>
+          <Txt variant="label">{file.name}</Txt>
           {note && (
             <Txt variant="label" tone="action">
               {note}
             </Txt>
           )}
-        </Row>
-        {aspect ? (
-          <Row style={layout.wrap}>
-            <Button
-              testID="export-share"
-              kind="secondary"
-              icon="share-variant-outline"
-              title="Share"
-              {...deliveryButton('share')}
-            />
-            <Button
-              testID="export-save"
-              icon="tray-arrow-down"
-              title="Save"
-              label="Save to photos"
-              {...deliveryButton('photos')}
-            />
-          </Row>
-        ) : (
-          <Button testID="export-save" icon="tray-arrow-up" title="Save or share" {...deliveryButton('share')} />
-        )}
-        <ErrorText>{help?.message}</ErrorText>
-        {help && (
-          <Button
-            kind="secondary"
-            title={help.action}
-            onPress={() => (status === 'retry' ? onDeliver('photos') : dispatch(openPhoneSettings()))}
-          />
-        )}
+        </View>
+        <Delivery
+          send={(destination) => deliverExport(file, destination)}
+          buttons={aspect ? PICTURE_BUTTONS : DOCUMENT_BUTTONS}
+        />
       </Card>
       <Button testID="export-done" kind="quiet" title="Export something else" onPress={onDone} />
     </>

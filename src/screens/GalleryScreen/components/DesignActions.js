@@ -4,7 +4,7 @@ import { Button } from '../../../components/controls/Button';
 import { ActionMenu, Dialog } from '../../../components/controls/Dialog';
 import { RenameDialog } from '../../../components/designs/RenameDialog';
 import { ExportRefusal } from '../../../components/paywall/ExportRefusal';
-import { useSingleTask } from '../../../hooks/useSingleTask';
+import { useScreenTask } from '../../../hooks/useScreenTask';
 import {
   deleteDesign,
   duplicateInGallery,
@@ -17,19 +17,19 @@ import { openWithoutItems, sendKicks } from '../../../store/sharing/exportThunks
 /** The menu for `target`, a design's summary, and the dialogs that it leads to. */
 export function DesignActions({ target, launch, onDuplicated, onClose }) {
   const dispatch = useDispatch();
-  const { run } = useSingleTask();
+  const { run } = useScreenTask();
   const [followUp, setFollowUp] = useState(null);
   const finish = () => setFollowUp(null);
 
   if (target) {
     const { id, name } = target;
-    const exportKicks = async () => {
+    const exportKicks = async (signal) => {
       const design = await dispatch(loadDesign(id));
-      const refusal = design && (await dispatch(sendKicks(design)));
+      const refusal = design && (await dispatch(sendKicks(design, signal)));
       if (refusal) setFollowUp({ id, refusal });
     };
     const actions = [
-      { title: 'Open', icon: 'pencil-outline', onPress: () => launch(openDesign(id)) },
+      { title: 'Open', icon: 'pencil-outline', onPress: () => launch(openDesign, id) },
       { title: 'Rename', icon: 'form-textbox', onPress: () => setFollowUp({ id, name, step: 'rename' }) },
       {
         title: 'Duplicate',
@@ -53,7 +53,7 @@ export function DesignActions({ target, launch, onDuplicated, onClose }) {
     return (
       <ExportRefusal
         refusal={refusal}
-        onReplace={(itemIds) => launch(openWithoutItems(id, itemIds))}
+        onReplace={(itemIds) => launch(openWithoutItems, { id, itemIds })}
         onClose={finish}
       />
     );

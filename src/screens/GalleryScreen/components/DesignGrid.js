@@ -5,15 +5,20 @@ import { EmptyState } from '../../../components/controls/EmptyState';
 import { Input } from '../../../components/controls/Field';
 import { layout, Row } from '../../../components/controls/layout';
 import { DesignCard } from '../../../components/designs/DesignCard';
+import { LINEUP_LETTERS } from '../../../design/exportKinds';
 import { openDesign } from '../../../store/library/libraryThunks';
 import { SORTS, WIDE_CARD } from '../constants';
 import { styles } from '../styles';
 import { DesignActions } from './DesignActions';
 
-export function DesignGrid({ designs, sort, search, round, refine, showMore, launch }) {
-  const open = useCallback((id) => launch(openDesign(id)), [launch]);
+export function DesignGrid({ designs, sort, search, round, refine, showMore, choosing, launch }) {
+  const open = useCallback((id) => launch(openDesign, id), [launch]);
   const [menuTarget, setMenuTarget] = useState(null);
   const columns = Math.max(2, Math.floor(useWindowDimensions().width / WIDE_CARD));
+  const actionsFor = ({ id }) =>
+    choosing.ids
+      ? { onOpen: choosing.toggle, letter: LINEUP_LETTERS[choosing.ids.indexOf(id)] ?? '' }
+      : { onOpen: open, onMenu: setMenuTarget };
   // By name, a copy stands beside its original.
   const showCopy = () => sort === 'date' && refine();
 
@@ -44,7 +49,7 @@ export function DesignGrid({ designs, sort, search, round, refine, showMore, lau
         data={designs}
         numColumns={columns}
         renderItem={({ item }) => (
-          <DesignCard testID="gallery-item" summary={item} columns={columns} onOpen={open} onMenu={setMenuTarget} />
+          <DesignCard testID="gallery-item" summary={item} columns={columns} {...actionsFor(item)} />
         )}
         ListEmptyComponent={<EmptyState icon="magnify" title="No matches" hint="Try another part of the name." />}
         onEndReached={showMore}

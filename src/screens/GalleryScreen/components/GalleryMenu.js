@@ -6,11 +6,12 @@ import { ActionMenu } from '../../../components/controls/Dialog';
 import { backUpAll } from '../../../store/library/backupThunks';
 import { styles } from '../styles';
 
-export function GalleryMenu() {
+export function GalleryMenu({ onCompare }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const actions = [
+    { testID: 'compare', title: 'Export side by side', icon: 'view-grid-outline', onPress: onCompare },
     {
       testID: 'backup-all',
       title: 'Back up all',

@@ -11,7 +11,7 @@ export function NoDesigns({ launch }) {
   const [isChoosing, setIsChoosing] = useState(false);
   const start = (silhouetteId) => {
     setIsChoosing(false);
-    launch(startDesign({ silhouetteId }));
+    launch(startDesign, { silhouetteId });
   };
   return (
     <EmptyState icon="shoe-sneaker" title="No designs yet" hint="Pick a shoe and colour it. It saves as you go.">

@@ -11,7 +11,7 @@ import { selectPlan } from '../../../store/plan/planSlice';
 export function PlanBadge() {
   const navigation = useNavigation();
   const { isPro } = useSelector(selectPlan);
-  if (!isPro) return <Chip icon="crown-outline" title="Upgrade" onPress={() => navigation.navigate('Pro')} />;
+  if (!isPro) return <Chip title="Upgrade" onPress={() => navigation.navigate('Pro')} />;
   return (
     <Row testID="pro-badge" style={styles.badge}>
       <Icon name="crown" size={16} />

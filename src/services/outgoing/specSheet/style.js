@@ -20,14 +20,26 @@ export const SPEC_SHEET_STYLE = html`<style>
       Arial,
       sans-serif;
   }
+  table {
+    width: 100%;
+    border-collapse: collapse;
+  }
+  .page {
+    table-layout: fixed;
+  }
+  .page + .page {
+    break-before: page;
+    page-break-before: always;
+  }
   header {
-    border-bottom: 2pt solid ${colors.brand};
+    margin-bottom: 10pt;
     padding-bottom: 5pt;
+    border-bottom: 2pt solid ${colors.brand};
   }
   h1 {
     margin: 0;
-    font-size: 22pt;
-    line-height: 1.15;
+    font-size: 18pt;
+    line-height: 1.2;
     overflow-wrap: anywhere;
   }
   h2 {
@@ -39,84 +51,103 @@ export const SPEC_SHEET_STYLE = html`<style>
   figure {
     margin: 0;
   }
+  img {
+    display: block;
+    width: 100%;
+  }
   section,
-  tr,
-  figure {
+  li,
+  .rows tr,
+  .views {
     break-inside: avoid;
     page-break-inside: avoid;
-  }
-  .muted,
-  th,
-  figcaption {
-    color: ${colors.muted};
   }
   .mono {
     font-family: Menlo, Consolas, monospace;
   }
-  .callouts {
-    display: block;
+  .note {
+    color: ${colors.muted};
+    font-size: 8pt;
+    font-weight: normal;
+  }
+  .shoe {
+    overflow: hidden;
+    padding: 2pt 0;
+  }
+  .shoe figure {
+    position: relative;
+  }
+  .shoe svg {
+    position: absolute;
+    top: 0;
+    left: 0;
     width: 100%;
-    margin: 10pt 0 4pt;
+    height: 100%;
   }
-  .callouts path {
-    stroke: ${colors.text};
-    stroke-width: 1.6;
+  .paints {
+    display: flex;
+    flex-wrap: wrap;
+    margin: 0;
+    padding: 0;
   }
-  .callouts .halo {
-    stroke: #fff;
-    stroke-width: 4;
-    opacity: 0.6;
+  .paints li {
+    display: flex;
+    width: 33.3%;
+    padding: 3pt 8pt 4pt 0;
   }
-  .callouts circle {
-    fill: ${colors.text};
+  .paints i {
+    flex: none;
+    width: 14mm;
+    height: 14mm;
+    margin-right: 7pt;
+    border: 0.5pt solid ${colors.outline};
+    border-radius: 4pt;
   }
-  .callouts .pin {
-    stroke: #fff;
-    stroke-width: 3;
+  .paints b,
+  .paints span {
+    display: block;
   }
-  .callouts text {
-    fill: #fff;
-    font-size: 23px;
-    font-weight: 700;
-    text-anchor: middle;
+  .paints b {
+    font-size: 10pt;
+  }
+  .many li {
+    width: 25%;
+    padding: 2pt 4pt 2pt 0;
+    font-size: 7.5pt;
+    line-height: 1.2;
+  }
+  .many i {
+    width: 10mm;
+    height: 10mm;
+    margin-right: 5pt;
+  }
+  .many b {
+    font-size: 8pt;
   }
   .views {
     display: flex;
-    width: 84%;
-    margin: auto;
   }
   .views figure {
     flex: 1;
     text-align: center;
   }
-  .views img {
-    display: block;
-    width: 100%;
-  }
-  table {
-    width: 100%;
-    border-collapse: collapse;
-    break-before: page;
-    page-break-before: always;
+  .rows {
     font-size: 8pt;
     line-height: 1.25;
-  }
-  th {
     text-align: left;
   }
-  th,
-  td {
-    padding: 3pt 6pt 3pt 0;
+  .rows th,
+  .rows td {
+    padding: 2pt 6pt 2pt 0;
     border-bottom: 0.5pt solid ${colors.outline};
-    vertical-align: middle;
   }
+  .named th {
+    width: 34mm;
+  }
+  th,
   .tight,
   .color {
     white-space: nowrap;
-  }
-  .note {
-    color: ${colors.muted};
-    font-size: 8pt;
   }
   .color {
     display: inline-block;
@@ -132,6 +163,7 @@ export const SPEC_SHEET_STYLE = html`<style>
     border-radius: 2pt;
   }
   .share {
+    margin-top: 12pt;
     display: flex;
     align-items: center;
   }
