@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { saveNow } from '../store/library/saveThunks';
-import { syncEntitlement } from '../store/plan/billingThunks';
-import { refreshPlan } from '../store/plan/planThunks';
+import { reviewPlan, syncEntitlement } from '../store/plan/billingThunks';
 
 const MINUTE = 60_000;
 
@@ -12,7 +11,7 @@ export function useAppLifecycle() {
   const dispatch = useDispatch();
 
   useEffect(() => {
-    const refresh = () => dispatch(refreshPlan()).catch(console.error);
+    const refresh = () => dispatch(reviewPlan()).catch(console.error);
 
     // On each minute, not just at midnight, since the clock or the time zone can change while the app is open.
     let timer;
@@ -26,7 +25,7 @@ export function useAppLifecycle() {
       );
     };
     awaitNextMinute();
-    dispatch(syncEntitlement());
+    dispatch(syncEntitlement()).then(refresh);
 
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') dispatch(syncEntitlement()).then(refresh);

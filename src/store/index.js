@@ -12,7 +12,12 @@ import { exportsReducer } from './sharing/exportsSlice';
 /** A store that has read what every screen needs from the database. */
 export async function startStore(services) {
   // Deletes and lists wait their turn behind saves, so that a late save can't bring a design back.
-  const extraArgument = { ...services, inLibraryTurn: createQueue(), inTaskTurn: createQueue() };
+  const extraArgument = {
+    ...services,
+    inLibraryTurn: createQueue(),
+    inTaskTurn: createQueue(),
+    inVideoTurn: createQueue(),
+  };
   const store = configureStore({
     reducer: {
       openDesign: designReducer,

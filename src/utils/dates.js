@@ -6,8 +6,16 @@ export const localDate = (date = new Date()) =>
 
 export const timestamp = () => new Date().toISOString();
 
-export const formatDay = (iso) =>
-  new Date(iso).toLocaleDateString(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
+/** The same day of the month, or the last of a shorter one. */
+export function monthsAfter(date, months) {
+  const later = new Date(date);
+  later.setMonth(later.getMonth() + months);
+  if (later.getDate() !== date.getDate()) later.setDate(0);
+  return later;
+}
+
+export const formatDay = (moment) =>
+  new Date(moment).toLocaleDateString(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
 
 /** The time for something from `today`, and the day for anything else. */
 export function formatMoment(iso, today) {

@@ -14,6 +14,8 @@ export const withoutInvisibles = (text) => text.replace(/[\p{Default_Ignorable_C
 
 export const counted = (count, noun) => `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
 
+export const listed = (names) => [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+
 export function parseOrNothing(json) {
   try {
     return JSON.parse(json);

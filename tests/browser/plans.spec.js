@@ -10,6 +10,8 @@ test('a trial item can be used but not exported, until a video or a replacement'
   await expect(app.id('pattern-camo')).toHaveAttribute('aria-pressed', 'true');
 
   await app.tap('close-sheet', 'open-export', 'export-story', 'watch-video', 'finish-video');
+  await app.id('export-done').tap({ timeout: 90_000 });
+  await app.tap('export-story', 'use-reward');
   const file = await app.download(() => app.id('export-save').tap({ timeout: 90_000 }));
   expect(decodePng(file.buffer).width).toBe(3840);
   await app.tap('export-done', 'export-4k');

@@ -172,7 +172,7 @@ test('a cancelled backup shares and leaves nothing, and a cancelled restore keep
     records[step] = (...values) => work(...values).finally(() => app.dispatch(taskStopped()));
   };
   await newPhone();
-  cancelAfter('restore');
+  cancelAfter('save');
   await restore(backup);
   expect(report()).toEqual({ title: '1 design added', lines: ['You cancelled before the end.'] });
   cancelAfter('load');

@@ -23,6 +23,12 @@ test.each([
   expect(getState().tools.recentColors).toEqual(['#006EB7']);
 });
 
+test('a trial from before a subscription, which schema 1 kept, has ended', async () => {
+  installDatabase(SCHEMA_1);
+  sql("UPDATE trial_unlocks SET granted_at = '2026-12-01T00:00:00.000Z'");
+  expect((await launch()).getState().plan.trials).toEqual([]);
+});
+
 test('a newer database is refused and left untouched', async () => {
   const newer = SCHEMA_1.slice().fill(99, 63, 64);
   installDatabase(newer);

@@ -2,11 +2,14 @@ import { MESSAGES } from '../../src/constants/messages';
 import { createDesign } from '../../src/design/design';
 import { setItem } from '../../src/design/edits';
 import { lineupOf } from '../../src/design/exportKinds';
-import { duplicateDesign, startDesign } from '../../src/store/library/libraryThunks';
-import { loadPlans, restorePurchase, subscribe, syncEntitlement } from '../../src/store/plan/billingThunks';
+import { continueInCopy, duplicateDesign, startDesign } from '../../src/store/library/libraryThunks';
+import { saveNow } from '../../src/store/library/saveThunks';
+import { loadPlans, restorePurchase, reviewPlan, subscribe, syncEntitlement } from '../../src/store/plan/billingThunks';
 import { checkPlan, payForExport, refreshPlan } from '../../src/store/plan/planThunks';
+import { replaceItems } from '../../src/store/plan/replaceThunks';
 import { earnReward, tryItem } from '../../src/store/plan/rewardThunks';
-import { freshInstall, grantPro, launch, sql, whileTimePasses } from '../support/app';
+import { localDate } from '../../src/utils/dates';
+import { failWrites, freshInstall, grantPro, launch, mendDisk, sql, whileTimePasses } from '../support/app';
 
 const DAY = 24 * 60 * 60 * 1000;
 let app;
@@ -72,6 +75,45 @@ describe('billing', () => {
     expect(plan().isPro).toBe(true);
   });
 
+  test('a purchase that can’t be stored counts, and is stored once there is room', async () => {
+    failWrites();
+    expect(await settle(subscribe('monthly'))).toMatchObject({ isPro: true });
+    expect([await allows({ view: 'top' }), sql('SELECT plan FROM entitlement')]).toEqual([true, []]);
+    mendDisk();
+    await app.dispatch(reviewPlan());
+    app = await launch();
+    expect([plan().isPro, (await settle(restorePurchase())).isPro]).toEqual([true, true]);
+  });
+
+  test.each([
+    ['monthly', [2027, 0, 31], '2027-02-28'],
+    ['monthly', [2027, 0, 10], '2027-02-10'],
+    ['annual', [2028, 1, 29], '2029-02-28'],
+  ])('a %s plan bought on %j runs to %s', async (planId, day, last) => {
+    jest.setSystemTime(new Date(...day, 12));
+    expect(localDate(new Date((await settle(subscribe(planId))).expiresAt))).toBe(last);
+  });
+
+  test('the end of a plan is told once, and so is the end of its days of grace', async () => {
+    await settle(subscribe('monthly'));
+    for (const day of [5, 9, 10, 14, 15]) {
+      jest.setSystemTime(new Date(2027, 1, day));
+      await app.dispatch(reviewPlan());
+    }
+    expect(app.told).toEqual([
+      expect.stringMatching(/has ended. Renew by .*13/),
+      expect.stringMatching(/^Pro has ended/),
+    ]);
+  });
+
+  test('a plan that the store has renewed is not said to have ended', async () => {
+    await settle(subscribe('monthly'));
+    jest.setSystemTime(new Date(2027, 1, 9));
+    await whileTimePasses(app.billing.purchase('monthly'), 1000);
+    await app.dispatch(reviewPlan());
+    expect([plan().hasEnded, app.told]).toEqual([false, []]);
+  });
+
   test('Pro lasts exactly 7 days past its expiry', async () => {
     const { expiresAt } = await settle(subscribe('monthly'));
     jest.setSystemTime(Date.parse(expiresAt) + 7 * DAY);
@@ -107,8 +149,39 @@ describe('rewarded videos', () => {
     expect(plan().quota).toMatchObject({ rewardsUsed: 1, hasRewardExport: true });
   });
 
+  test('a 4K earned at 23:57 is still owed at 00:01, and no video plays for another', async () => {
+    jest.setSystemTime(new Date(2027, 0, 6, 23, 57));
+    await settle(earnReward());
+    jest.setSystemTime(new Date(2027, 0, 7, 0, 1));
+    const shown = jest.spyOn(app.ads, 'showRewarded');
+    expect([await allows({ exportKind: '4k' }), await settle(earnReward())]).toEqual([true, true]);
+    expect([shown.mock.calls.length, plan().quota.rewardsUsed]).toEqual([0, 0]);
+    await app.dispatch(payForExport('reward'));
+    expect(await allows({ exportKind: '4k' })).toBe(false);
+  });
+
+  test('asking twice for a slow video plays one, and spends one reward', async () => {
+    app.ads.script.loadDelay = 5000;
+    const shown = jest.spyOn(app.ads, 'showRewarded');
+    await Promise.all([tryCamo(), tryCamo()]);
+    expect([shown.mock.calls.length, plan().quota.rewardsUsed]).toEqual([1, 1]);
+  });
+
+  test.each([
+    ['while it loads never plays', 100, false],
+    ['once it plays still earns', 400, true],
+  ])('a video whose offer closes %s', async (_what, after, isEarned) => {
+    const [offer, onStart] = [new AbortController(), jest.fn()];
+    setTimeout(() => offer.abort(), after);
+    expect(await settle(earnReward({ signal: offer.signal, onStart }))).toBe(isEarned);
+    expect([onStart.mock.calls.length, plan().quota.rewardsUsed, app.told]).toEqual([+isEarned, +isEarned, []]);
+  });
+
   test('the sixth reward of a day, and any for Pro, asks for no ad', async () => {
-    for (let reward = 0; reward < 5; reward++) expect(await settle(earnReward())).toBe(true);
+    for (let reward = 0; reward < 5; reward++) {
+      expect(await settle(earnReward())).toBe(true);
+      await app.dispatch(payForExport('reward'));
+    }
     const asked = jest.spyOn(app.ads, 'isAvailable');
     expect(await settle(earnReward())).toBe(false);
     jest.setSystemTime(Date.now() + DAY);
@@ -191,11 +264,38 @@ describe('what a free plan allows', () => {
     expect(await allowedExports()).toEqual([]);
     await settle(earnReward());
     expect(await allowedExports()).toEqual(['4k']);
-    await app.dispatch(payForExport('reward'));
+  });
 
-    const copy = await app.dispatch(duplicateDesign(app.design().id));
-    expect(await allows({ item: 'camo', design: copy })).toBe(false);
-    expect(await allowedExports(copy)).toEqual(['kicks']);
+  test.each([
+    ['saved', () => {}],
+    ['made on a full disk', failWrites],
+  ])('a copy, and a copy of that, %s, inherit the block but not the unlock', async (_how, arrange) => {
+    await tryCamo();
+    arrange();
+    const copy = await app.dispatch(continueInCopy());
+    const second = await app.dispatch(duplicateDesign(copy.id));
+    mendDisk();
+    await app.dispatch(saveNow());
+    for (const design of [copy, second])
+      expect([await allows({ item: 'camo', design }), await allowedExports(design)]).toEqual([false, []]);
+  });
+
+  test('subscribing ends a trial, so its design can be backed up after a lapse', async () => {
+    await tryCamo();
+    await settle(subscribe('monthly'));
+    jest.setSystemTime(Date.now() + 60 * DAY);
+    expect(await allowedExports()).toEqual(['kicks']);
+  });
+
+  test('Replace names the items, and on a copy leaves the design as it is', async () => {
+    app.restyle('toe', { materialId: 'patent', patternId: 'camo' });
+    const { id, panels } = app.design();
+    await app.dispatch(replaceItems({ itemIds: ['patent', 'camo'], onCopy: true }));
+    expect(app.told.at(-1)).toBe('Replaced Patent and Camo in “Retro jogger copy”');
+    expect([await allowedExports(), (await app.database.designs.load(id)).panels]).toEqual([
+      ['1080p', 'story', 'kicks'],
+      panels,
+    ]);
   });
 
   test('a lapsed subscription keeps its items, and their backup', async () => {

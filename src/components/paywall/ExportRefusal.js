@@ -1,9 +1,10 @@
 import { FREE_EXPORTS_PER_DAY } from '../../constants/limits';
 import { MESSAGES } from '../../constants/messages';
 import { findExportKind } from '../../design/exportKinds';
-import { findItem } from '../../design/plan';
+import { itemNames } from '../../design/plan';
 import { Button } from '../controls/Button';
 import { UpgradeOffer } from './UpgradeOffer';
+import { VideoOffer } from './VideoOffer';
 
 function explain({ reason, itemIds, names, exportKind }) {
   if (reason === 'lockedView')
@@ -11,11 +12,11 @@ function explain({ reason, itemIds, names, exportKind }) {
   if (reason === 'exportCap') {
     return {
       title: 'No free exports left today',
-      message: `The free plan has ${FREE_EXPORTS_PER_DAY} 1080p exports a day. Pro has no limit and no watermark.`,
+      message: `The free plan exports ${FREE_EXPORTS_PER_DAY} pictures a day in 1080p. Pro has no limit and no watermark.`,
     };
   }
   if (reason === 'proItems') {
-    const items = itemIds.map((id) => findItem(id).name).join(', ');
+    const items = itemNames(itemIds);
     if (names) {
       return {
         title: 'Pro items are in this picture',
@@ -24,7 +25,7 @@ function explain({ reason, itemIds, names, exportKind }) {
     }
     return {
       title: 'This design uses Pro items',
-      message: `To export it, replace ${items} with the plain finish, or go Pro. You can undo the replacement.`,
+      message: `To export it, go Pro, or replace ${items} with the plain finish. That can be undone only until you leave the Editor, so a copy is safer.`,
     };
   }
   return findExportKind(exportKind).offer;
@@ -34,20 +35,31 @@ function explain({ reason, itemIds, names, exportKind }) {
 export function ExportRefusal({ refusal, onReplace, onWatch, onClose }) {
   // A video earns a picture, which is no help to someone who wants a document.
   const videoHelps = Boolean(findExportKind(refusal.exportKind)?.size) && refusal.reason !== 'lockedView';
-  const replace = () => {
+  const replace = (onCopy) => () => {
     onClose();
-    onReplace(refusal.itemIds);
+    onReplace({ itemIds: refusal.itemIds, onCopy });
   };
   return (
-    <UpgradeOffer
-      {...explain(refusal)}
-      watchTitle="Watch video for one 4K export"
-      onWatch={videoHelps && onWatch}
-      onClose={onClose}
-    >
+    <UpgradeOffer {...explain(refusal)} onClose={onClose}>
       {refusal.itemIds && onReplace && (
-        <Button testID="replace-items" kind="secondary" icon="swap-horizontal" title="Replace" onPress={replace} />
+        <>
+          <Button
+            testID="replace-on-copy"
+            kind="secondary"
+            icon="content-copy"
+            title="Replace on a copy"
+            onPress={replace(true)}
+          />
+          <Button
+            testID="replace-items"
+            kind="secondary"
+            icon="swap-horizontal"
+            title="Replace"
+            onPress={replace(false)}
+          />
+        </>
       )}
+      {videoHelps && <VideoOffer title="Watch video for one 4K export" onWatch={onWatch} onClose={onClose} />}
     </UpgradeOffer>
   );
 }

@@ -1,6 +1,7 @@
 // What a code and a .kicks file have in common.
 import * as v from 'valibot';
 import { findPanel, SILHOUETTES } from '../../catalog/silhouettes';
+import { listed } from '../../utils/text';
 import { completePanels } from '../design';
 import { withoutProperties } from '../panelStyle';
 
@@ -27,5 +28,5 @@ export function keepKnown({ silhouetteId, panels, strokes = [] }) {
     .filter(isOnShoe)
     .map((style) => withoutProperties(style, (value, { unknownIn }) => drops(unknownIn?.(value, style))));
   const fields = { silhouetteId, panels: completePanels(silhouetteId, styles), strokes: strokes.filter(isOnShoe) };
-  return { fields, notice: dropped.size > 0 ? `Unknown ${[...dropped].join(' and ')} were dropped` : null };
+  return { fields, notice: dropped.size > 0 ? `Unknown ${listed([...dropped])} were dropped` : null };
 }

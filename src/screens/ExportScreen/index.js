@@ -7,7 +7,7 @@ import { EXPORT_KINDS, lineupOf } from '../../design/exportKinds';
 import { useResolved } from '../../hooks/useResolved';
 import { loadDesign } from '../../store/library/libraryThunks';
 import { selectDesign } from '../../store/openDesign/designSlice';
-import { replaceItems } from '../../store/sharing/exportThunks';
+import { replaceItems } from '../../store/plan/replaceThunks';
 import { Exporter } from './components/Exporter';
 
 const SHOTS = EXPORT_KINDS.filter(({ content }) => content === 'shot');
@@ -21,7 +21,7 @@ export function ExportScreen() {
       design={design}
       kinds={EXPORT_KINDS}
       firstView={view}
-      onReplace={(itemIds) => dispatch(replaceItems(itemIds))}
+      onReplace={(replacement) => dispatch(replaceItems(replacement))}
     />
   );
 }

@@ -43,8 +43,8 @@ export function useExport(design, firstView) {
     running,
     changeLook,
     start: (kind) => run(() => prepare(kind), kind),
-    watchVideo: () =>
-      run(async () => (await dispatch(earnReward())) && prepare(REWARDED_EXPORT.id), REWARDED_EXPORT.id),
+    watchVideo: (watching) =>
+      run(async () => (await dispatch(earnReward(watching))) && prepare(REWARDED_EXPORT.id), REWARDED_EXPORT.id),
     show: (file) => setOutcome({ file }),
     dismiss: () => setOutcome({}),
   };

@@ -1,5 +1,3 @@
-import { MESSAGES } from '../../constants/messages';
-
 export const BENEFITS = [
   'Every material and pattern',
   'Top and Heel views',
@@ -9,10 +7,3 @@ export const BENEFITS = [
 ];
 
 export const PLAN_TITLES = { month: 'Monthly', year: 'Annual' };
-
-export const FAILURES = {
-  offline: MESSAGES.purchaseOffline,
-  cancelled: 'Purchase cancelled. Nothing has changed.',
-  failed: 'The store couldn’t complete that. Try again.',
-  timeout: 'The store didn’t answer in time. Try again.',
-};

@@ -8,14 +8,16 @@ import { Card, layout, Page, Row } from '../../components/controls/layout';
 import { Txt } from '../../components/controls/Txt';
 import { colors } from '../../constants/theme';
 import { selectPlan } from '../../store/plan/planSlice';
-import { formatDay } from '../../utils/dates';
 import { PlanOption } from './components/PlanOption';
 import { BENEFITS } from './constants';
 import { useBilling } from './useBilling';
+import { describePlan, describeProblem } from './wording';
 
 export function ProScreen() {
-  const { isPro, entitlement } = useSelector(selectPlan);
-  const { plans, planId, problem, running, choosePlan, subscribe, restore } = useBilling();
+  const current = useSelector(selectPlan);
+  const isOnSale = !current.isPro || current.hasEnded;
+  const { title, detail } = describePlan(current);
+  const { plans, planId, problem, running, choosePlan, subscribe, restore } = useBilling(isOnSale);
   // The tab and the screen above the Editor are the same one, and only one should be on offer.
   if (!useIsFocused()) return null;
 
@@ -23,13 +25,9 @@ export function ProScreen() {
     <Page>
       <Card>
         <Txt role="heading" aria-level={2} variant="title">
-          {isPro ? 'You have Pro' : 'Get the whole workshop'}
+          {title}
         </Txt>
-        {isPro && entitlement.expiresAt && (
-          <Txt tone="muted">
-            Your {entitlement.plan} plan runs to {formatDay(entitlement.expiresAt)}.
-          </Txt>
-        )}
+        {detail && <Txt tone="muted">{detail}</Txt>}
         {BENEFITS.map((benefit) => (
           <Row key={benefit}>
             <Icon name="check-circle" size={20} tone="success" />
@@ -38,19 +36,26 @@ export function ProScreen() {
         ))}
       </Card>
 
-      {!isPro && plans && (
+      {isOnSale && plans && (
         <Row role="radiogroup" aria-label="Plan" style={layout.wrap}>
           {plans.map((plan) => (
             <PlanOption key={plan.id} plan={plan} selected={plan.id === planId} onChoose={choosePlan} />
           ))}
         </Row>
       )}
-      {!plans && !problem && <ActivityIndicator aria-label="Loading plans" color={colors.brand} />}
+      {isOnSale && !plans && !problem && <ActivityIndicator aria-label="Loading plans" color={colors.brand} />}
       <Txt variant="small" tone="muted" center>
         This is a test store. It charges nothing.
       </Txt>
-      <ErrorText>{problem}</ErrorText>
-      {!isPro && <Button testID="subscribe" title="Subscribe" busy={running === 'subscribe'} onPress={subscribe} />}
+      <ErrorText>{describeProblem(problem, current)}</ErrorText>
+      {isOnSale && (
+        <Button
+          testID="subscribe"
+          title={current.hasEnded ? 'Renew' : 'Subscribe'}
+          busy={running === 'subscribe'}
+          onPress={subscribe}
+        />
+      )}
       <Button
         testID="restore"
         kind="secondary"

@@ -1,26 +1,29 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useSingleTask } from '../../hooks/useSingleTask';
 import { loadPlans, restorePurchase, subscribe, watchConnection } from '../../store/plan/billingThunks';
-import { FAILURES } from './constants';
 
-const describe = (error) => FAILURES[error.code] ?? FAILURES.failed;
+const codeOf = (error) => error.code ?? 'failed';
 
-export function useBilling() {
+/** `isOnSale` is false while a plan is running. */
+export function useBilling(isOnSale) {
   const dispatch = useDispatch();
   const { run, running } = useSingleTask();
   const [plans, setPlans] = useState(null);
   const [planId, setPlanId] = useState('annual');
   const [problem, setProblem] = useState(null);
 
-  useEffect(() => {
-    const load = () => {
-      setProblem(null);
-      dispatch(loadPlans()).then(setPlans, (error) => setProblem(describe(error)));
-    };
-    load();
-    return dispatch(watchConnection(load));
-  }, [dispatch]);
+  useFocusEffect(
+    useCallback(() => {
+      const load = () => {
+        setProblem(null);
+        if (isOnSale) dispatch(loadPlans()).then(setPlans, (error) => setProblem(codeOf(error)));
+      };
+      load();
+      return dispatch(watchConnection(load));
+    }, [dispatch, isOnSale]),
+  );
 
   const attempt = (name, thunk) =>
     run(async () => {
@@ -28,9 +31,9 @@ export function useBilling() {
       try {
         // Nobody buys at a price that they haven't seen.
         if (name === 'subscribe' && !plans) return setPlans(await dispatch(loadPlans()));
-        if (!(await dispatch(thunk)).isPro) setProblem('There is no purchase to restore.');
+        if (!(await dispatch(thunk)).isPro) setProblem('nothingToRestore');
       } catch (error) {
-        setProblem(describe(error));
+        setProblem(codeOf(error));
       }
     }, name);
 

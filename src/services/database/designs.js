@@ -13,14 +13,12 @@ export const designRecords = ({ read, write }) => ({
 
   load: (id) => read(async (db) => (await readDesign(db, id)).design),
 
-  /** A design from a backup, with the items that it had on trial. */
-  restore: (design, trialItemIds) =>
+  /** A copy, or a design from a backup, comes with the `trialItemIds` that block its exports. */
+  save: (design, stored, trialItemIds = []) =>
     write(async (db) => {
-      await writeDesign(db, design, null);
+      await writeDesign(db, design, stored);
       await blockItems(db, design, trialItemIds);
     }),
-
-  save: (design, stored) => write((db) => writeDesign(db, design, stored)),
 
   /** Summaries only: no panels and no strokes. `revision` rises whenever the picture changes. */
   list: ({ sort = 'date', search = '', limit }) =>

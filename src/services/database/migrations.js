@@ -59,7 +59,8 @@ const SCHEMA_1 = `CREATE TABLE designs (
 
 const SCHEMA_2 = `ALTER TABLE panels ADD COLUMN fade TEXT;
    ALTER TABLE panels ADD COLUMN lettering TEXT;
-   ALTER TABLE trial_unlocks ADD COLUMN is_usable INTEGER NOT NULL DEFAULT 1;`;
+   ALTER TABLE trial_unlocks ADD COLUMN is_usable INTEGER NOT NULL DEFAULT 1;
+   DELETE FROM trial_unlocks WHERE granted_at < (SELECT last_checked_at FROM entitlement);`;
 
 async function renewNameKeys(db) {
   for (const { id, name, key } of await db.getAllAsync('SELECT id, name, search_key AS key FROM designs')) {

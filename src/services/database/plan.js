@@ -20,16 +20,16 @@ export const planRecords = ({ read, write }) => ({
     read(async (db) => {
       const cached = await db.getFirstAsync('SELECT is_pro AS isPro, plan, expires_at AS expiresAt FROM entitlement');
       const used = await db.getFirstAsync(
-        `SELECT free_exports_used AS freeExportsUsed, rewards_used AS rewardsUsed, has_reward_export AS hasRewardExport
-         FROM daily_quota WHERE date = ?`,
+        'SELECT free_exports_used AS freeExportsUsed, rewards_used AS rewardsUsed FROM daily_quota WHERE date = ?',
         [date],
       );
+      const owed = await db.getFirstAsync('SELECT 1 FROM daily_quota WHERE has_reward_export');
       const trials = await db.getAllAsync(
         'SELECT design_id AS designId, item_id AS itemId, is_usable AS isUsable FROM trial_unlocks',
       );
       return {
         entitlement: cached ? { ...cached, isPro: cached.isPro === 1 } : FREE_ENTITLEMENT,
-        quota: { date, freeExportsUsed: 0, rewardsUsed: 0, ...used, hasRewardExport: used?.hasRewardExport === 1 },
+        quota: { date, freeExportsUsed: 0, rewardsUsed: 0, ...used, hasRewardExport: Boolean(owed) },
         trials: trials.map((trial) => ({ ...trial, isUsable: trial.isUsable === 1 })),
       };
     }),
@@ -47,6 +47,10 @@ export const planRecords = ({ read, write }) => ({
 
   spendRewardExport: () => write((db) => db.runAsync('UPDATE daily_quota SET has_reward_export = 0')),
 
+  /** Subscribing ends every trial. */
   saveEntitlement: ({ isPro, plan, expiresAt }, checkedAt) =>
-    write((db) => db.runAsync('REPLACE INTO entitlement VALUES (1, ?, ?, ?, ?)', [isPro, plan, expiresAt, checkedAt])),
+    write(async (db) => {
+      await db.runAsync('REPLACE INTO entitlement VALUES (1, ?, ?, ?, ?)', [isPro, plan, expiresAt, checkedAt]);
+      await db.runAsync('DELETE FROM trial_unlocks');
+    }),
 });

@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
-/** `{ design, stored }`: a new version of a design, and the one in the database (null if there is none). */
+/** A new version of a `design`, the one `stored` in the database (or null), and a copy's `trialItemIds`. */
 export const drafted = createAction('drafts/drafted');
 export const saveSucceeded = createAction('drafts/saveSucceeded');
 export const saveFailed = createAction('drafts/saveFailed');
@@ -16,8 +16,8 @@ function without(drafts, id) {
 export function draftsReducer(drafts = {}, { type, payload }) {
   switch (type) {
     case drafted.type: {
-      const { design, stored } = payload;
-      return { ...drafts, [design.id]: { stored, hasFailed: false, ...drafts[design.id], design } };
+      const { design } = payload;
+      return { ...drafts, [design.id]: { ...payload, hasFailed: false, ...drafts[design.id], design } };
     }
     case saveSucceeded.type: {
       const { design } = drafts[payload.id];

@@ -2,6 +2,7 @@ import { findSilhouette } from '../../catalog/silhouettes';
 import { MESSAGES } from '../../constants/messages';
 import { createDesign } from '../../design/design';
 import { copyName, distinctName, searchKey } from '../../design/names';
+import { itemsOnTrial } from '../../design/plan';
 import { timestamp } from '../../utils/dates';
 import { closed, opened, selectDesign } from '../openDesign/designSlice';
 import { designDeleted, drafted, selectDraftDesigns } from './draftsSlice';
@@ -17,12 +18,10 @@ const takenNames =
     return new Set([...stored, ...selectDraftDesigns(getState()).map(({ name }) => name)]);
   };
 
-const keep =
-  (design, stored = null) =>
-  (dispatch) => {
-    dispatch(drafted({ design, stored }));
-    return dispatch(saveNow());
-  };
+const keep = (design, origin) => (dispatch) => {
+  dispatch(drafted({ design, stored: null, ...origin }));
+  return dispatch(saveNow());
+};
 
 /** The newest version of a design, saved or not. Null, after a notice, if it can't be read. */
 export const loadDesign =
@@ -64,7 +63,7 @@ export const closeDesign = () => (dispatch) => {
   return dispatch(saveNow());
 };
 
-export const duplicateDesign = (id) => async (dispatch) => {
+export const duplicateDesign = (id) => async (dispatch, getState) => {
   const original = await dispatch(loadDesign(id));
   if (!original) return null;
   const { silhouetteId, panels, strokes } = original;
@@ -74,7 +73,8 @@ export const duplicateDesign = (id) => async (dispatch) => {
     strokes,
     name: copyName(original.name, await dispatch(takenNames())),
   });
-  await dispatch(keep(copy));
+  const { drafts, plan } = getState();
+  await dispatch(keep(copy, { trialItemIds: [...itemsOnTrial(plan, original), ...(drafts[id]?.trialItemIds ?? [])] }));
   return copy;
 };
 
@@ -86,21 +86,23 @@ export const duplicateInGallery =
     return copy;
   };
 
-/** Leaves the open design as it stands, and goes on in a copy. */
+/** Leaves the open design as it stands, and goes on in a copy, to which it resolves. */
 export const continueInCopy =
   () =>
   async (dispatch, getState, { notices }) => {
     const original = selectDesign(getState());
     const copy = await dispatch(duplicateDesign(original.id));
-    if (!copy || selectDesign(getState())?.id !== original.id) return;
+    if (!copy || selectDesign(getState())?.id !== original.id) return null;
     dispatch(opened(copy));
     if (!getState().drafts[copy.id]) notices.success(`Now editing “${copy.name}”`);
+    return copy;
   };
 
 /** For a design that isn't open. */
 export const renameDesign = (id, name) => async (dispatch) => {
   const design = await dispatch(loadDesign(id));
-  if (design && design.name !== name) await dispatch(keep({ ...design, name, updatedAt: timestamp() }, design));
+  if (design && design.name !== name)
+    await dispatch(keep({ ...design, name, updatedAt: timestamp() }, { stored: design }));
 };
 
 export const deleteDesign =

@@ -2,6 +2,7 @@
 import { findSilhouette } from '../../catalog/silhouettes';
 import { createDesign, hasSameArtwork } from '../../design/design';
 import { openSource } from '../../design/formats/designFiles';
+import { refreshPlan } from '../plan/planThunks';
 import { libraryChanged } from './draftsSlice';
 import { restoreReport } from './restoreReport';
 import { runTask } from './taskThunks';
@@ -16,7 +17,7 @@ async function store(designs, { fields, id, updatedAt, trials = [], isRestored }
     return 'present';
   }
   if (await designs.has(design.id)) design.id = fresh.id;
-  await designs.restore(design, trials);
+  await designs.save(design, null, trials);
   matched.add(design.id);
   return 'added';
 }
@@ -47,6 +48,7 @@ export const restoreFiles =
     await dispatch(
       runTask({ title: 'Importing…', canStop: true }, async (goOn) => {
         const ending = await restore(goOn).catch((error) => (error.problem === 'damaged' ? 'damaged' : 'failed'));
+        await dispatch(refreshPlan()).catch(() => {});
         dispatch(libraryChanged());
         return ending === 'damaged' ? { offersRescue: true } : restoreReport(tally, ending);
       }),

@@ -1,17 +1,19 @@
 import { MESSAGES } from '../../constants/messages';
+import { refreshPlan } from '../plan/planThunks';
 import { saveFailed, saveSucceeded } from './draftsSlice';
 import { reportStorageFailure } from './taskThunks';
 
 const saveDraft =
-  ({ design, stored, hasFailed }, isAsked) =>
+  ({ design, stored, trialItemIds, hasFailed }, isAsked) =>
   async (dispatch, _getState, { database }) => {
     try {
-      await database.designs.save(design, stored);
+      await database.designs.save(design, stored, trialItemIds);
     } catch (error) {
       dispatch(saveFailed(design.id));
       if (isAsked || !hasFailed) dispatch(reportStorageFailure(error, MESSAGES.saveFailed));
       return false;
     }
+    if (trialItemIds?.length > 0) await dispatch(refreshPlan()).catch(console.error);
     dispatch(saveSucceeded(design));
     return true;
   };

@@ -1,9 +1,12 @@
 import { BillingError } from '../../design/billingError';
+import { graceEndOf } from '../../design/plan';
 import { withDeadline } from '../../utils/async';
-import { timestamp } from '../../utils/dates';
+import { formatDay, timestamp } from '../../utils/dates';
+import { entitlementGranted, entitlementStored, selectPlan } from './planSlice';
 import { refreshPlan } from './planThunks';
 
 const BILLING_TIMEOUT = 15_000;
+const TOLD_KEY = 'toldOfPlanEnding';
 
 const inTime = (promise) => withDeadline(promise, BILLING_TIMEOUT, new BillingError('timeout'));
 
@@ -12,9 +15,14 @@ const adopt =
   (answer) =>
   async (dispatch, _getState, { database }) => {
     const entitlement = await answer;
-    if (entitlement.isPro) {
+    if (!entitlement.isPro) return entitlement;
+    dispatch(entitlementGranted(entitlement));
+    try {
       await database.plan.saveEntitlement(entitlement, timestamp());
+      dispatch(entitlementStored());
       await dispatch(refreshPlan());
+    } catch {
+      // It has been paid for, so it holds in memory until `reviewPlan` can store it.
     }
     return entitlement;
   };
@@ -40,6 +48,26 @@ export const syncEntitlement =
   () =>
   (dispatch, _getState, { billing }) =>
     dispatch(adopt(billing.getEntitlement())).catch(() => {});
+
+const stageOf = ({ hasEnded, isPro, entitlement }) =>
+  hasEnded && `${entitlement.expiresAt} ${isPro ? 'grace' : 'over'}`;
+
+/** Brings the plan up to the clock. It says once that a plan has ended, and once that its days of grace have. */
+export const reviewPlan =
+  () =>
+  async (dispatch, getState, { database, notices }) => {
+    const before = await dispatch(refreshPlan());
+    const isNews = before.hasEnded && stageOf(before) !== (await database.settings.get(TOLD_KEY));
+    if (isNews || !before.isEntitlementStored) await dispatch(syncEntitlement());
+    const plan = selectPlan(getState());
+    if (!isNews || !plan.hasEnded) return;
+    await database.settings.set(TOLD_KEY, stageOf(plan));
+    notices.info(
+      plan.isPro
+        ? `Your plan has ended. Renew by ${formatDay(graceEndOf(plan.entitlement))} to keep Pro.`
+        : 'Pro has ended. Your designs are all kept, and you can renew in the Pro tab.',
+    );
+  };
 
 export const watchConnection =
   (listener) =>

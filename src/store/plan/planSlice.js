@@ -5,15 +5,27 @@ const slice = createSlice({
   name: 'plan',
   initialState: {
     isPro: false,
+    hasEnded: false,
     entitlement: FREE_ENTITLEMENT,
+    isEntitlementStored: true,
     quota: { date: null, freeExportsUsed: 0, rewardsUsed: 0, hasRewardExport: false },
     trials: [],
   },
-  reducers: { planLoaded: (_state, { payload }) => payload },
+  reducers: {
+    planLoaded: (state, { payload }) => ({ ...state, ...payload }),
+    entitlementGranted: (state, { payload: entitlement }) => ({
+      ...state,
+      isPro: true,
+      hasEnded: false,
+      entitlement,
+      isEntitlementStored: false,
+    }),
+    entitlementStored: (state) => ({ ...state, isEntitlementStored: true }),
+  },
 });
 
 export const planReducer = slice.reducer;
-export const { planLoaded } = slice.actions;
+export const { planLoaded, entitlementGranted, entitlementStored } = slice.actions;
 
 export const selectPlan = (state) => state.plan;
 

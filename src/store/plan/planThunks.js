@@ -1,4 +1,5 @@
-import { decide, isEntitled } from '../../design/plan';
+import { isEqual } from 'es-toolkit';
+import { decide, standingOf } from '../../design/plan';
 import { localDate } from '../../utils/dates';
 import { planLoaded } from './planSlice';
 
@@ -7,8 +8,10 @@ export const refreshPlan =
   () =>
   async (dispatch, getState, { database }) => {
     const stored = await database.plan.load(localDate());
-    const plan = { isPro: isEntitled(stored.entitlement, Date.now()), ...stored };
-    if (JSON.stringify(plan) !== JSON.stringify(getState().plan)) dispatch(planLoaded(plan));
+    const known = getState().plan;
+    const { entitlement } = known.isEntitlementStored ? stored : known;
+    const plan = { ...known, ...stored, entitlement, ...standingOf(entitlement, Date.now()) };
+    if (!isEqual(plan, known)) dispatch(planLoaded(plan));
     return plan;
   };
 

@@ -1,7 +1,4 @@
-import { removeItems } from '../../design/edits';
 import { findExportKind, FIRST_LOOK } from '../../design/exportKinds';
-import { openDesign } from '../library/libraryThunks';
-import { edit } from '../openDesign/editThunks';
 import { checkPlan, payForExport } from '../plan/planThunks';
 import { exportCounted, exportMade } from './exportsSlice';
 
@@ -64,22 +61,6 @@ export const sendQr = (design, destination, signal) => async (dispatch) => {
   const { file } = await dispatch(prepareExport('qr', design));
   return file && !signal?.aborted ? dispatch(deliverExport(file, destination)) : 'failed';
 };
-
-export const replaceItems =
-  (itemIds) =>
-  (dispatch, _getState, { notices }) => {
-    dispatch(edit(removeItems(itemIds)));
-    notices.info('Replaced. Undo in the Editor brings them back.');
-  };
-
-/** The replacement is made in the Editor, where it can be undone. */
-export const openWithoutItems =
-  ({ id, itemIds }, signal) =>
-  async (dispatch) => {
-    const design = await dispatch(openDesign(id, signal));
-    if (design) dispatch(replaceItems(itemIds));
-    return design;
-  };
 
 export const openPhoneSettings =
   () =>

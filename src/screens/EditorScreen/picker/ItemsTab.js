@@ -6,10 +6,10 @@ import { PATTERNS } from '../../../catalog/patterns';
 import { findPanel } from '../../../catalog/silhouettes';
 import { Txt } from '../../../components/controls/Txt';
 import { UpgradeOffer } from '../../../components/paywall/UpgradeOffer';
+import { VideoOffer } from '../../../components/paywall/VideoOffer';
 import { space } from '../../../constants/theme';
 import { itemChange, setItem } from '../../../design/edits';
 import { decide } from '../../../design/plan';
-import { useSingleTask } from '../../../hooks/useSingleTask';
 import { edit } from '../../../store/openDesign/editThunks';
 import { selectPlan } from '../../../store/plan/planSlice';
 import { tryItem } from '../../../store/plan/rewardThunks';
@@ -29,7 +29,6 @@ export function ItemsTab({ sheet, onMix, onScrolledTo }) {
   const dispatch = useDispatch();
   const { design, panelIds, styles: worn } = useSelection();
   const plan = useSelector(selectPlan);
-  const { run } = useSingleTask();
   const [offer, setOffer] = useState(null);
   const list = useRef(null);
   const offsets = useRef({});
@@ -97,10 +96,15 @@ export function ItemsTab({ sheet, onMix, onScrolledTo }) {
         <UpgradeOffer
           title={`${offer.item.name} comes with Pro`}
           message="A video unlocks it to try in this design. Exporting it then takes Pro, or another video for one 4K picture."
-          watchTitle="Watch video to try"
-          onWatch={() => run(() => dispatch(tryItem(offer.item.id, offer.change)))}
           onClose={() => setOffer(null)}
-        />
+        >
+          <VideoOffer
+            title="Watch video to try"
+            trial={{ item: offer.item.id, design }}
+            onWatch={(watching) => dispatch(tryItem(offer.item.id, offer.change, watching))}
+            onClose={() => setOffer(null)}
+          />
+        </UpgradeOffer>
       )}
     </>
   );

@@ -12,7 +12,8 @@ import {
   openDesign,
   renameDesign,
 } from '../../../store/library/libraryThunks';
-import { openWithoutItems, sendKicks } from '../../../store/sharing/exportThunks';
+import { openWithoutItems } from '../../../store/plan/replaceThunks';
+import { sendKicks } from '../../../store/sharing/exportThunks';
 
 /** The menu for `target`, a design's summary, and the dialogs that it leads to. */
 export function DesignActions({ target, launch, onDuplicated, onClose }) {
@@ -53,7 +54,7 @@ export function DesignActions({ target, launch, onDuplicated, onClose }) {
     return (
       <ExportRefusal
         refusal={refusal}
-        onReplace={(itemIds) => launch(openWithoutItems, { id, itemIds })}
+        onReplace={(replacement) => launch(openWithoutItems, { id, ...replacement })}
         onClose={finish}
       />
     );
