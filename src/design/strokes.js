@@ -27,4 +27,8 @@ export const isSameStroke = (a, b) => textOf(a) === textOf(b);
 /** What these strokes take in a .kicks file, commas included. Every field is ASCII. */
 export const strokeBytes = (strokes) => strokes.reduce((bytes, stroke) => bytes + textOf(stroke).length + 1, 0);
 
-export const bytesAddedBy = ({ added, removed }) => strokeBytes(added) - strokeBytes(removed);
+// A recoloured stroke keeps its points, and so its length.
+const unmatched = (strokes, others) => strokes.filter(({ points }, index) => points !== others[index]?.points);
+
+export const bytesAddedBy = ({ added, removed }) =>
+  strokeBytes(unmatched(added, removed)) - strokeBytes(unmatched(removed, added));

@@ -1,4 +1,4 @@
-import { FillType, FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
 
 import { LETTERING_PLACES } from '../catalog/lettering';
 import { findPanel } from '../catalog/silhouettes';
@@ -9,17 +9,9 @@ import { roundOut } from '../utils/rects';
 import { loadImage } from './assets';
 import { cutUniforms } from './cuts';
 import { loadFaces } from './lettering/typeset';
+import { bakedPath } from './paths';
 import { buildSeams } from './seams';
 import { loadGrains } from './tiles';
-
-function pathOf(svg) {
-  const parsed = Skia.Path.MakeFromSVGString(svg);
-  const builder = Skia.PathBuilder.MakeFromPath(parsed);
-  const path = builder.setFillType(FillType.EvenOdd).build();
-  parsed.dispose();
-  builder.dispose();
-  return path;
-}
 
 async function loadMap(asset, frame) {
   const image = await loadImage(asset);
@@ -41,7 +33,7 @@ async function buildArtwork(silhouetteId, viewId) {
   ]);
   const panels = view.panels.map((baked) => {
     const { panelId, path: svg, anchor, fillLight } = baked;
-    const path = pathOf(svg);
+    const path = bakedPath(svg);
     const { x, y, width, height } = path.computeTightBounds();
     const { finish } = findPanel(silhouetteId, panelId);
     return {
@@ -55,7 +47,7 @@ async function buildArtwork(silhouetteId, viewId) {
       reach: roundOut({ x, y, width, height }),
       letteringPlace: LETTERING_PLACES[silhouetteId][viewId]?.[panelId],
       seams: buildSeams(baked),
-      cuts: baked.cuts.map((cut) => ({ path: cut.path ? pathOf(cut.path) : path, uniforms: cutUniforms(cut) })),
+      cuts: baked.cuts.map((cut) => ({ path: cut.path ? bakedPath(cut.path) : path, uniforms: cutUniforms(cut) })),
     };
   });
   return {
@@ -66,7 +58,7 @@ async function buildArtwork(silhouetteId, viewId) {
     maps: { light, gloss, shadow },
     bounds: view.bounds,
     shadowFrame: view.shadowFrame,
-    outline: pathOf(view.svgPath),
+    outline: bakedPath(view.svgPath),
     panels,
     panelsById: Object.fromEntries(panels.map((panel) => [panel.panelId, panel])),
   };

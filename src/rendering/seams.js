@@ -1,20 +1,9 @@
 // The details too fine for the baked light: cut edges, stitches, grooves and holes. They are gathered by ink into
 // a map that the panel's shader colours.
-import { FillType, Skia } from '@shopify/react-native-skia';
-
 import { findTexture } from '../catalog/materials';
-import { fillPath } from './fillPath';
+import { bakedPath, fillPath } from './paths';
 
-function pathOf(svgs) {
-  const svg = svgs.join('');
-  if (!svg) return null;
-  const parsed = Skia.Path.MakeFromSVGString(svg);
-  const builder = Skia.PathBuilder.MakeFromPath(parsed);
-  const path = builder.setFillType(FillType.EvenOdd).build();
-  parsed.dispose();
-  builder.dispose();
-  return path;
-}
+const pathOf = (svgs) => (svgs.some(Boolean) ? bakedPath(svgs.join('')) : null);
 
 const gather = ({ stitches, litEdges, shadedEdges, channels }, punchings) => ({
   shaded: pathOf([shadedEdges, channels, ...punchings.map(({ mouths }) => mouths)]),

@@ -4,7 +4,7 @@ import { FINISHES, MATERIALS } from '../catalog/materials';
 import { remembered } from '../utils/async';
 import { areaOf } from '../utils/rects';
 import { loadImage } from './assets';
-import { fillPath } from './fillPath';
+import { fillPath } from './paths';
 import { repeatsOver } from './repeats';
 import { makeCpuSurface } from './surfaces/cpu';
 

@@ -25,6 +25,18 @@ test('a trial item can be used but not exported, until a video or a replacement'
   await expect(app.id('pattern-camo')).toHaveAttribute('aria-pressed', 'true');
 });
 
+test('Share replaces a trial item on a copy, and the first design keeps it', async ({ app }) => {
+  await app.newDesign();
+  await app.tap('open-picker', 'pattern-camo', 'watch-video', 'finish-video', 'close-sheet');
+  await app.tap('open-share', 'share-kicks', 'replace-on-copy');
+  await app.text('Replaced Camo in “Retro jogger copy”').waitFor();
+  const { design } = JSON.parse((await app.download(() => app.tap('share-kicks'))).buffer);
+  expect([design.name, design.panels[0].patternId]).toEqual(['Retro jogger copy', null]);
+  await app.tap('back', 'back', 'tab-gallery');
+  await app.galleryAction('Retro jogger', 'Export .kicks');
+  await expect(app.text(/replace Camo with the plain finish/)).toBeVisible();
+});
+
 test('Pro lasts across a restart, and shows the design from the top and the heel', async ({ app, page }) => {
   await app.goPro();
   await page.reload();

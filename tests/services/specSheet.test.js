@@ -5,6 +5,8 @@ import { createDesign } from '../../src/design/design';
 import { writeCode } from '../../src/design/formats/colorwayCode';
 import { readKicks } from '../../src/design/formats/kicks';
 import { paintListOf } from '../../src/design/paintList';
+import { loadArtwork } from '../../src/rendering/artwork';
+import { pinsOn } from '../../src/rendering/exports/calloutPins';
 import { writeSpecSheet } from '../../src/services/outgoing/specSheet';
 import { html } from '../../src/utils/html';
 import { fixture, QUARTER, scribbles } from '../support/samples';
@@ -59,3 +61,14 @@ test.each([
   ['#C9A987', 'Tan'],
   ['#F2B632', 'Gold'],
 ])('%s is called %s', (hex, name) => expect(colorName(hex)).toBe(name));
+
+test.each(['runnerA', 'runnerB', 'highTop'])(
+  'each of the %s’s numbers points inside its panel',
+  async (silhouetteId) => {
+    const [art, { panels }] = [await loadArtwork(silhouetteId), createDesign({ silhouetteId })];
+    const pins = await pinsOn(art, panels);
+    expect(panels.filter(({ panelId }, at) => !art.panelsById[panelId].path.contains(pins[at].x, pins[at].y))).toEqual(
+      [],
+    );
+  },
+);

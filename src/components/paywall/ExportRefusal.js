@@ -25,7 +25,7 @@ function explain({ reason, itemIds, names, exportKind }) {
     }
     return {
       title: 'This design uses Pro items',
-      message: `To export it, go Pro, or replace ${items} with the plain finish. That can be undone only until you leave the Editor, so a copy is safer.`,
+      message: `Go Pro, or replace ${items} with the plain finish. Undo works only until you leave the Editor.`,
     };
   }
   return findExportKind(exportKind).offer;
@@ -59,7 +59,7 @@ export function ExportRefusal({ refusal, onReplace, onWatch, onClose }) {
           />
         </>
       )}
-      {videoHelps && <VideoOffer title="Watch video for one 4K export" onWatch={onWatch} onClose={onClose} />}
+      {videoHelps && <VideoOffer title="Watch video for a 4K" onWatch={onWatch} onClose={onClose} />}
     </UpgradeOffer>
   );
 }

@@ -6,6 +6,9 @@ export const QR_LEVEL = 'M';
 /** Modules of white on each side. */
 export const QR_MARGIN = 4;
 
+/** Without the margin. Choosing a mask is most of the work of encoding, and changes no size. */
+export const modulesAcross = (code) => create(code, { errorCorrectionLevel: QR_LEVEL, maskPattern: 0 }).modules.size;
+
 /** A code's QR: its side in modules, margin included, and its dark modules as an SVG path. */
 export function qrOf(code) {
   const { size, data } = create(code, { errorCorrectionLevel: QR_LEVEL }).modules;

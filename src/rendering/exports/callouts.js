@@ -1,22 +1,16 @@
-// The spec sheet's numbers. They stand above and below the shoe, and their lines cross as little of it as they can.
+// The spec sheet's numbers, which stand above and below the shoe.
 import { colors } from '../../constants/theme';
 import { html } from '../../utils/html';
-import { lowest } from '../../utils/lists';
-import { ringAround } from '../../utils/points';
 import { fitInto } from '../../utils/rects';
 import { loadArtwork } from '../artwork';
 import { pictureLayout } from '../shoePicture';
+import { pinsOn } from './calloutPins';
 
 export const FIGURE = { width: 1600, aspect: 1.5 };
 
 const RADIUS = 21;
 // From the shoe to its numbers.
 const BAND = 64;
-// In artboard units.
-const STEP = 6;
-const PIN_INSET = 5;
-const LINES_APART = 26;
-const COLUMNS = 15;
 
 /** Spreads numbers along a row, each as near to its panel as its neighbours allow. */
 function spread(marks, width) {
@@ -32,32 +26,6 @@ function spread(marks, width) {
   return row;
 }
 
-/** The first point inside a panel on the way down, or up, at `x`, and how much of the shoe was `crossed` to reach it. */
-function approach(art, { path, bounds }, x, isLow) {
-  const [start, step] = isLow ? [bounds.y + bounds.height, -STEP] : [bounds.y, STEP];
-  for (let y = start; Math.abs(y - start) < bounds.height; y += step) {
-    if (!path.contains(x, y) || !ringAround({ x, y }, PIN_INSET, 4).every((near) => path.contains(near.x, near.y)))
-      continue;
-    let edge = y;
-    while (art.outline.contains(x, edge)) edge -= 2 * step;
-    return { x, y, isLow, crossed: Math.abs(edge - y) };
-  }
-  return null;
-}
-
-function pinFor(art, panel, placed) {
-  const [x, y] = panel.anchor;
-  const columns = Array.from(
-    { length: COLUMNS },
-    (_, index) => panel.bounds.x + (panel.bounds.width * (index + 0.5)) / COLUMNS,
-  );
-  const ways = [x, ...columns].flatMap((column) => [false, true].map((isLow) => approach(art, panel, column, isLow)));
-  const isCrowded = (way) =>
-    placed.some((other) => other.isLow === way.isLow && Math.abs(other.x - way.x) < LINES_APART);
-  const costOf = (way) => way.crossed + 0.1 * Math.abs(way.x - x) + (isCrowded(way) ? 500 : 0);
-  return lowest(ways.filter(Boolean), costOf) ?? { x, y, isLow: false };
-}
-
 /**
  * Resolves to an `svg` to lay over a picture of the side view that has FIGURE's shape, and the shares of that picture's
  * width that are left empty `above` and `below` the numbers.
@@ -66,7 +34,7 @@ export async function calloutsFor({ silhouetteId, panels }) {
   const art = await loadArtwork(silhouetteId);
   const { width, height, box } = pictureLayout(FIGURE.width, FIGURE.aspect);
   const { x, y, scale } = fitInto(art.bounds, box);
-  const pins = panels.reduce((placed, { panelId }) => [...placed, pinFor(art, art.panelsById[panelId], placed)], []);
+  const pins = await pinsOn(art, panels);
   const marks = pins.map((pin, index) => ({ ...pin, number: index + 1, x: x + pin.x * scale, y: y + pin.y * scale }));
   const [top, bottom] = [art.bounds.y, art.bounds.y + art.bounds.height].map((edge) => y + edge * scale);
 

@@ -9,7 +9,7 @@ import { searchKey } from '../../design/names';
 import { paletteOf } from '../../design/palette/edits';
 import { centerOf, rectAround } from '../../utils/rects';
 import { paintDesign } from '../shoePicture';
-import { drawPng } from '../surfaces/offscreen';
+import { drawPng, withImage } from '../surfaces/offscreen';
 import { loadTypesetter, paintText } from '../text';
 import { paintBackdrop } from './backdrop';
 import { paintName } from './name';
@@ -70,10 +70,8 @@ export async function drawStoryCard(design, { backdrop, watermark, view = 'side'
   const qrTop = BOTTOM - codeHeight - GAP / 2 - side;
   const stage = { x: GAP, y: TOP, width: SIZE.width - 2 * GAP, height: qrTop - 1.5 * GAP - TOP };
 
-  return drawPng({ ...SIZE, isOpaque: true }, async (canvas) => {
-    paintBackdrop(canvas, SIZE, tones, centerOf(stage).y);
-    paintBox(canvas, rectAround(centerOf(stage), stage.height / 2), haloFor(design), stage.height);
-    await paintDesign(canvas, design, { ...stage, y: TOP + GAP, height: stage.height - 3 * GAP }, { view });
+  async function paintFooter(canvas) {
+    canvas.translate(0, -qrTop);
     await paintCaption(canvas, typeset, design, tones.ink, {
       x: LEFT,
       y: qrTop,
@@ -89,5 +87,15 @@ export async function drawStoryCard(design, { backdrop, watermark, view = 'side'
       { x: LEFT, y: BOTTOM - codeHeight, width: CODE.width, height: codeHeight },
     );
     if (watermark) paintWatermark(canvas, typeset, SIZE.width, { x: RIGHT, y: BOTTOM });
+  }
+
+  return drawPng({ ...SIZE, isOpaque: true }, async (canvas) => {
+    paintBackdrop(canvas, SIZE, tones, centerOf(stage).y);
+    paintBox(canvas, rectAround(centerOf(stage), stage.height / 2), haloFor(design), stage.height);
+    await paintDesign(canvas, design, { ...stage, y: TOP + GAP, height: stage.height - 3 * GAP }, { view });
+    // On the CPU, since the GPU would first compile a program for each kind of mark.
+    await withImage({ ...SIZE, height: BOTTOM + GAP - qrTop }, paintFooter, (footer) =>
+      canvas.drawImage(footer, 0, qrTop),
+    );
   });
 }

@@ -12,7 +12,8 @@ import { writeCode } from '../../design/formats/colorwayCode';
 import { useResolved } from '../../hooks/useResolved';
 import { useScreenTask } from '../../hooks/useScreenTask';
 import { selectDesign } from '../../store/openDesign/designSlice';
-import { replaceItems, sendKicks, sendQr } from '../../store/sharing/exportThunks';
+import { replaceItems } from '../../store/plan/replaceThunks';
+import { sendKicks, sendQr } from '../../store/sharing/exportThunks';
 import { copyText, shareCode } from '../../store/sharing/textThunks';
 import { CodeQr } from './components/CodeQr';
 
@@ -35,7 +36,7 @@ export function ShareScreen({ navigation }) {
       <View style={layout.card}>
         <Row style={styles.summary}>
           <View style={styles.shoe}>
-            <ShoePicture design={design} label={design.name} />
+            <ShoePicture design={{ silhouetteId: design.silhouetteId, panels: design.panels }} label={design.name} />
           </View>
           <Txt role="heading" aria-level={2} variant="heading" style={layout.fill}>
             {design.name}
@@ -88,7 +89,7 @@ export function ShareScreen({ navigation }) {
       {refusal && (
         <ExportRefusal
           refusal={refusal}
-          onReplace={(ids) => dispatch(replaceItems(ids))}
+          onReplace={(replacement) => dispatch(replaceItems(replacement))}
           onClose={() => setRefusal(null)}
         />
       )}

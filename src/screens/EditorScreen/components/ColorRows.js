@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SWATCHES } from '../../../catalog/swatches';
 import { TOOLS } from '../../../catalog/tools';
+import { BarButton } from '../../../components/controls/BarButton';
 import { colors, space, TOUCH_TARGET } from '../../../constants/theme';
 import { colorsIn } from '../../../design/design';
 import { selectDesign } from '../../../store/openDesign/designSlice';
@@ -10,7 +11,7 @@ import { chooseColor, openMixer, openPalette } from '../../../store/openDesign/t
 import { inkOn } from '../../../utils/color';
 import { COLORS_LISTED } from '../constants';
 import { asSwatches, SwatchRow } from './SwatchRow';
-import { BarButton, ToolButton } from './ToolBar';
+import { ToolButton } from './ToolBar';
 
 const PICK = TOOLS.find(({ isBesideMix }) => isBesideMix);
 

@@ -2,24 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { TOOLS } from '../../../catalog/tools';
-import { Icon } from '../../../components/controls/Icon';
-import { Touchable } from '../../../components/controls/Touchable';
-import { Txt } from '../../../components/controls/Txt';
-import { colors, radius, space } from '../../../constants/theme';
+import { BarButton } from '../../../components/controls/BarButton';
+import { colors, space } from '../../../constants/theme';
 import { toolChosen } from '../../../store/openDesign/toolsSlice';
 import { openPicker } from '../../../store/openDesign/toolThunks';
-
-/** An icon over a word. */
-export function BarButton({ title, icon, selected, ink = selected ? colors.selected : colors.muted, style, ...props }) {
-  return (
-    <Touchable selected={selected} {...props} style={[styles.button, selected && styles.selected, style]}>
-      <Icon name={icon} size={22} color={ink} />
-      <Txt variant="tag" numberOfLines={1} maxFontSizeMultiplier={1} style={{ color: ink }}>
-        {title}
-      </Txt>
-    </Touchable>
-  );
-}
 
 export const ToolButton = memo(function ToolButton({ tool: { id, title, label, icon } }) {
   const dispatch = useDispatch();
@@ -52,6 +38,4 @@ export const ToolBar = memo(function ToolBar() {
 
 const styles = StyleSheet.create({
   bar: { height: 57, flexDirection: 'row', padding: space.xs, borderTopWidth: 1, borderTopColor: colors.divider },
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radius.tile },
-  selected: { backgroundColor: colors.actionWash },
 });

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { BarButton } from '../../../components/controls/BarButton';
 import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
 import { Row, Strip } from '../../../components/controls/layout';
@@ -11,7 +12,6 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { keepWhatIsShown } from '../../../store/openDesign/editThunks';
 import { sheetShown } from '../../../store/openDesign/toolsSlice';
 import { SheetHeader } from '../components/SheetHeader';
-import { BarButton } from '../components/ToolBar';
 import { Mixer } from '../mixer/Mixer';
 import { PaletteColors } from './PaletteColors';
 import { Photo } from './Photo';

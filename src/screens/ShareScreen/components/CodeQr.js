@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { QR_LEVEL, QR_MARGIN, qrOf } from '../../../design/formats/qr';
+import { modulesAcross, QR_LEVEL, QR_MARGIN } from '../../../design/formats/qr';
 
 /** As wide as the card allows, since a long code makes a dense QR. */
 export function CodeQr({ code }) {
   const [width, setWidth] = useState(0);
-  const { modules } = useMemo(() => qrOf(code), [code]);
+  const modules = useMemo(() => modulesAcross(code), [code]);
   return (
     <View
       accessible
@@ -16,7 +16,7 @@ export function CodeQr({ code }) {
       style={styles.box}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {width > 0 && <QRCode value={code} ecl={QR_LEVEL} size={(width * (modules - 2 * QR_MARGIN)) / modules} />}
+      {width > 0 && <QRCode value={code} ecl={QR_LEVEL} size={(width * modules) / (modules + 2 * QR_MARGIN)} />}
     </View>
   );
 }
