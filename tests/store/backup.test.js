@@ -182,9 +182,11 @@ test('a cancelled backup shares and leaves nothing, and a cancelled restore keep
 
 test('a full disk is named, on the way out and on the way in', async () => {
   const backup = await backUp();
+  const filesBefore = storage.files.size;
   storage.isFull = true;
   await app.dispatch(backUpAll());
   expect(report().lines).toEqual(['Free up space and try again.']);
+  expect(storage.files.size).toBe(filesBefore);
   await newPhone();
   failWrites();
   await restore(backup);

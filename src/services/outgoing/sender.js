@@ -1,5 +1,5 @@
 // Files on their way out of the app.
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -39,10 +39,18 @@ export const sender = {
   writeInParts(name) {
     const file = freshFile(name);
     file.create({ overwrite: true });
+    // Not `file.write`, whose appending ends the app on iOS when the disk is full.
+    const handle = file.open(FileMode.Append);
     return {
-      append: (bytes) => file.write(bytes, { append: true }),
-      finish: async () => file.uri,
-      discard: () => file.delete(),
+      append: (bytes) => handle.writeBytes(bytes),
+      async finish() {
+        handle.close();
+        return file.uri;
+      },
+      discard() {
+        handle.close();
+        file.delete();
+      },
     };
   },
 

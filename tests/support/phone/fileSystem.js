@@ -1,7 +1,7 @@
 // expo-file-system in memory, refusing what the real module refuses.
 import { bytesOfFile } from '../../../scripts/headless/sqlite';
 
-export const FileMode = { ReadOnly: 'r' };
+export const FileMode = { ReadOnly: 'r', Append: 'wa' };
 
 export const storage = { files: new Map(), folders: new Set(), isFull: false };
 
@@ -39,21 +39,25 @@ export class File extends Entry {
   write(content, { encoding, append } = {}) {
     if (typeof content !== 'string' && !ArrayBuffer.isView(content)) throw new TypeError('Not a string or bytes');
     if (!folderExists(parentOf(this.uri))) throw new Error('The folder does not exist');
-    if (storage.isFull) throw new Error('Unable to write');
-    const before = append ? [storage.files.get(this.uri)] : [];
-    storage.files.set(this.uri, Buffer.concat([...before, Buffer.from(content, encoding)]));
+    if (append) throw new Error('On a full disk, iOS would raise an exception that nothing can catch');
+    if (storage.isFull && content.length > 0) throw new Error('Unable to write');
+    storage.files.set(this.uri, Buffer.from(content, encoding));
   }
 
   open(mode) {
-    if (!this.exists || this.uri.startsWith('content:') || mode !== FileMode.ReadOnly)
-      throw new Error('Unable to open');
-    const content = storage.files.get(this.uri);
+    if (!this.exists || this.uri.startsWith('content:')) throw new Error('Unable to open');
+    let openFor = mode;
+    const contentFor = (use) => {
+      if (use !== openFor) throw new Error('The handle is closed, or has another mode');
+      return storage.files.get(this.uri);
+    };
     return {
       offset: 0,
       readBytes(length) {
-        return new Uint8Array(content.subarray(this.offset, this.offset + length));
+        return new Uint8Array(contentFor(FileMode.ReadOnly).subarray(this.offset, this.offset + length));
       },
-      close() {},
+      writeBytes: (bytes) => this.write(Buffer.concat([contentFor(FileMode.Append), bytes])),
+      close: () => void (openFor = null),
     };
   }
 
