@@ -4,7 +4,7 @@ const APP_ID = 'app.sneakerdesign';
 const KICKS_TYPE = `${APP_ID}.kicks`;
 const KICKS_MIME_TYPE = 'application/x-kicks';
 const PAGE = '#F8F9FA';
-// The App Store wants a purpose for every API that is linked, even one that the app never asks to use.
+// The App Store wants a purpose for every API that is linked, even the photo library, which the app never asks to read.
 const photosPermission = 'Sneaker Design reads only the pictures that you choose, to make a design from them.';
 const cameraPermission = 'Sneaker Design uses the camera only when you take a photo to make a design from.';
 
