@@ -34,6 +34,7 @@ function describe(hex) {
   // A pure blue is dark to the eye and a pure orange light, but nobody calls them navy or peach.
   if (chroma < 140 && lightness < (chroma < 110 ? 42 : 30)) return lightness < 20 ? `deep ${dark}` : dark;
   if (l > 66 || lightness > 77) return lightness > 85 && chroma < 90 ? `pale ${light}` : light;
+  if (middle === 'orange' && chroma < 125) return lightness > 58 ? 'tan' : dark;
   return chroma < (l > 50 ? 100 : 60) ? `dusty ${middle}` : middle;
 }
 

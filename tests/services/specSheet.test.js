@@ -59,6 +59,9 @@ test.each([
   ['#14224A', 'Deep navy'],
   ['#FFE000', 'Yellow'],
   ['#C9A987', 'Tan'],
+  ['#C19A6B', 'Tan'],
+  ['#B07B45', 'Brown'],
+  ['#8B4513', 'Brown'],
   ['#F2B632', 'Gold'],
 ])('%s is called %s', (hex, name) => expect(colorName(hex)).toBe(name));
 

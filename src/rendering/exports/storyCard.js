@@ -49,10 +49,7 @@ function kickerFor({ name, silhouetteId }) {
 async function paintCaption(canvas, typeset, design, ink, box) {
   const band = (y, height) => ({ ...box, y: box.y + (y < 0 ? box.height + y : y), height });
   const quiet = { family: fonts.medium, size: 22, color: `${ink}C0` };
-  const hints = [
-    'Save this card, then import it in Sneaker Design.',
-    design.strokes.length > 0 && MESSAGES.strokesStay,
-  ];
+  const hints = ['Import this card in Sneaker Design.', design.strokes.length > 0 && MESSAGES.strokesStay];
   paintText(canvas, typeset, kickerFor(design), { ...quiet, spacing: 0.18 }, band(0, 30));
   await paintName(canvas, design.name, { size: 92, color: ink }, band(38, box.height - 210));
   paintSwatches(canvas, design, ink, band(-156));
