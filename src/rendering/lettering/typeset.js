@@ -8,7 +8,7 @@ import { loadAsset } from '../assets';
 import { makeCpuSurface } from '../surfaces/cpu';
 
 /** The size of every face's font. The canvas scales it. */
-export const EM = 64;
+const EM = 64;
 // Round a letter's origin, with room for a script's flourishes.
 const CELL = { x: -24, y: -76, width: 128, height: 108 };
 
