@@ -3,11 +3,12 @@ import { MATERIALS } from '../../src/catalog/materials';
 import { PATTERNS } from '../../src/catalog/patterns';
 import { KICKS_BYTES } from '../../src/constants/limits';
 import { MESSAGES } from '../../src/constants/messages';
-import { colorsIn, createDesign, styleOf } from '../../src/design/design';
+import { colorsIn, styleOf } from '../../src/design/design';
 import { addStroke, clearPanel, removeStrokes, recolor, restylePanel, setItem } from '../../src/design/edits';
 import { readKicks, writeKicks } from '../../src/design/formats/kicks';
 import { tintOf } from '../../src/design/panelStyle';
 import { closeDesign, openDesign, startDesign } from '../../src/store/library/libraryThunks';
+import { saveNow } from '../../src/store/library/saveThunks';
 import { opened, redone, undone } from '../../src/store/openDesign/designSlice';
 import { commitStroke, edit } from '../../src/store/openDesign/editThunks';
 import { chooseColor, choosePanels } from '../../src/store/openDesign/toolThunks';
@@ -26,9 +27,12 @@ beforeEach(async () => {
   app = await launch();
   await app.dispatch(startDesign({ silhouetteId: 'runnerA' }));
 });
-afterEach(() => jest.clearAllTimers());
+afterEach(async () => {
+  expect(await app.dispatch(saveNow())).toBe(true);
+  jest.clearAllTimers();
+});
 
-test('any run of edits undoes and redoes exactly, 50 deep', () => {
+test('any run of edits undoes and redoes exactly, 50 deep', async () => {
   const panelIds = ['toe', 'vamp', 'laces'];
   const panel = fc.constantFrom(...panelIds);
   const anyEdit = fc.oneof(
@@ -47,9 +51,9 @@ test('any run of edits undoes and redoes exactly, 50 deep', () => {
   );
   const step = fc.oneof({ arbitrary: anyEdit, weight: 5 }, fc.constant('undo'), fc.constant('redo'));
 
-  fc.assert(
-    fc.property(fc.array(step, { maxLength: 140, size: 'max' }), (steps) => {
-      app.dispatch(opened(createDesign({ silhouetteId: 'runnerA', name: 'Run' })));
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 140, size: 'max' }), async (steps) => {
+      await app.dispatch(startDesign({ silhouetteId: 'runnerA' }));
       // The model keeps whole snapshots.
       let [snapshots, at] = [[JSON.stringify(artwork())], 0];
       for (const action of [...steps, ...Array(55).fill('undo'), ...Array(55).fill('redo')]) {
