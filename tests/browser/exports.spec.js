@@ -82,3 +82,12 @@ test('the spec sheet prints as real text, headed on every page, with all the pai
     }
   }
 });
+
+test('an export is made even if the browser never reports the GPU’s work as done', async ({ page, openApp }) => {
+  await page.addInitScript(() => {
+    WebGL2RenderingContext.prototype.getSyncParameter = () => WebGL2RenderingContext.UNSIGNALED;
+  });
+  const app = await openApp(page);
+  await app.tap('use-daily', 'open-export');
+  expect(decodePng((await app.exportFile('1080p')).buffer).width).toBe(1920);
+});

@@ -5,6 +5,8 @@ import { createCounter } from '../../utils/counter';
 import { makeCpuSurface } from './cpu';
 
 const CACHE_BYTES = 64 * 1024 * 1024;
+// A browser that is short of cores may never report that the work is done.
+const LONGEST_WAIT = 500;
 
 export const gpuLosses = createCounter();
 
@@ -21,7 +23,7 @@ function connect() {
     current = null;
     gpuLosses.add();
   });
-  return { CanvasKit, element, context, gl: context && element.getContext('webgl2'), fence: null };
+  return { CanvasKit, element, context, gl: context && element.getContext('webgl2'), fence: null, waitsUntil: 0 };
 }
 
 const gpu = () => (current ??= connect());
@@ -50,10 +52,11 @@ export function submit(surface) {
   if (!gl) return;
   gl.deleteSync(fence);
   current.fence = gl.fenceSync(gl.SYNC_GPU_COMMANDS_COMPLETE, 0);
+  current.waitsUntil = performance.now() + LONGEST_WAIT;
   gl.flush();
 }
 
 export function isGpuBusy() {
-  const { gl, fence } = gpu();
-  return fence !== null && gl.getSyncParameter(fence, gl.SYNC_STATUS) === gl.UNSIGNALED;
+  const { gl, fence, waitsUntil } = gpu();
+  return performance.now() < waitsUntil && gl.getSyncParameter(fence, gl.SYNC_STATUS) === gl.UNSIGNALED;
 }
