@@ -181,14 +181,8 @@ test('a pattern’s controls leave its tile in view', async ({ app }) => {
 test('one drag of the pattern scale is one undo entry', async ({ app }) => {
   await app.tap('panel-quarter', 'open-picker', 'pattern-dots');
   const slider = app.id('pattern-scale');
-  await slider.hover();
-  const { x, y, width } = await slider.boundingBox();
-  await app.swipe([
-    [
-      { x: x + width / 3, y: y + 22 },
-      { x: x + width - 2, y: y + 22 },
-    ],
-  ]);
+  const middle = await app.middleOf(slider);
+  await app.swipe([[middle, shifted(middle, (await slider.boundingBox()).width / 2 - 2)]]);
   await expect(slider).toHaveAttribute('aria-valuenow', '200');
   await app.tap('undo');
   await expect(slider).toHaveAttribute('aria-valuenow', '100');

@@ -68,3 +68,10 @@ test('a slider lets its list scroll, and follows only its first finger', async (
   await expect.poll(async () => (await slider.boundingBox()).y + 22).toBeLessThan(middle.y);
   await expect(slider).toHaveAttribute('aria-valuenow', '50');
 });
+
+test('a sideways swipe outside any control stays in the app', async ({ app, page }) => {
+  const start = await app.middleOf(app.id('tool-fill'));
+  await app.swipe([[start, shifted(start, 260)]]);
+  await page.waitForTimeout(1000);
+  await expect(app.id('editor-canvas')).toBeVisible();
+});

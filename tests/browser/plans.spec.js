@@ -28,6 +28,8 @@ test('a trial item can be used but not exported, until a video or a replacement'
 test('Share replaces a trial item on a copy, and the first design keeps it', async ({ app }) => {
   await app.newDesign();
   await app.tap('open-picker', 'pattern-camo', 'watch-video', 'finish-video', 'close-sheet');
+  await app.tap('panel-quarter', 'tool-brush');
+  await app.tapAt(await app.pointOn('quarter'));
   await app.tap('open-share', 'share-kicks', 'replace-on-copy');
   await app.text('Replaced Camo in “Retro jogger copy”').waitFor();
   const { design } = JSON.parse((await app.download(() => app.tap('share-kicks'))).buffer);
